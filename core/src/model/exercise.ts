@@ -28,9 +28,13 @@ export const GEAR = [
   'machine',
   'cable',
   'bench',
-  'ball',
+  'box',
+  'stability_ball',
+  'medicine_ball',
   'rack',
   'pull_up_bar',
+  'dip_bars',
+  'jump_rope',
 ] as const;
 
 export const MOVEMENT_PATTERNS = [
