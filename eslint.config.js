@@ -9,6 +9,8 @@ export default defineConfig(
   { files: ['app/**', 'dev/app/**'], extends: [expoConfig] },
   tseslint.configs.recommended,
   { rules: { eqeqeq: 'error', '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }] } },
+  // Expo and Jest load these files as CommonJS.
+  { files: ['**/app.config.js', '**/*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: ['*/src/**/*.{ts,tsx}'],
     extends: [tseslint.configs.recommendedTypeChecked],

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { ExerciseDefinitionSchema, type ExerciseDefinition } from '@workout/core/model/exercise';
+import { ReadyMadeWorkoutDefinitionSchema, type ReadyMadeWorkoutDefinition } from '@workout/core/model/workout';
 import * as v from 'valibot';
 
 /** Parses every JSON file in `directoryName`. The file name is the id. */
@@ -20,4 +21,8 @@ function readDefinitions<Schema extends v.GenericSchema>(
 
 export function readExerciseDefinitions(): ExerciseDefinition[] {
   return readDefinitions('exercises', ExerciseDefinitionSchema);
+}
+
+export function readWorkoutDefinitions(): ReadyMadeWorkoutDefinition[] {
+  return readDefinitions('workouts', ReadyMadeWorkoutDefinitionSchema);
 }

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { SlugSchema } from './fields';
 import { createLocalizedSchema } from './language';
 
 export const MUSCLES = [
@@ -59,12 +60,6 @@ export const MOVEMENT_PATTERNS = [
 export const WEIGHT_MODES = ['total', 'each_hand', 'added', 'assistance', 'none'] as const;
 export type WeightMode = (typeof WEIGHT_MODES)[number];
 
-/** Identifies an exercise or a workout: a slug in the catalog, a UUID for a member's own. */
-export const SlugSchema = v.pipe(
-  v.string(),
-  v.regex(/^[a-z0-9_-]{1,64}$/, 'Expected 1 to 64 characters of a-z, 0-9, _ or -'),
-);
-
 export const CatalogTextSchema = v.pipe(v.string(), v.nonEmpty());
 
 /** The authored fields of an exercise. */
@@ -96,5 +91,11 @@ export const ExerciseSchema = v.object({
   thumbUrl: v.string(),
   videoSeconds: v.pipe(v.number(), v.integer(), v.minValue(1)),
   videoBytes: v.pipe(v.number(), v.integer(), v.minValue(1)),
+  /** A retired exercise is left out of the library, and still resolves in workouts and history. */
+  isRetired: v.boolean(),
 });
 export type Exercise = v.InferOutput<typeof ExerciseSchema>;
+
+/** The long texts of an exercise. They are nine tenths of the catalog, so the app loads them on demand. */
+export type ExerciseGuide = Pick<Exercise, 'instructions' | 'commonMistake'>;
+export type ExerciseSummary = Omit<Exercise, keyof ExerciseGuide>;

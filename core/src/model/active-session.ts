@@ -1,0 +1,147 @@
+import { toLocalDate, type LocalDate } from './local-date';
+import type { LoggedSet, Session, SetValues } from './session';
+import type { WorkoutItem } from './workout';
+
+const SESSION_TIMEOUT_MS = 6 * 60 * 60 * 1000;
+
+export interface SetPosition {
+  itemIndex: number;
+  setIndex: number;
+}
+
+export interface ActiveItem {
+  target: WorkoutItem;
+  /** One entry per planned set; null until that set is logged. */
+  sets: (LoggedSet | null)[];
+}
+
+export interface SetTimer {
+  kind: 'set';
+  position: SetPosition;
+  values: SetValues & { durationSec: number };
+  sideCount: 1 | 2;
+  startedAt: number;
+}
+
+/** A session in progress. All times are milliseconds since the epoch, so timers survive a restart. */
+export interface ActiveSession {
+  id: string;
+  workoutId: string | null;
+  workoutTitle: string;
+  startedAt: number;
+  /** When and on which local date the latest set was logged; initially the start. */
+  lastActivity: { at: number; localDate: LocalDate };
+  items: ActiveItem[];
+  currentItemIndex: number;
+  timer: SetTimer | { kind: 'rest'; endsAt: number } | null;
+}
+
+export function startSession(
+  id: string,
+  workout: { id: string; title: string; items: readonly WorkoutItem[] },
+  now: number,
+): ActiveSession {
+  return {
+    id,
+    workoutId: workout.id,
+    workoutTitle: workout.title,
+    startedAt: now,
+    lastActivity: { at: now, localDate: toLocalDate(now) },
+    items: workout.items.map((target) => ({ target, sets: Array.from({ length: target.sets }, () => null) })),
+    currentItemIndex: 0,
+    timer: null,
+  };
+}
+
+export function getLoggedSets(item: ActiveItem): LoggedSet[] {
+  return item.sets.filter((set) => set !== null);
+}
+
+export function countLoggedSets(session: ActiveSession): number {
+  return session.items.flatMap(getLoggedSets).length;
+}
+
+export function countRemainingSets(session: ActiveSession): number {
+  return session.items.flatMap((item) => item.sets).length - countLoggedSets(session);
+}
+
+/** Returns the first set that is not logged, from the current item on. Skipped items are not revisited. */
+export function findNextSet(session: ActiveSession): SetPosition | undefined {
+  for (const [itemIndex, item] of session.items.entries()) {
+    const setIndex = item.sets.indexOf(null);
+    if (itemIndex >= session.currentItemIndex && setIndex !== -1) return { itemIndex, setIndex };
+  }
+  return undefined;
+}
+
+function getSet(session: ActiveSession, position: SetPosition): LoggedSet | null | undefined {
+  return session.items[position.itemIndex]?.sets[position.setIndex];
+}
+
+function replaceSet(session: ActiveSession, position: SetPosition, replacement: LoggedSet | null): ActiveSession {
+  const items = session.items.map((item, itemIndex) =>
+    itemIndex === position.itemIndex
+      ? { ...item, sets: item.sets.map((set, setIndex) => (setIndex === position.setIndex ? replacement : set)) }
+      : item,
+  );
+  return { ...session, items };
+}
+
+/** Logs a set, moves to the item of the next set and starts the rest. A set that is already logged is kept. */
+export function logSet(session: ActiveSession, position: SetPosition, values: SetValues, now: number): ActiveSession {
+  const item = session.items[position.itemIndex];
+  if (!item || getSet(session, position) !== null) return session;
+
+  const loggedSession: ActiveSession = {
+    ...replaceSet(session, position, { kind: 'normal', ...values, loggedAt: new Date(now).toISOString() }),
+    lastActivity: { at: now, localDate: toLocalDate(now) },
+    currentItemIndex: position.itemIndex,
+    timer: null,
+  };
+  const nextSet = findNextSet(loggedSession);
+  if (!nextSet) return loggedSession;
+
+  const { restSec } = item.target;
+  return {
+    ...loggedSession,
+    currentItemIndex: nextSet.itemIndex,
+    timer: restSec > 0 ? { kind: 'rest', endsAt: now + restSec * 1000 } : null,
+  };
+}
+
+export function editSet(session: ActiveSession, position: SetPosition, values: SetValues): ActiveSession {
+  const set = getSet(session, position);
+  return set ? replaceSet(session, position, { ...set, ...values }) : session;
+}
+
+export function undoSet(session: ActiveSession, position: SetPosition): ActiveSession {
+  return { ...replaceSet(session, position, null), timer: null };
+}
+
+/** Shows the item at `itemIndex`. A rest keeps running; a timed set is cancelled. */
+export function selectItem(session: ActiveSession, itemIndex: number): ActiveSession {
+  if (!session.items[itemIndex]) return session;
+  return { ...session, currentItemIndex: itemIndex, timer: session.timer?.kind === 'rest' ? session.timer : null };
+}
+
+export function hasTimedOut(session: ActiveSession, now: number): boolean {
+  return now - session.startedAt > SESSION_TIMEOUT_MS;
+}
+
+export type SessionOutcome = 'finished' | 'discarded' | 'timed_out';
+
+/** Returns the record of `session`. One that timed out ends at its last set, not at `now`. */
+export function endSession(session: ActiveSession, outcome: SessionOutcome, now: number): Session {
+  const end = outcome === 'timed_out' ? session.lastActivity : { at: now, localDate: toLocalDate(now) };
+  return {
+    workoutId: session.workoutId,
+    workoutTitle: session.workoutTitle,
+    state: outcome === 'finished' ? 'completed' : 'abandoned',
+    isDiscarded: outcome === 'discarded',
+    startedAt: new Date(session.startedAt).toISOString(),
+    // The device clock can be set back during a session.
+    endedAt: new Date(Math.max(end.at, session.startedAt)).toISOString(),
+    localDate: end.localDate,
+    items: session.items.map((item) => ({ exerciseId: item.target.exerciseId, sets: getLoggedSets(item) })),
+  };
+}

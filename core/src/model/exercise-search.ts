@@ -1,0 +1,90 @@
+import type { Equipment, ExerciseSummary, Muscle } from './exercise';
+import type { Language } from './language';
+
+export interface ExerciseFilter {
+  query: string;
+  /** An empty list matches every muscle. */
+  muscles: readonly Muscle[];
+  /** An empty list matches all equipment. */
+  equipment: readonly Equipment[];
+}
+
+interface IndexedName {
+  words: string[];
+  /** The words without separators, so that "pushup" matches "Push-Up". */
+  joinedWords: string;
+}
+
+interface IndexEntry {
+  exercise: ExerciseSummary;
+  displayedName: IndexedName;
+  otherNames: IndexedName[];
+}
+
+export type SearchIndex = readonly IndexEntry[];
+
+/** Returns the words of `text` in lower case and without accents. Each Chinese character is one word. */
+function splitWords(text: string): string[] {
+  const foldedText = text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/ß/g, 'ss')
+    .replace(/œ/g, 'oe');
+  return foldedText.match(/[\u4e00-\u9fff]|[^\s\u4e00-\u9fff!-/:-@[-`{-~’–]+/g) ?? [];
+}
+
+function transliterateUmlauts(name: string): string {
+  return name.toLowerCase().replace(/ä/g, 'ae').replace(/ö/g, 'oe').replace(/ü/g, 'ue');
+}
+
+function indexName(name: string): IndexedName {
+  const words = splitWords(name);
+  return { words, joinedWords: words.join('') };
+}
+
+/** Indexes the exercises that are not retired, sorted by their names in `language`. */
+export function createSearchIndex(exercises: readonly ExerciseSummary[], language: Language): SearchIndex {
+  const collator = new Intl.Collator(language);
+  return exercises
+    .filter((exercise) => !exercise.isRetired)
+    .sort((left, right) => collator.compare(left.names[language], right.names[language]))
+    .map((exercise) => ({
+      exercise,
+      displayedName: indexName(exercise.names[language]),
+      otherNames: [transliterateUmlauts(exercise.names[language]), exercise.names.en, ...exercise.aliases].map(
+        indexName,
+      ),
+    }));
+}
+
+/** Returns 3 if `terms` cover all words of `name`, 2 if each starts a word, 1 if each is a substring, else 0. */
+function scoreName(name: IndexedName, terms: readonly string[]): number {
+  if (!terms.every((term) => name.joinedWords.includes(term))) return 0;
+  if (!terms.every((term) => name.words.some((word) => word.startsWith(term)))) return 1;
+  return terms.length === name.words.length ? 3 : 2;
+}
+
+function scoreEntry(entry: IndexEntry, terms: readonly string[]): number {
+  const displayedScore = scoreName(entry.displayedName, terms);
+  const bestScore = Math.max(displayedScore, ...entry.otherNames.map((name) => scoreName(name, terms)));
+  // The displayed name breaks ties.
+  return bestScore * 10 + displayedScore;
+}
+
+function matchesSelection<Value>(selection: readonly Value[], value: Value): boolean {
+  return selection.length === 0 || selection.includes(value);
+}
+
+/** Returns the exercises that match `filter`, best match first, then in the order of `index`. */
+export function searchExercises(index: SearchIndex, filter: ExerciseFilter): ExerciseSummary[] {
+  // Terms match as prefixes, so dropping a final "s" lets "squats" match "Squat".
+  const terms = splitWords(filter.query).map((word) => (word.length > 2 ? word.replace(/s$/, '') : word));
+  return index
+    .filter(({ exercise }) => matchesSelection(filter.muscles, exercise.primaryMuscle))
+    .filter(({ exercise }) => matchesSelection(filter.equipment, exercise.equipment))
+    .map((entry) => ({ exercise: entry.exercise, score: scoreEntry(entry, terms) }))
+    .filter(({ score }) => score > 0)
+    .sort((left, right) => right.score - left.score)
+    .map(({ exercise }) => exercise);
+}

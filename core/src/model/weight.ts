@@ -1,0 +1,34 @@
+import * as v from 'valibot';
+import { isInRange } from './fields';
+
+export const WEIGHT_UNITS = ['kg', 'lb'] as const;
+export const WeightUnitSchema = v.picklist(WEIGHT_UNITS);
+export type WeightUnit = (typeof WEIGHT_UNITS)[number];
+
+export const WEIGHT_RANGE = { min: 0, max: 3000 };
+const KILOGRAMS_PER_UNIT: Record<WeightUnit, number> = { kg: 1, lb: 0.45359237 };
+
+/** A weight is stored as typed, with its unit, and never converted in storage. */
+export const WeightSchema = v.object({
+  value: v.pipe(v.number(), v.minValue(WEIGHT_RANGE.min), v.maxValue(WEIGHT_RANGE.max)),
+  unit: WeightUnitSchema,
+});
+export type Weight = v.InferOutput<typeof WeightSchema>;
+
+/**
+ * Parses `text` with either decimal separator; returns undefined if it is invalid.
+ * Three decimals are invalid, because "1,000" can mean 1 or 1000.
+ */
+export function parseWeightValue(text: string): number | undefined {
+  const normalizedText = text.normalize('NFKC').trim().replace(/[,。]/, '.');
+  if (!/^(\d+\.?|\d*\.\d{1,2})$/.test(normalizedText)) return undefined;
+  const value = Number(normalizedText);
+  return isInRange(value, WEIGHT_RANGE) ? value : undefined;
+}
+
+/** Returns `weight` in `unit`. A converted value is rounded to 0.5, so that it can be loaded on a bar. */
+export function convertWeight(weight: Weight, unit: WeightUnit): Weight {
+  if (weight.unit === unit) return weight;
+  const exactValue = (weight.value * KILOGRAMS_PER_UNIT[weight.unit]) / KILOGRAMS_PER_UNIT[unit];
+  return { value: Math.round(exactValue * 2) / 2, unit };
+}
