@@ -1,0 +1,47 @@
+import {
+  bigint,
+  index,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+  type ExtraConfigColumn,
+  type PgTableExtraConfigValue,
+} from 'drizzle-orm/pg-core';
+import { users } from './account-tables';
+
+/**
+ * The latest revision of each member. A write increments it in its own transaction, and the row lock makes
+ * revisions commit in order. A timestamp or a sequence would let a pull skip a slow transaction.
+ */
+export const revisionCounters = pgTable('revision_counters', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  revision: bigint({ mode: 'number' }).notNull(),
+});
+
+const documentColumns = {
+  userId: uuid('user_id')
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  id: text().notNull(),
+  revision: bigint({ mode: 'number' }).notNull(),
+  /** Null is a tombstone. */
+  body: jsonb(),
+  /** The most recently applied edits, newest first. */
+  editIds: uuid().array().notNull(),
+};
+
+/** The primary key includes the owner, so equal ids of two members never address the same row. */
+function defineDocumentKeys(table: Record<keyof typeof documentColumns, ExtraConfigColumn>): PgTableExtraConfigValue[] {
+  return [primaryKey({ columns: [table.userId, table.id] }), index().on(table.userId, table.revision)];
+}
+
+export const workouts = pgTable('workouts', documentColumns, defineDocumentKeys);
+export const sessions = pgTable('sessions', documentColumns, defineDocumentKeys);
+export const plans = pgTable('plans', documentColumns, defineDocumentKeys);
+export const settings = pgTable('settings', documentColumns, defineDocumentKeys);
+
+export const TABLE_BY_KIND = { workout: workouts, session: sessions, plan: plans, setting: settings };

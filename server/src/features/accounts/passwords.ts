@@ -1,0 +1,32 @@
+import { createHmac } from 'node:crypto';
+import { dictionary } from '@zxcvbn-ts/language-common';
+import bcrypt from 'bcrypt';
+import pLimit from 'p-limit';
+
+const BCRYPT_COST = 12;
+const COMMON_PASSWORDS = new Set(dictionary['passwords-common']);
+
+// bcrypt shares libuv's four threads with file reads, which a burst of sign-ins would otherwise block.
+const limitConcurrency = pLimit(2);
+
+/** bcrypt ignores input after 72 bytes, so it receives a digest. Keyboards differ in how they encode accents. */
+function digestPassword(password: string): string {
+  return createHmac('sha256', 'workout-exercise').update(password.normalize('NFKC')).digest('base64');
+}
+
+export function isCommonPassword(password: string): boolean {
+  return COMMON_PASSWORDS.has(password.toLowerCase()) || new Set(password).size === 1;
+}
+
+export function hashPassword(password: string): Promise<string> {
+  return limitConcurrency(() => bcrypt.hash(digestPassword(password), BCRYPT_COST));
+}
+
+/** Takes equally long if `passwordHash` is undefined, so that timing does not reveal whether an account exists. */
+export async function verifyPassword(password: string, passwordHash: string | undefined): Promise<boolean> {
+  if (passwordHash === undefined) {
+    await hashPassword(password);
+    return false;
+  }
+  return limitConcurrency(() => bcrypt.compare(digestPassword(password), passwordHash));
+}

@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import { ApiError } from '@workout/core/api/errors';
+import { eq, sql } from 'drizzle-orm';
+import { createSigner, createVerifier } from 'fast-jwt';
+import { signIns } from '../../db/account-tables';
+import type { Database } from '../../db/database';
+import type { Caller } from '../../http/routes';
+
+const TOKEN_LIFETIME = '180d';
+
+export interface Tokens {
+  issueToken: (userId: string) => Promise<string>;
+  revokeToken: (signInId: string) => Promise<void>;
+  authenticate: (authorizationHeader: string | undefined) => Promise<Caller>;
+}
+
+export function createTokens(database: Database, tokenSecret: string): Tokens {
+  const signToken = createSigner({ key: tokenSecret, algorithm: 'HS256', expiresIn: TOKEN_LIFETIME });
+  const verifyToken = createVerifier({ key: tokenSecret, algorithms: ['HS256'] });
+  const selectCaller = database
+    .select({ userId: signIns.userId, signInId: signIns.id })
+    .from(signIns)
+    .where(eq(signIns.id, sql.placeholder('signInId')))
+    .prepare('select_caller');
+
+  function readSignInId(authorizationHeader = ''): string | undefined {
+    try {
+      return (verifyToken(authorizationHeader.replace(/^Bearer /i, '')) as { jti: string }).jti;
+    } catch {
+      return undefined;
+    }
+  }
+
+  return {
+    async issueToken(userId) {
+      const id = randomUUID();
+      await database.insert(signIns).values({ id, userId });
+      return signToken({ sub: userId, jti: id });
+    },
+
+    async revokeToken(signInId) {
+      await database.delete(signIns).where(eq(signIns.id, signInId));
+    },
+
+    async authenticate(authorizationHeader) {
+      const signInId = readSignInId(authorizationHeader);
+      const [caller] = signInId ? await selectCaller.execute({ signInId }) : [];
+      if (caller) return caller;
+      const message = 'The bearer token is missing, invalid, expired or revoked';
+      throw new ApiError('unauthenticated', message, { Authorization: message });
+    },
+  };
+}
