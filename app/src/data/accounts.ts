@@ -1,0 +1,90 @@
+import type { Authentication } from '@workout/core/api/accounts';
+import { createApiClient, type CallApi } from '@workout/core/api/client';
+import type { User } from '@workout/core/model/user';
+import type { Device } from '../device/device';
+import type { Account, BaseData } from './app-data';
+import { openRecordStore } from './record-store';
+import { EMPTY_ACCOUNT_RECORDS, type AccountRecords, type AccountTransaction } from './records';
+import { abandonTimedOutSession } from './active-session';
+import { createSyncTask } from './sync';
+
+interface Credentials {
+  userId: string;
+  token: string;
+}
+
+/** Returns the token only to its own account, because another tab can sign in as someone else at any time. */
+async function readToken(device: Device, userId: string): Promise<string | null> {
+  const credentials = JSON.parse((await device.secretStore.read()) ?? 'null') as Credentials | null;
+  return credentials?.userId === userId ? credentials.token : null;
+}
+
+export function connectApi(device: Device, readApiToken: () => Promise<string | null>): CallApi {
+  return createApiClient({ apiUrl: device.apiUrl, fetch: device.fetch, readToken: readApiToken });
+}
+
+async function openAccount({ device, storage }: BaseData, user: User): Promise<Account> {
+  const store = await openRecordStore(storage, user.id, EMPTY_ACCOUNT_RECORDS);
+  const callApi = connectApi(device, () => readToken(device, user.id));
+  const account = { user, store, createUuid: device.createUuid, sync: createSyncTask(store, callApi) };
+  await abandonTimedOutSession(account);
+  return account;
+}
+
+export function closeAccount(account: Account | null): void {
+  account?.sync.stop();
+  account?.store.close();
+}
+
+function getStoredUser(data: BaseData): User | undefined {
+  return data.deviceStore.state.getState().account.user;
+}
+
+/** Makes `data.account` match the stored user, which this tab or another one has changed. */
+export async function openStoredAccount(data: BaseData): Promise<void> {
+  const user = getStoredUser(data);
+  const isOpen = (): boolean => data.account.getState()?.user.id === user?.id;
+  if (isOpen()) return;
+
+  const account = user ? await openAccount(data, user) : null;
+  // A concurrent call has finished first, or the stored user has changed again.
+  if (isOpen() || getStoredUser(data)?.id !== user?.id) return closeAccount(account);
+  closeAccount(data.account.getState());
+  data.account.setState(account, true);
+  void account?.sync.requestRun();
+}
+
+/** Stores the result of a sign-up or sign-in. Work that the account left on this device resumes syncing. */
+export async function completeSignIn(data: BaseData, { token, user }: Authentication): Promise<Account> {
+  await data.device.secretStore.write(JSON.stringify({ userId: user.id, token } satisfies Credentials));
+  await data.deviceStore.runTransaction((transaction) => transaction.put('account', 'user', user));
+  await openStoredAccount(data);
+  const account = data.account.getState();
+  if (!account) throw new Error(`User ${user.id} was signed out during sign-in`);
+  return account;
+}
+
+export function hasUnsentWork({ outbox, local }: Pick<AccountRecords, 'outbox' | 'local'>): boolean {
+  return Object.keys(outbox).length > 0 || local.activeSession !== undefined;
+}
+
+async function eraseRecordsIfSynced(transaction: AccountTransaction): Promise<void> {
+  if (hasUnsentWork({ outbox: await transaction.getAll('outbox'), local: await transaction.getAll('local') })) return;
+  for (const name of Object.keys(EMPTY_ACCOUNT_RECORDS) as (keyof AccountRecords)[]) {
+    const keys = Object.keys(await transaction.getAll(name));
+    await Promise.all(keys.map((key) => transaction.delete(name, key)));
+  }
+}
+
+/** Signs out, also offline. The account's records stay on the device only if some have not reached the server. */
+export async function signOut(data: BaseData, account: Account): Promise<void> {
+  const token = await readToken(data.device, account.user.id);
+  await data.deviceStore.runTransaction((transaction) => transaction.delete('account', 'user'));
+  await openStoredAccount(data);
+  await data.device.secretStore.clear();
+  await account.store.runTransaction(eraseRecordsIfSynced);
+
+  // If the server is unreachable, the token stays valid until it expires, but no copy of it remains.
+  const callApi = connectApi(data.device, () => Promise.resolve(token));
+  callApi('signOut', {}).catch(() => undefined);
+}

@@ -1,0 +1,59 @@
+import shippedSummary from '@workout/catalog/snapshot/summary.json';
+import { splitCatalog, type CatalogGuides, type CatalogSummary } from '@workout/core/model/catalog';
+import type { ExerciseGuide, ExerciseSummary } from '@workout/core/model/exercise';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import type { Storage } from '../device/storage';
+import { useAppData, type BaseData, type LoadedCatalog } from './app-data';
+
+const COLLECTION = 'catalog';
+
+function indexCatalog(summary: CatalogSummary, readGuides: () => Promise<CatalogGuides>): LoadedCatalog {
+  let guides: CatalogGuides | undefined;
+  return {
+    ...summary,
+    exercisesById: new Map(summary.exercises.map((exercise) => [exercise.id, exercise])),
+    loadGuides: async () => (guides ??= await readGuides()),
+  };
+}
+
+/** Returns the newer of the catalog that ships in the app and the one last downloaded. */
+export async function loadLocalCatalog(storage: Storage): Promise<LoadedCatalog> {
+  const readRecord = (key: string): Promise<unknown> =>
+    storage.runTransaction((transaction) => transaction.get(COLLECTION, key));
+  const storedSummary = (await readRecord('summary')) as CatalogSummary | undefined;
+  if (storedSummary && storedSummary.version > shippedSummary.version) {
+    return indexCatalog(storedSummary, () => readRecord('guides') as Promise<CatalogGuides>);
+  }
+  return indexCatalog(shippedSummary as CatalogSummary, async () => (await import('./shipped-guides')).shippedGuides);
+}
+
+/** Downloads the catalog if the server has a newer version. */
+export async function refreshCatalog({ callPublicApi, catalog, storage }: BaseData): Promise<void> {
+  const { version } = await callPublicApi('getCatalogVersion', {});
+  if (version <= catalog.getState().version) return;
+
+  const { summary, guides } = splitCatalog(await callPublicApi('getCatalog', {}));
+  await storage.runTransaction(async (transaction) => {
+    await transaction.put(COLLECTION, 'summary', summary);
+    await transaction.put(COLLECTION, 'guides', guides);
+  });
+  catalog.setState(indexCatalog(summary, () => Promise.resolve(guides)));
+}
+
+export function useCatalog(): LoadedCatalog {
+  return useStore(useAppData().catalog);
+}
+
+export function useExercise(exerciseId: string): ExerciseSummary | undefined {
+  return useCatalog().exercisesById.get(exerciseId);
+}
+
+/** Returns undefined while loading. A failure to load reaches the error boundary. */
+export function useExerciseGuide(exerciseId: string): ExerciseGuide | undefined {
+  const { loadGuides } = useCatalog();
+  const [result, setResult] = useState<CatalogGuides | Error>();
+  useEffect(() => void loadGuides().then(setResult, setResult), [loadGuides]);
+  if (result instanceof Error) throw result;
+  return result?.[exerciseId];
+}

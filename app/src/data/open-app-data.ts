@@ -1,0 +1,76 @@
+import { createStore } from 'zustand/vanilla';
+import type { Device } from '../device/device';
+import { closeAccount, connectApi, openStoredAccount } from './accounts';
+import { abandonTimedOutSession } from './active-session';
+import type { Account, AppData, BaseData } from './app-data';
+import { loadLocalCatalog, refreshCatalog } from './catalog';
+import { openDownloads } from './downloads';
+import { openRecordStore } from './record-store';
+import { EMPTY_DEVICE_RECORDS, type AccountRecords } from './records';
+import { createRetryingTask } from './retrying-task';
+
+const CATALOG_POLL_INTERVAL_MS = 15 * 60_000;
+
+function affectsDownloads(records: AccountRecords, previous: AccountRecords): boolean {
+  return (
+    records.workout !== previous.workout ||
+    records.plan !== previous.plan ||
+    records.local.activeSession?.id !== previous.local.activeSession?.id
+  );
+}
+
+/** Loads the local data and starts the background tasks. It waits for no network request. */
+export async function openAppData(device: Device): Promise<AppData> {
+  const storage = await device.openStorage();
+  const localCatalog = await loadLocalCatalog(storage);
+  const data: BaseData = {
+    device,
+    storage,
+    deviceStore: await openRecordStore(storage, 'device', EMPTY_DEVICE_RECORDS),
+    callPublicApi: connectApi(device, () => Promise.resolve(null)),
+    catalog: createStore(() => localCatalog),
+    account: createStore<Account | null>(() => null),
+  };
+  await openStoredAccount(data);
+  // The iOS keychain outlives an uninstall. A failure is harmless: a token is read only for a stored user.
+  if (!data.account.getState()) await device.secretStore.clear().catch(() => undefined);
+
+  const catalogTask = createRetryingTask({ run: () => refreshCatalog(data), pollIntervalMs: CATALOG_POLL_INTERVAL_MS });
+  const downloads = await openDownloads(data);
+  const updateDownloads = (): void => void downloads.task.requestRun();
+
+  function watchAccount(account: Account | null): void {
+    account?.store.state.subscribe((records, previous) => affectsDownloads(records, previous) && updateDownloads());
+    updateDownloads();
+  }
+
+  function resumeTasks(): void {
+    const account = data.account.getState();
+    if (account) void abandonTimedOutSession(account).then(account.sync.requestRun);
+    void catalogTask.requestRun();
+    updateDownloads();
+  }
+
+  data.account.subscribe(watchAccount);
+  data.catalog.subscribe(updateDownloads);
+  data.deviceStore.state.subscribe((records, previous) => {
+    // A renewed token rewrites the same user, and must restart a paused sync.
+    if (records.account !== previous.account) void openStoredAccount(data).then(resumeTasks);
+    else updateDownloads();
+  });
+  const unsubscribeFromResume = device.subscribeToResume(resumeTasks);
+  watchAccount(data.account.getState());
+  void catalogTask.requestRun();
+
+  return {
+    ...data,
+    downloads,
+    close() {
+      unsubscribeFromResume();
+      catalogTask.stop();
+      downloads.task.stop();
+      data.deviceStore.close();
+      closeAccount(data.account.getState());
+    },
+  };
+}

@@ -1,0 +1,50 @@
+// The format of everything that is stored on the device. A change here needs a migration of existing records.
+import type { ActiveSession } from '@workout/core/model/active-session';
+import type { DocumentBodies, DocumentKind } from '@workout/core/model/document';
+import type { Settings } from '@workout/core/model/settings';
+import type { User } from '@workout/core/model/user';
+import type { RecordStore, RecordTransaction } from './record-store';
+
+/** Marks a document as having edits that the server has not confirmed. */
+export interface OutboxEntry {
+  kind: DocumentKind;
+  id: string;
+  /** Newest first. */
+  editIds: string[];
+  /** True if the server refused the document as invalid. It is kept, and not sent until it is edited or retried. */
+  isRejected: boolean;
+}
+
+export type AccountRecords = { [Kind in DocumentKind]: Record<string, DocumentBodies[Kind]> } & {
+  outbox: Record<string, OutboxEntry>;
+  local: { activeSession?: ActiveSession; pulledRevision?: number };
+};
+export const EMPTY_ACCOUNT_RECORDS: AccountRecords = {
+  workout: {},
+  session: {},
+  plan: {},
+  setting: {},
+  outbox: {},
+  local: {},
+};
+export type AccountStore = RecordStore<AccountRecords>;
+export type AccountTransaction = RecordTransaction<AccountRecords>;
+
+/** Choices that belong to the device and do not sync. Its `Settings` apply to a guest. */
+export interface Preferences extends Settings {
+  isPlayerSoundOn?: boolean;
+  isDetailMuted?: boolean;
+  isVoiceOn?: boolean;
+  hasRequestedAlerts?: boolean;
+  isLibraryDownloaded?: boolean;
+  downloadedExerciseIds?: string[];
+}
+
+export type DeviceRecords = { preferences: Preferences; account: { user?: User } };
+export const EMPTY_DEVICE_RECORDS: DeviceRecords = { preferences: {}, account: {} };
+
+export type WithId<Body> = Body & { id: string };
+
+export function listWithIds<Body extends object>(records: Record<string, Body>): WithId<Body>[] {
+  return Object.entries(records).map(([id, body]) => ({ ...body, id }));
+}

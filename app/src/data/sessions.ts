@@ -1,0 +1,29 @@
+import { isCompleted, isRecoverable, type Session } from '@workout/core/model/session';
+import memoizeOne from 'memoize-one';
+import { useAccountRecords, type Account } from './app-data';
+import { writeDocument } from './documents';
+import { listWithIds, type AccountRecords, type WithId } from './records';
+
+const indexSessions = memoizeOne((records: AccountRecords['session']) => {
+  const sessions = listWithIds(records).sort((left, right) => (left.endedAt < right.endedAt ? 1 : -1));
+  return { completed: sessions.filter(isCompleted), recoverable: sessions.find(isRecoverable) };
+});
+
+/** Newest first. */
+export function useCompletedSessions(): WithId<Session>[] {
+  return useAccountRecords((records) => indexSessions(records.session).completed);
+}
+
+/** Returns the newest session that timed out and has been neither saved nor discarded. */
+export function useRecoverableSession(): WithId<Session> | undefined {
+  return useAccountRecords((records) => indexSessions(records.session).recoverable);
+}
+
+export function resolveRecoverableSession(account: Account, id: string, choice: 'save' | 'discard'): Promise<void> {
+  return account.store.runTransaction(async (transaction) => {
+    const session = await transaction.get('session', id);
+    if (!session || !isRecoverable(session)) return;
+    const body: Session = choice === 'save' ? { ...session, state: 'completed' } : { ...session, isDiscarded: true };
+    await writeDocument(account, transaction, { kind: 'session', id, body });
+  });
+}

@@ -1,0 +1,1 @@
+export { createPhoneDevice as createDevice } from './phone/phone-device';

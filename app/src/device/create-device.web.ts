@@ -1,0 +1,1 @@
+export { createBrowserDevice as createDevice } from './browser/browser-device';

@@ -1,0 +1,104 @@
+import type { Language } from '@workout/core/model/language';
+import type { WeightUnit } from '@workout/core/model/weight';
+import type { Day } from 'date-fns';
+import type { ComponentType, Ref } from 'react';
+import type { Storage } from './storage';
+
+/** Holds one secret string. */
+export interface SecretStore {
+  read: () => Promise<string | null>;
+  write: (secret: string) => Promise<void>;
+  clear: () => Promise<void>;
+}
+
+export interface DeviceLocale {
+  /** BCP 47 tags, in order of preference. */
+  languageTags: readonly string[];
+  /** 0 is Sunday. */
+  firstWeekday: Day;
+  weightUnit: WeightUnit;
+  /** Undefined follows the language. */
+  uses24HourClock?: boolean;
+}
+
+export interface ScheduledAlert {
+  at: number;
+  title: string;
+  body: string;
+}
+
+/** System notifications that appear while the app is not visible. */
+export interface Alerts {
+  requestPermission: () => Promise<boolean>;
+  /** Replaces all pending alerts. */
+  scheduleAlerts: (alerts: readonly ScheduledAlert[]) => Promise<void>;
+  /** Present where punctual alerts need a separate system permission. */
+  openExactAlarmSettings?: () => Promise<void>;
+}
+
+export type SpeechResult = 'done' | 'stopped' | 'no_voice';
+
+export interface Speech {
+  speakText: (text: string, language: Language, signal?: AbortSignal) => Promise<SpeechResult>;
+}
+
+/** Downloaded files that the system does not purge. */
+export interface FileCache {
+  listFileNames: () => Promise<string[]>;
+  /** Stores the whole file or nothing. */
+  downloadFile: (url: string, fileName: string) => Promise<void>;
+  getFileUri: (fileName: string) => Promise<string>;
+  deleteFile: (fileName: string) => Promise<void>;
+}
+
+export interface VideoHandle {
+  enterFullscreen: () => void;
+}
+
+export interface VideoSurfaceProps {
+  ref: Ref<VideoHandle>;
+  uri: string;
+  label: string;
+  isPlaying: boolean;
+  isMuted: boolean;
+  /** Called when the platform refuses to play without a tap. */
+  onAutoplayBlocked: () => void;
+  onError: () => void;
+}
+
+export interface TimeFieldProps {
+  label: string;
+  /** `HH:mm`. */
+  value: string;
+  /** `value` as the member's locale writes it. */
+  formattedValue: string;
+  colors: { text: string; fill: string };
+  onChange: (value: string) => void;
+}
+
+/** Everything that the app needs from its platform. A capability that a platform lacks is absent. */
+export interface Device {
+  apiUrl: string;
+  fetch: (url: string, init: RequestInit) => Promise<Response>;
+  createUuid: () => string;
+  openStorage: () => Promise<Storage>;
+  secretStore: SecretStore;
+  locale: DeviceLocale;
+  /** Reports a return to the foreground or to a network. Returns a function that unsubscribes. */
+  subscribeToResume: (listener: () => void) => () => void;
+  /** Signals a timer event while the app runs, without interrupting the member's music. */
+  playTimerCue: () => void;
+  playTapFeedback?: () => void;
+  /** Returns a function that lets the screen sleep again. */
+  keepScreenAwake?: () => () => void;
+  /** Makes the platform ask before it closes the app. Returns a function that stops asking. */
+  confirmBeforeClose?: () => () => void;
+  /** Tells screen readers and font selection which language the app shows. */
+  declareLanguage?: (language: Language) => void;
+  alerts?: Alerts;
+  speech?: Speech;
+  fileCache?: FileCache;
+  /** A looping video without controls. */
+  VideoSurface: ComponentType<VideoSurfaceProps>;
+  TimeField: ComponentType<TimeFieldProps>;
+}

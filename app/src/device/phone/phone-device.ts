@@ -1,0 +1,75 @@
+import './intl-polyfills';
+import type { Day } from 'date-fns';
+import { randomUUID } from 'expo-crypto';
+import { impactAsync } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { getCalendars, getLocales } from 'expo-localization';
+import { addNetworkStateListener } from 'expo-network';
+import * as SecureStore from 'expo-secure-store';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { AppState } from 'react-native';
+import type { Device, DeviceLocale, SecretStore } from '../device';
+import { createSpeech } from '../voices';
+import { createPhoneAlerts } from './alerts';
+import { createPhoneFileCache } from './file-cache';
+import { phoneSpeechEngine } from './speech';
+import { openSqlStorage } from './sql-storage';
+import { PhoneTimeField } from './time-field';
+import { createPhoneTimerCue } from './timer-cue';
+import { PhoneVideoSurface } from './video-surface';
+
+const SECRET_KEY = 'credentials';
+const KEEP_AWAKE_TAG = 'player';
+
+const secretStore: SecretStore = {
+  read: () => SecureStore.getItemAsync(SECRET_KEY),
+  write: (secret) =>
+    SecureStore.setItemAsync(SECRET_KEY, secret, { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK }),
+  clear: () => SecureStore.deleteItemAsync(SECRET_KEY),
+};
+
+function readLocale(): DeviceLocale {
+  const locales = getLocales();
+  const [calendar] = getCalendars();
+  return {
+    languageTags: locales.map((locale) => locale.languageTag),
+    // expo-localization numbers Sunday as 1.
+    firstWeekday: ((calendar.firstWeekday ?? 2) - 1) as Day,
+    weightUnit: locales[0].measurementSystem === 'us' ? 'lb' : 'kg',
+    uses24HourClock: calendar.uses24hourClock ?? undefined,
+  };
+}
+
+function subscribeToResume(listener: () => void): () => void {
+  const subscriptions = [
+    AppState.addEventListener('change', (appState) => appState === 'active' && listener()),
+    addNetworkStateListener(({ isConnected }) => isConnected && listener()),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
+function keepScreenAwake(): () => void {
+  void activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+  return () => void deactivateKeepAwake(KEEP_AWAKE_TAG);
+}
+
+export function createPhoneDevice(apiUrl: string | undefined): Device {
+  if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when a phone app is built');
+  return {
+    apiUrl: new URL(apiUrl).origin,
+    fetch: (url, init) => fetch(url, init),
+    createUuid: randomUUID,
+    openStorage: async () => openSqlStorage(await openDatabaseAsync('workout-exercise.db')),
+    secretStore,
+    locale: readLocale(),
+    subscribeToResume,
+    playTimerCue: createPhoneTimerCue(),
+    playTapFeedback: () => void impactAsync(),
+    keepScreenAwake,
+    alerts: createPhoneAlerts(),
+    speech: createSpeech(phoneSpeechEngine),
+    fileCache: createPhoneFileCache(),
+    VideoSurface: PhoneVideoSurface,
+    TimeField: PhoneTimeField,
+  };
+}

@@ -1,0 +1,37 @@
+import type { LocalDate } from '@workout/core/model/local-date';
+import { getPlanState, type Plan, type PlanState } from '@workout/core/model/plan';
+import type { Session } from '@workout/core/model/session';
+import memoizeOne from 'memoize-one';
+import { useToday } from '../../data/clock';
+import { usePlans } from '../../data/plans';
+import type { WithId } from '../../data/records';
+import { useCompletedSessions } from '../../data/sessions';
+
+export interface CalendarDay {
+  /** Oldest first. */
+  sessions: WithId<Session>[];
+  /** The plans that no session has fulfilled. A plan that is done appears as its session. */
+  openPlans: WithId<Plan>[];
+  /** One marker for the sessions, and one for the open plans. */
+  states: PlanState[];
+}
+
+const groupByDate = memoizeOne((sessions: WithId<Session>[], plans: WithId<Plan>[], today: LocalDate) => {
+  const days: Record<LocalDate, CalendarDay> = {};
+  function markDay(date: LocalDate, state: PlanState): CalendarDay {
+    const day = (days[date] ??= { sessions: [], openPlans: [], states: [] });
+    if (!day.states.includes(state)) day.states.push(state);
+    return day;
+  }
+
+  for (const session of sessions) markDay(session.localDate, 'done').sessions.unshift(session);
+  for (const plan of plans) {
+    const state = getPlanState(plan, days[plan.date]?.sessions ?? [], today);
+    if (state !== 'done') markDay(plan.date, state).openPlans.push(plan);
+  }
+  return days;
+});
+
+export function useCalendarDays(): Record<LocalDate, CalendarDay> {
+  return groupByDate(useCompletedSessions(), usePlans(), useToday());
+}

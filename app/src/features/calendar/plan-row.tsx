@@ -1,0 +1,49 @@
+import type { Plan } from '@workout/core/model/plan';
+import { findCoverExerciseId } from '@workout/core/model/workout';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { deletePlan } from '../../data/plans';
+import type { WithId } from '../../data/records';
+import { useWorkout } from '../../data/workouts';
+import { showDialog } from '../../ui/dialog';
+import { ListRow } from '../../ui/list-row';
+import { useLocale } from '../../ui/locale';
+import { Thumbnail } from '../exercises/thumbnail';
+import { useRunAsMember } from '../sign-in/member-action';
+import { useStartWorkout } from '../workouts/start-button';
+
+export function PlanRow({ plan, isMissed }: { plan: WithId<Plan>; isMissed: boolean }): ReactNode {
+  const { formatMessage, formatTime } = useLocale();
+  const runAsMember = useRunAsMember();
+  const startWorkout = useStartWorkout();
+  const workout = useWorkout(plan.workoutId);
+  // A future plan follows a rename of its workout; a past one is history.
+  const title = isMissed ? plan.workoutTitle : (workout?.title ?? plan.workoutTitle);
+  const subtitle =
+    formatMessage(isMissed ? 'plan.state.missed' : 'plan.state.planned') +
+    (plan.time ? ` · ${formatTime(plan.time)}` : '');
+
+  function showActions(): void {
+    showDialog({
+      title,
+      message: subtitle,
+      actions: [
+        ...(workout ? [{ label: formatMessage('workout.start'), onPress: () => startWorkout(workout) }] : []),
+        {
+          label: formatMessage('plan.move'),
+          onPress: () => router.navigate({ pathname: '/plan', params: { id: plan.id } }),
+        },
+        { label: formatMessage('plan.remove'), onPress: () => runAsMember((account) => deletePlan(account, plan.id)) },
+      ],
+    });
+  }
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      leading={<Thumbnail exerciseId={workout && findCoverExerciseId(workout.items)} />}
+      onPress={showActions}
+    />
+  );
+}

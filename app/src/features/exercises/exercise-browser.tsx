@@ -1,0 +1,103 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { EQUIPMENT, MUSCLES, type Equipment, type ExerciseSummary, type Muscle } from '@workout/core/model/exercise';
+import { createSearchIndex, searchExercises } from '@workout/core/model/exercise-search';
+import memoizeOne from 'memoize-one';
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useCatalog } from '../../data/catalog';
+import { Separator } from '../../ui/card';
+import { ChipRow } from '../../ui/chip-row';
+import { useLocale } from '../../ui/locale';
+import { SearchField } from '../../ui/search-field';
+import { EmptyState } from '../../ui/states';
+import { createThemedStyles, GUTTER, RADIUS } from '../../ui/theme';
+import { describeExercise, ExerciseRow } from './exercise-row';
+
+const getSearchIndex = memoizeOne(createSearchIndex);
+
+interface ExerciseBrowserProps {
+  /** If set, pressing a row selects it instead of opening it. */
+  picker?: { selectedIds: readonly string[]; onToggle: (exerciseId: string) => void };
+}
+
+export function ExerciseBrowser({ picker }: ExerciseBrowserProps): ReactNode {
+  const styles = useStyles();
+  const locale = useLocale();
+  const { formatMessage } = locale;
+  const [query, setQuery] = useState('');
+  const [muscles, setMuscles] = useState<Muscle[]>([]);
+  const [equipment, setEquipment] = useState<Equipment[]>([]);
+  const searchIndex = getSearchIndex(useCatalog().exercises, locale.language);
+  const exercises = searchExercises(searchIndex, { query, muscles, equipment });
+
+  const listRef = useRef<FlashListRef<ExerciseSummary>>(null);
+  useLayoutEffect(() => listRef.current?.scrollToTop(), [query, muscles, equipment]);
+
+  function clearFilters(): void {
+    setQuery('');
+    setMuscles([]);
+    setEquipment([]);
+  }
+
+  return (
+    <>
+      <SearchField
+        label={formatMessage('exercises.search', { count: searchIndex.length })}
+        value={query}
+        onChange={setQuery}
+      />
+      <ChipRow
+        anyLabel={formatMessage('exercises.allMuscles')}
+        values={MUSCLES}
+        getLabel={(muscle) => formatMessage(`muscle.${muscle}`)}
+        selection={muscles}
+        onChange={setMuscles}
+      />
+      <ChipRow
+        anyLabel={formatMessage('exercises.anyEquipment')}
+        values={EQUIPMENT}
+        getLabel={(kind) => formatMessage(`equipment.${kind}`)}
+        selection={equipment}
+        onChange={setEquipment}
+      />
+      <View style={styles.list}>
+        <FlashList
+          ref={listRef}
+          data={exercises}
+          keyExtractor={(exercise) => exercise.id}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.content}
+          ListEmptyComponent={
+            <EmptyState
+              icon="search"
+              title={formatMessage('exercises.noMatches')}
+              action={{ label: formatMessage('exercises.clear'), onPress: clearFilters }}
+            />
+          }
+          renderItem={({ item: exercise, index }) => (
+            <View
+              style={[styles.row, index === 0 && styles.firstRow, index === exercises.length - 1 && styles.lastRow]}
+            >
+              {index > 0 && <Separator />}
+              <ExerciseRow
+                exerciseId={exercise.id}
+                subtitle={describeExercise(exercise, locale)}
+                selection={picker && { role: 'checkbox', isSelected: picker.selectedIds.includes(exercise.id) }}
+                onPress={picker && (() => picker.onToggle(exercise.id))}
+              />
+            </View>
+          )}
+        />
+      </View>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  list: { flex: 1, marginTop: 6 },
+  content: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
+  row: { backgroundColor: colors.card },
+  firstRow: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+}));

@@ -1,0 +1,100 @@
+import type { ExerciseSummary } from '@workout/core/model/exercise';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useAppData } from '../../data/app-data';
+import { useExercise, useExerciseGuide } from '../../data/catalog';
+import { savePreference, usePreference } from '../../data/settings';
+import { Button } from '../../ui/button';
+import { Icon } from '../../ui/icon';
+import { useLocale } from '../../ui/locale';
+import { ScrollPage, StackScreen } from '../../ui/screen';
+import { LoadingState, NotFoundScreen } from '../../ui/states';
+import { Tag } from '../../ui/tag';
+import { Text } from '../../ui/text';
+import { createThemedStyles, layout, RADIUS } from '../../ui/theme';
+import { useRunWrite } from '../../ui/toast';
+import { useRunAsMember } from '../sign-in/member-action';
+import { AddToWorkoutSheet } from './add-to-workout-sheet';
+import { DownloadButton } from './download-button';
+import { ExerciseSteps } from './exercise-steps';
+import { ExerciseVideo } from './exercise-video';
+
+function ExerciseTags({ exercise }: { exercise: ExerciseSummary }): ReactNode {
+  const { formatMessage } = useLocale();
+  const gear = exercise.needs.length > 0 ? exercise.needs : [exercise.equipment];
+  return (
+    <View style={layout.wrappingRow}>
+      <Tag isAccented label={formatMessage(`muscle.${exercise.primaryMuscle}`)} />
+      {exercise.secondaryMuscles.map((muscle) => (
+        <Tag key={muscle} label={formatMessage(`muscle.${muscle}`)} />
+      ))}
+      {gear.map((kind) => (
+        <Tag key={kind} label={formatMessage(`equipment.${kind}`)} />
+      ))}
+      <Tag label={formatMessage(`difficulty.${exercise.difficulty}`)} />
+    </View>
+  );
+}
+
+function ExerciseGuide({ exerciseId }: { exerciseId: string }): ReactNode {
+  const styles = useStyles();
+  const { language, formatMessage } = useLocale();
+  const guide = useExerciseGuide(exerciseId);
+  if (!guide) return <LoadingState />;
+  return (
+    <>
+      <ExerciseSteps steps={guide.instructions[language]} />
+      <View style={styles.mistake}>
+        <View style={layout.row}>
+          <Icon name="warning" color="accentText" size={18} />
+          <Text role="heading" variant="strong">
+            {formatMessage('exercise.commonMistake')}
+          </Text>
+        </View>
+        <Text>{guide.commonMistake[language]}</Text>
+      </View>
+    </>
+  );
+}
+
+export function ExerciseScreen(): ReactNode {
+  const data = useAppData();
+  const runWrite = useRunWrite();
+  const runAsMember = useRunAsMember();
+  const { language, formatMessage } = useLocale();
+  const exercise = useExercise(useLocalSearchParams<{ id: string }>().id);
+  const isMuted = usePreference('isDetailMuted') ?? false;
+  const [isAdding, setIsAdding] = useState(false);
+  if (!exercise) return <NotFoundScreen />;
+
+  return (
+    <StackScreen
+      surface="card"
+      headerAction={<DownloadButton exercise={exercise} />}
+      footer={
+        !exercise.isRetired && (
+          <Button label={formatMessage('exercise.addToWorkout')} onPress={() => runAsMember(() => setIsAdding(true))} />
+        )
+      }
+    >
+      <ScrollPage>
+        <ExerciseVideo
+          exercise={exercise}
+          isMuted={isMuted}
+          onMutedChange={(value) => runWrite(() => savePreference(data, 'isDetailMuted', value))}
+        />
+        <Text role="heading" variant="title">
+          {exercise.names[language]}
+        </Text>
+        <ExerciseTags exercise={exercise} />
+        <ExerciseGuide exerciseId={exercise.id} />
+      </ScrollPage>
+      {isAdding && <AddToWorkoutSheet exercise={exercise} onClose={() => setIsAdding(false)} />}
+    </StackScreen>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  mistake: { gap: 4, padding: 14, borderRadius: RADIUS.control + 2, borderWidth: 1, borderColor: colors.border },
+}));

@@ -1,0 +1,140 @@
+import { selectItem, type ActiveItem, type ActiveSession } from '@workout/core/model/active-session';
+import { isCompleted } from '@workout/core/model/session';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useActiveSession } from '../../data/active-session';
+import { useAccountRecords, useAppData } from '../../data/app-data';
+import { useExercise } from '../../data/catalog';
+import { savePreference, usePreference } from '../../data/settings';
+import { Button, IconButton } from '../../ui/button';
+import { useLocale } from '../../ui/locale';
+import { ScrollPage, StackScreen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { useRunWrite } from '../../ui/toast';
+import { Touchable } from '../../ui/touchable';
+import { useExerciseNames } from '../exercises/exercise-row';
+import { ExerciseVideo } from '../exercises/exercise-video';
+import { useWorkoutFacts } from '../workouts/workout-facts';
+import { MainButton } from './main-button';
+import { ProgressSegments, SessionTitle } from './session-progress';
+import { SetTable } from './set-table';
+import { TimerPanel } from './timer-panel';
+import { useAlertPermission } from './use-alert-permission';
+import { useEndSession } from './use-end-session';
+import { useSessionUpdate } from './use-session-update';
+import { useSetEntries } from './use-set-entries';
+import { VoiceToggle } from './voice-toggle';
+
+interface PlayerProps {
+  session: ActiveSession;
+  item: ActiveItem;
+}
+
+function ExerciseHeading({ session, item }: PlayerProps): ReactNode {
+  const { formatMessage } = useLocale();
+  const { describeItem } = useWorkoutFacts();
+  const getExerciseName = useExerciseNames();
+  const updateSession = useSessionUpdate(session.id);
+  const itemIndex = session.currentItemIndex;
+  const { target } = item;
+  return (
+    <View style={styles.heading}>
+      <Touchable role="link" onPress={() => router.navigate(`/exercise/${target.exerciseId}`)} style={styles.name}>
+        <Text role="heading" variant="heading">
+          {getExerciseName(target.exerciseId)}
+        </Text>
+        <Text variant="caption" color="mutedText">
+          {describeItem(target)}
+        </Text>
+      </Touchable>
+      <IconButton
+        icon="back"
+        label={formatMessage('player.previousExercise')}
+        isDisabled={itemIndex === 0}
+        onPress={() => updateSession((current) => selectItem(current, itemIndex - 1))}
+      />
+      <IconButton
+        icon="forward"
+        label={formatMessage('player.nextExercise')}
+        isDisabled={itemIndex === session.items.length - 1}
+        onPress={() => updateSession((current) => selectItem(current, itemIndex + 1))}
+      />
+    </View>
+  );
+}
+
+function Player({ session, item }: PlayerProps): ReactNode {
+  const data = useAppData();
+  const runWrite = useRunWrite();
+  const { formatMessage } = useLocale();
+  const exercise = useExercise(item.target.exerciseId);
+  const isSoundOn = usePreference('isPlayerSoundOn') ?? false;
+  const entries = useSetEntries(session, item);
+  const { requestFinish, requestDiscard } = useEndSession(session);
+  useAlertPermission();
+  useEffect(() => data.device.keepScreenAwake?.(), [data]);
+
+  return (
+    <StackScreen
+      surface="card"
+      title={<SessionTitle session={session} />}
+      onClose={requestDiscard}
+      headerAction={
+        <Button
+          variant="link"
+          label={formatMessage('player.finish')}
+          onPress={requestFinish}
+          style={styles.finishButton}
+        />
+      }
+      footer={
+        <>
+          {session.timer && <TimerPanel session={session} />}
+          <MainButton session={session} item={item} entries={entries} onFinish={requestFinish} />
+        </>
+      }
+    >
+      <ProgressSegments items={session.items} />
+      <ScrollPage>
+        {exercise && (
+          <ExerciseVideo
+            exercise={exercise}
+            isMuted={!isSoundOn}
+            onMutedChange={(isMuted) => runWrite(() => savePreference(data, 'isPlayerSoundOn', !isMuted))}
+          />
+        )}
+        <ExerciseHeading session={session} item={item} />
+        <SetTable item={item} weightMode={exercise?.weightMode ?? 'total'} entries={entries} />
+        <VoiceToggle />
+      </ScrollPage>
+    </StackScreen>
+  );
+}
+
+/** Leaves when the session ends, whether here, in another tab or by its timeout. */
+export function PlayerScreen(): ReactNode {
+  const session = useActiveSession();
+  const [sessionId] = useState(session?.id ?? '');
+  const hasCompleted = useAccountRecords(({ session: sessions }) => {
+    const record = sessions[sessionId];
+    return record !== undefined && isCompleted(record);
+  });
+  const isActive = session?.id === sessionId;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (hasCompleted) router.replace({ pathname: `/session/${sessionId}`, params: { isNew: 'true' } });
+      else if (!isActive) router.dismissTo('/workouts');
+    }, [hasCompleted, isActive, sessionId]),
+  );
+
+  const item = session?.items[session.currentItemIndex];
+  return isActive && item && <Player session={session} item={item} />;
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', marginRight: -8 },
+  name: { flex: 1 },
+  finishButton: { paddingHorizontal: 10 },
+});

@@ -1,0 +1,187 @@
+import type { ActiveItem } from '@workout/core/model/active-session';
+import type { WeightMode } from '@workout/core/model/exercise';
+import { formatRange } from '@workout/core/model/fields';
+import { LOG_LIMITS } from '@workout/core/model/session';
+import { WEIGHT_RANGE } from '@workout/core/model/weight';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useAppData } from '../../data/app-data';
+import { saveSetting, useWeightUnit } from '../../data/settings';
+import { Icon } from '../../ui/icon';
+import { useLocale } from '../../ui/locale';
+import { Text } from '../../ui/text';
+import { FieldError, Input } from '../../ui/text-field';
+import { createThemedStyles, MIN_TARGET_SIZE, RADIUS } from '../../ui/theme';
+import { useRunWrite } from '../../ui/toast';
+import { Touchable } from '../../ui/touchable';
+import { getCountField, parseSetEntry } from './set-entry';
+import { formatSet } from './set-format';
+import type { SetEntries } from './use-set-entries';
+
+interface SetTableProps {
+  item: ActiveItem;
+  weightMode: WeightMode;
+  entries: SetEntries;
+}
+
+function HeaderRow({
+  countField,
+  weightMode,
+}: {
+  countField: 'reps' | 'durationSec';
+  weightMode: WeightMode;
+}): ReactNode {
+  const styles = useStyles();
+  const data = useAppData();
+  const runWrite = useRunWrite();
+  const { formatMessage } = useLocale();
+  const unit = useWeightUnit();
+  const otherUnit = unit === 'kg' ? 'lb' : 'kg';
+  return (
+    <View style={styles.headerRow}>
+      <Text variant="overline" color="mutedText" numberOfLines={1} style={styles.numberCell}>
+        {formatMessage('player.column.set')}
+      </Text>
+      <Text variant="overline" color="mutedText" style={styles.previousCell}>
+        {formatMessage('player.column.previous')}
+      </Text>
+      {weightMode !== 'none' && (
+        <Touchable
+          aria-label={formatMessage('player.switchUnit', { unit: formatMessage(`unit.${otherUnit}`) })}
+          onPress={() => runWrite(() => saveSetting(data, 'units', otherUnit))}
+          style={styles.unitButton}
+        >
+          <Text variant="overline" color="accentText" style={styles.valueCell}>
+            {formatMessage(`player.column.${weightMode}`, { unit: formatMessage(`unit.${unit}`) })}
+          </Text>
+        </Touchable>
+      )}
+      <Text variant="overline" color="mutedText" style={styles.valueCell}>
+        {formatMessage(`player.column.${countField}`)}
+      </Text>
+      <View style={styles.checkCell} />
+    </View>
+  );
+}
+
+function SetRow({ item, weightMode, entries, setIndex }: SetTableProps & { setIndex: number }): ReactNode {
+  const styles = useStyles();
+  const locale = useLocale();
+  const { formatMessage } = locale;
+  const preferredUnit = useWeightUnit();
+  const entry = entries.getEntry(setIndex);
+  const { invalidField } = parseSetEntry(entry);
+  const previousSet = entries.previousSets[setIndex];
+  const isLogged = item.sets[setIndex] !== null;
+  const isCurrent = item.sets.indexOf(null) === setIndex;
+  const inputStyle = [styles.valueCell, styles.input, isCurrent && styles.currentInput, isLogged && styles.loggedInput];
+  const number = setIndex + 1;
+
+  return (
+    <View>
+      <View style={[styles.row, isLogged && styles.loggedRow]}>
+        <Text variant="strong" style={styles.numberCell}>
+          {number}
+        </Text>
+        <Text variant="caption" color="mutedText" style={styles.previousCell}>
+          {previousSet ? formatSet(previousSet, locale) : '–'}
+        </Text>
+        {weightMode !== 'none' && (
+          <View>
+            <Input
+              label={formatMessage('player.input.weight', { number })}
+              value={entry.weightText}
+              placeholder="–"
+              inputMode="decimal"
+              selectTextOnFocus
+              isInvalid={invalidField === 'weight'}
+              onChangeText={(weightText) => entries.changeEntry(setIndex, { weightText })}
+              style={inputStyle}
+            />
+            {entry.unit !== preferredUnit && (
+              <Text variant="tag" color="mutedText" style={[styles.valueCell, styles.unitSuffix]}>
+                {formatMessage(`unit.${entry.unit}`)}
+              </Text>
+            )}
+          </View>
+        )}
+        <Input
+          label={formatMessage(`player.input.${entry.countField}`, { number })}
+          value={entry.countText}
+          inputMode="numeric"
+          selectTextOnFocus
+          isInvalid={invalidField === 'count'}
+          onChangeText={(countText) => entries.changeEntry(setIndex, { countText })}
+          style={inputStyle}
+        />
+        <Touchable
+          role="checkbox"
+          aria-checked={isLogged}
+          aria-label={formatMessage('player.setDone', { number })}
+          onPress={() => (isLogged ? entries.undoEntry(setIndex) : entries.logEntry(setIndex))}
+          style={[styles.checkCell, styles.check, isLogged && styles.loggedCheck]}
+        >
+          <Icon name="check" color={isLogged ? 'onStrong' : 'mutedText'} />
+        </Touchable>
+      </View>
+      {invalidField === 'weight' && (
+        <FieldError message={formatMessage('player.invalidWeight', { range: formatRange(WEIGHT_RANGE) })} />
+      )}
+      {invalidField === 'count' && (
+        <FieldError
+          message={formatMessage('player.invalidCount', { range: formatRange(LOG_LIMITS[entry.countField]) })}
+        />
+      )}
+    </View>
+  );
+}
+
+export function SetTable(props: SetTableProps): ReactNode {
+  return (
+    <View style={useStyles().table}>
+      <HeaderRow countField={getCountField(props.item)} weightMode={props.weightMode} />
+      {props.item.sets.map((_, setIndex) => (
+        <SetRow key={setIndex} {...props} setIndex={setIndex} />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  table: { gap: 2, marginTop: -10 },
+  headerRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: MIN_TARGET_SIZE,
+    marginBottom: -6,
+    paddingRight: 6,
+    zIndex: 1,
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    padding: 6,
+    paddingLeft: 0,
+    borderRadius: RADIUS.control + 2,
+  },
+  loggedRow: { backgroundColor: colors.successFill },
+  numberCell: { width: 44, textAlign: 'center' },
+  previousCell: { flex: 1, textAlign: 'center' },
+  valueCell: { width: 72, textAlign: 'center' },
+  checkCell: { width: MIN_TARGET_SIZE },
+  unitButton: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
+  unitSuffix: { position: 'absolute', bottom: -4, pointerEvents: 'none' },
+  input: { paddingHorizontal: 0, fontSize: 19, fontWeight: '700', fontVariant: ['tabular-nums'] },
+  currentInput: { borderColor: colors.text, backgroundColor: 'transparent' },
+  loggedInput: { backgroundColor: 'transparent' },
+  check: {
+    height: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.fill,
+  },
+  loggedCheck: { backgroundColor: colors.success },
+}));

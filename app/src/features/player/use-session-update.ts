@@ -1,0 +1,7 @@
+import { updateActiveSession, type SessionUpdate } from '../../data/active-session';
+import { useRunAsMember } from '../sign-in/member-action';
+
+export function useSessionUpdate(sessionId: string): (update: SessionUpdate) => void {
+  const runAsMember = useRunAsMember();
+  return (update) => runAsMember((account) => updateActiveSession(account, sessionId, update));
+}

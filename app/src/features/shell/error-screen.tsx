@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useLocale } from '../../ui/locale';
+import { EmptyState } from '../../ui/states';
+import { createThemedStyles } from '../../ui/theme';
+
+export function ErrorScreen({ retry }: { retry: () => unknown }): ReactNode {
+  const { formatMessage } = useLocale();
+  return (
+    <View style={useStyles().screen}>
+      <EmptyState
+        icon="warning"
+        title={formatMessage('error.title')}
+        message={formatMessage('error.message')}
+        action={{ label: formatMessage('common.retry'), onPress: retry }}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, justifyContent: 'center', backgroundColor: colors.background },
+}));

@@ -1,0 +1,30 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { useDevice } from '../../data/app-data';
+import { useSelectedLanguage } from '../../data/settings';
+import { DialogHost } from '../../ui/dialog';
+import { createLocale, LocaleContext } from '../../ui/locale';
+import { useColors } from '../../ui/theme';
+import { ToastHost } from '../../ui/toast';
+import { SessionTimers } from '../player/session-timers';
+
+/** Puts the tabs below a screen that a link opened, so that Back leads into the app. */
+export const ROUTER_SETTINGS = { anchor: '(tabs)' };
+
+export function RootLayout(): ReactNode {
+  const colors = useColors();
+  const device = useDevice();
+  const language = useSelectedLanguage();
+  useEffect(() => device.declareLanguage?.(language), [device, language]);
+
+  return (
+    <LocaleContext value={createLocale(language, device.locale)}>
+      <StatusBar style="auto" />
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+      <SessionTimers />
+      <DialogHost />
+      <ToastHost />
+    </LocaleContext>
+  );
+}

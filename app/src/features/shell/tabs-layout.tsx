@@ -1,0 +1,69 @@
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../../ui/icon';
+import { useLocale } from '../../ui/locale';
+import { Text } from '../../ui/text';
+import { createThemedStyles, MAX_COLUMN_WIDTH } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { SessionBanner } from '../player/session-banner';
+import { SyncProblemBadge } from '../profile/sync-status';
+
+const TABS = [
+  { routeName: 'index', section: 'exercises' },
+  { routeName: 'workouts', section: 'workouts' },
+  { routeName: 'calendar', section: 'calendar' },
+  { routeName: 'profile', section: 'profile' },
+] as const;
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const styles = useStyles();
+  const { formatMessage } = useLocale();
+  return (
+    <View style={styles.container}>
+      <View style={styles.column}>
+        <SessionBanner />
+      </View>
+      <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        <View role="tablist" style={[styles.column, styles.tabs]}>
+          {TABS.map(({ routeName, section }) => {
+            const isSelected = state.routes[state.index]?.name === routeName;
+            const color = isSelected ? 'accentText' : 'mutedText';
+            return (
+              <Touchable
+                key={routeName}
+                role="tab"
+                aria-selected={isSelected}
+                onPress={() => navigation.navigate(routeName)}
+                style={styles.tab}
+              >
+                <View>
+                  <Icon name={section} color={color} size={23} />
+                  {section === 'profile' && <SyncProblemBadge />}
+                </View>
+                <Text variant="tag" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.label}>
+                  {formatMessage(`${section}.title`)}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+export function TabsLayout(): ReactNode {
+  return (
+    <Tabs backBehavior="history" screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { backgroundColor: colors.background },
+  column: { width: '100%', maxWidth: MAX_COLUMN_WIDTH, alignSelf: 'center' },
+  bar: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  tabs: { flexDirection: 'row' },
+  tab: { flex: 1, minHeight: 58, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  label: { fontSize: 11, fontWeight: '500' },
+}));

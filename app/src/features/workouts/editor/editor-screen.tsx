@@ -1,0 +1,131 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { createDefaultItem, WORKOUT_LIMITS, type WorkoutItem } from '@workout/core/model/workout';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useFieldArray, useForm, useFormState } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { useCatalog } from '../../../data/catalog';
+import { saveWorkout, useWorkout, type WorkoutContent } from '../../../data/workouts';
+import { Button } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { FormField } from '../../../ui/form-field';
+import { useLocale } from '../../../ui/locale';
+import { ReorderableList } from '../../../ui/reorderable-list';
+import { StackScreen } from '../../../ui/screen';
+import { FieldError } from '../../../ui/text-field';
+import { useRunAsMember } from '../../sign-in/member-action';
+import { DeleteWorkoutButton } from '../delete-workout-button';
+import { EditorFormSchema, toItemFormValues } from './editor-form';
+import { ExercisePicker } from './exercise-picker';
+import { ItemCard } from './item-card';
+import { useLeaveGuard } from './use-leave-guard';
+
+export default function EditorScreen(): ReactNode {
+  const params = useLocalSearchParams<{ id?: string; exerciseId?: string }>();
+  const { formatMessage } = useLocale();
+  const { exercisesById } = useCatalog();
+  const runAsMember = useRunAsMember();
+  const workout = useWorkout(params.id);
+  const [isPicking, setIsPicking] = useState(false);
+  const [isFinished, setIsFinished] = useState(false);
+
+  function createItems(exerciseIds: string[]): WorkoutItem[] {
+    return exerciseIds.flatMap((id) => exercisesById.get(id) ?? []).map(createDefaultItem);
+  }
+
+  const initialItems = workout?.items ?? createItems(params.exerciseId ? [params.exerciseId] : []);
+  const { control, handleSubmit } = useForm({
+    defaultValues: { title: workout?.title ?? '', items: initialItems.map(toItemFormValues) },
+    resolver: valibotResolver(EditorFormSchema),
+  });
+  const { fields, append, move, remove } = useFieldArray({ control, name: 'items' });
+  const { isDirty, errors } = useFormState({ control });
+
+  useLeaveGuard(isDirty && !isFinished);
+  // Navigates in an effect, because the guard is lifted only by the render that precedes it.
+  useEffect(() => {
+    if (isFinished) router.dismissTo('/workouts');
+  }, [isFinished]);
+
+  function saveContent(content: WorkoutContent): void {
+    runAsMember((account) => saveWorkout(account, content, params.id).then(() => setIsFinished(true)));
+  }
+
+  const remainingItemCount = WORKOUT_LIMITS.items.max - fields.length;
+  return (
+    <StackScreen
+      title={formatMessage(workout ? 'editor.title' : 'workouts.new')}
+      headerAction={
+        workout && !workout.readyMade && <DeleteWorkoutButton workout={workout} onDeleted={() => setIsFinished(true)} />
+      }
+      footer={
+        <>
+          {errors.items && (
+            <FieldError
+              message={formatMessage(
+                fields.length === 0 ? 'editor.itemRange' : 'editor.fixErrors',
+                WORKOUT_LIMITS.items,
+              )}
+            />
+          )}
+          <Button
+            label={formatMessage('common.save')}
+            isDisabled={isFinished}
+            onPress={() => void handleSubmit(saveContent)()}
+          />
+        </>
+      }
+    >
+      <ReorderableList
+        items={fields}
+        onMove={move}
+        header={
+          <Card style={styles.nameCard}>
+            <FormField
+              control={control}
+              name="title"
+              label={formatMessage('editor.name')}
+              placeholder={formatMessage('editor.namePlaceholder')}
+              formatError={() => formatMessage('common.lengthRange', WORKOUT_LIMITS.title)}
+              enterKeyHint="done"
+            />
+          </Card>
+        }
+        renderItem={(item, index, onDragStart) => (
+          <ItemCard
+            control={control}
+            exerciseId={item.exerciseId}
+            index={index}
+            isLast={index === fields.length - 1}
+            onDragStart={onDragStart}
+            onMove={move}
+            onRemove={remove}
+          />
+        )}
+        footer={
+          <Button
+            variant="secondary"
+            icon="add"
+            label={formatMessage(remainingItemCount > 0 ? 'editor.addExercises' : 'workout.full', {
+              count: fields.length,
+            })}
+            isDisabled={remainingItemCount === 0}
+            onPress={() => setIsPicking(true)}
+          />
+        }
+      />
+      {isPicking && (
+        <ExercisePicker
+          maxCount={remainingItemCount}
+          onClose={() => setIsPicking(false)}
+          onPick={(exerciseIds) => {
+            append(createItems(exerciseIds).map(toItemFormValues), { shouldFocus: false });
+            setIsPicking(false);
+          }}
+        />
+      )}
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({ nameCard: { padding: 12, marginBottom: 12 } });

@@ -1,0 +1,107 @@
+import { formatRange } from '@workout/core/model/fields';
+import { WORKOUT_LIMITS } from '@workout/core/model/workout';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { FormField } from '../../../ui/form-field';
+import { useLocale } from '../../../ui/locale';
+import { DragHandle } from '../../../ui/reorderable-list';
+import { SegmentedControl } from '../../../ui/segmented-control';
+import { Text } from '../../../ui/text';
+import { layout } from '../../../ui/theme';
+import { useExerciseNames } from '../../exercises/exercise-row';
+import { Thumbnail } from '../../exercises/thumbnail';
+import type { EditorControl } from './editor-form';
+
+const MEASURES = ['reps', 'durationSec'] as const;
+
+interface ItemCardProps {
+  control: EditorControl;
+  exerciseId: string;
+  index: number;
+  isLast: boolean;
+  onDragStart: () => void;
+  onMove: (fromIndex: number, toIndex: number) => void;
+  onRemove: (index: number) => void;
+}
+
+export function ItemCard({
+  control,
+  exerciseId,
+  index,
+  isLast,
+  onDragStart,
+  onMove,
+  onRemove,
+}: ItemCardProps): ReactNode {
+  const { formatMessage } = useLocale();
+  const name = useExerciseNames()(exerciseId);
+  const { field: measure } = useController({ control, name: `items.${index}.measure` });
+
+  return (
+    <View role="group" aria-label={name}>
+      <Card style={styles.card}>
+        <View style={layout.row}>
+          <Thumbnail exerciseId={exerciseId} size={48} />
+          <Text variant="strong" style={layout.fill}>
+            {name}
+          </Text>
+          <DragHandle onDragStart={onDragStart} />
+        </View>
+        <View style={styles.fields}>
+          {(['sets', measure.value, 'restSec'] as const).map((fieldName) => (
+            <View key={fieldName} style={layout.fill}>
+              <FormField
+                control={control}
+                name={`items.${index}.${fieldName}`}
+                label={formatMessage(`editor.${fieldName}`)}
+                formatError={() => formatRange(WORKOUT_LIMITS[fieldName])}
+                inputMode="numeric"
+                selectTextOnFocus
+                style={styles.input}
+              />
+            </View>
+          ))}
+        </View>
+        <View style={styles.actions}>
+          <View style={layout.fill}>
+            <SegmentedControl
+              label={formatMessage('editor.measure')}
+              values={MEASURES}
+              getLabel={(value) => formatMessage(`editor.measure.${value}`)}
+              selectedValue={measure.value}
+              onChange={measure.onChange}
+            />
+          </View>
+          <IconButton
+            icon="up"
+            label={formatMessage('editor.moveUp')}
+            isDisabled={index === 0}
+            onPress={() => onMove(index, index - 1)}
+          />
+          <IconButton
+            icon="down"
+            label={formatMessage('editor.moveDown')}
+            isDisabled={isLast}
+            onPress={() => onMove(index, index + 1)}
+          />
+          <IconButton
+            icon="delete"
+            color="mutedText"
+            label={formatMessage('editor.remove')}
+            onPress={() => onRemove(index)}
+          />
+        </View>
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 12, paddingTop: 8, gap: 6, marginBottom: 12 },
+  fields: { flexDirection: 'row', gap: 8 },
+  input: { textAlign: 'center', fontWeight: '600' },
+  actions: { flexDirection: 'row', marginTop: 2 },
+});

@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { getActiveSession, startActiveSession } from '../../data/active-session';
+import { useAccountRecords } from '../../data/app-data';
+import type { ListedWorkout } from '../../data/workouts';
+import { Button } from '../../ui/button';
+import { showDialog } from '../../ui/dialog';
+import { useLocale } from '../../ui/locale';
+import { useRunAsMember } from '../sign-in/member-action';
+
+function openPlayer(): void {
+  router.navigate('/player');
+}
+
+export function useStartWorkout(): (workout: ListedWorkout) => void {
+  const runAsMember = useRunAsMember();
+  const { formatMessage } = useLocale();
+  return function startWorkout(workout) {
+    runAsMember(async (account) => {
+      await startActiveSession(account, workout);
+      const session = getActiveSession(account);
+      if (!session || session.workoutId === workout.id) return openPlayer();
+      showDialog({
+        title: formatMessage('player.alreadyRunning', { title: session.workoutTitle }),
+        message: formatMessage('player.alreadyRunningHint'),
+        actions: [
+          { label: formatMessage('player.resume'), onPress: openPlayer },
+          { label: formatMessage('common.cancel') },
+        ],
+      });
+    });
+  };
+}
+
+export function StartButton({ workout }: { workout: ListedWorkout }): ReactNode {
+  const { formatMessage } = useLocale();
+  const startWorkout = useStartWorkout();
+  const isInProgress = useAccountRecords((records) => records.local.activeSession?.workoutId === workout.id);
+  return (
+    <Button
+      icon="play"
+      label={formatMessage(isInProgress ? 'player.resume' : 'workout.start')}
+      onPress={() => startWorkout(workout)}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export { EditorRoute as default } from '../features/workouts/editor/editor-route';

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { createThemedStyles, MIN_TARGET_SIZE, RADIUS, useColors, type ColorName } from './theme';
+import { Touchable } from './touchable';
+
+const CONTENT_COLORS = { primary: 'onStrong', secondary: 'text', link: 'accentText' } as const;
+type ButtonVariant = keyof typeof CONTENT_COLORS;
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  isBusy?: boolean;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isBusy,
+  isDisabled,
+  style,
+}: ButtonProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const color = CONTENT_COLORS[variant];
+  return (
+    <Touchable
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
+      onPress={onPress}
+      style={[styles.button, styles[variant], style]}
+    >
+      {isBusy ? <ActivityIndicator color={colors[color]} /> : icon && <Icon name={icon} color={color} size={19} />}
+      <Text variant="strong" color={color} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface IconButtonProps {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  color?: ColorName;
+  isDisabled?: boolean;
+}
+
+export function IconButton({ label, icon, onPress, color, isDisabled }: IconButtonProps): ReactNode {
+  return (
+    <Touchable aria-label={label} disabled={isDisabled} onPress={onPress} style={useStyles().iconButton}>
+      <Icon name={icon} color={color} />
+    </Touchable>
+  );
+}
+
+const FILLED_BUTTON = { minHeight: 52, paddingHorizontal: 16, paddingVertical: 8, borderRadius: RADIUS.control + 2 };
+
+const useStyles = createThemedStyles((colors) => ({
+  button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  primary: { ...FILLED_BUTTON, backgroundColor: colors.accent },
+  secondary: { ...FILLED_BUTTON, backgroundColor: colors.strongFill },
+  link: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE },
+  label: { flexShrink: 1, textAlign: 'center' },
+  iconButton: { width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
+}));

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import { create } from 'zustand';
+import { Button } from './button';
+import { Sheet } from './sheet';
+import { Text } from './text';
+import { layout } from './theme';
+
+interface Dialog {
+  title: string;
+  message?: string;
+  /** The first is the primary action. Each closes the dialog. */
+  actions: { label: string; onPress?: () => void }[];
+}
+
+const useOpenDialog = create<Dialog | null>(() => null);
+
+/** Replaces `Alert.alert`, which does nothing in a browser. */
+export function showDialog(dialog: Dialog): void {
+  Keyboard.dismiss();
+  useOpenDialog.setState(dialog, true);
+}
+
+function closeDialog(): void {
+  useOpenDialog.setState(null, true);
+}
+
+export function DialogHost(): ReactNode {
+  const dialog = useOpenDialog();
+  if (!dialog) return null;
+  return (
+    <Sheet title={dialog.title} onClose={closeDialog}>
+      <View style={layout.page}>
+        {dialog.message !== undefined && <Text color="mutedText">{dialog.message}</Text>}
+        {dialog.actions.map(({ label, onPress }, index) => (
+          <Button
+            key={label}
+            label={label}
+            variant={index === 0 ? 'primary' : 'secondary'}
+            onPress={() => {
+              closeDialog();
+              onPress?.();
+            }}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

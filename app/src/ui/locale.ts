@@ -1,0 +1,39 @@
+import { createIntl, createIntlCache } from '@formatjs/intl';
+import { MESSAGES, type MessageId } from '@workout/core/messages/messages';
+import type { Language } from '@workout/core/model/language';
+import type { LocalDate } from '@workout/core/model/local-date';
+import { createContext, use } from 'react';
+import type { DeviceLocale } from '../device/device';
+
+export interface Locale {
+  language: Language;
+  formatMessage: (id: MessageId, values?: Record<string, string | number>) => string;
+  /** Never groups digits, so that the result is also valid input. */
+  formatNumber: (value: number) => string;
+  formatDate: (date: LocalDate, options: Intl.DateTimeFormatOptions) => string;
+  /** @param time `HH:mm`. */
+  formatTime: (time: string) => string;
+}
+
+export function createLocale(language: Language, deviceLocale: DeviceLocale): Locale {
+  // The device's region refines the formats of its own language: en-GB writes "8 January".
+  const regionalTag = deviceLocale.languageTags.find((tag) => tag.startsWith(`${language}-`));
+  const intl = createIntl({ locale: regionalTag ?? language, messages: MESSAGES[language] }, createIntlCache());
+  const hourCycle = deviceLocale.uses24HourClock ? 'h23' : undefined;
+  return {
+    language,
+    formatMessage: (id, values) => intl.formatMessage({ id }, values),
+    formatNumber: (value) => intl.formatNumber(value, { useGrouping: false, maximumFractionDigits: 2 }),
+    // Formatters are cached, and would keep the time zone in which they were created; UTC avoids that.
+    formatDate: (date, options) => intl.formatDate(new Date(`${date}T00:00Z`), { ...options, timeZone: 'UTC' }),
+    formatTime: (time) => intl.formatTime(new Date(`2000-01-01T${time}Z`), { hourCycle, timeZone: 'UTC' }),
+  };
+}
+
+export const LocaleContext = createContext<Locale | null>(null);
+
+export function useLocale(): Locale {
+  const locale = use(LocaleContext);
+  if (!locale) throw new Error('useLocale must be called below a LocaleContext provider');
+  return locale;
+}

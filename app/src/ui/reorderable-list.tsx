@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Icon } from './icon';
+import { GUTTER, layout, MIN_TARGET_SIZE } from './theme';
+import { Touchable } from './touchable';
+
+// In a browser, the list's own scroll gesture handler would capture the pointer and freeze the drag.
+const PLATFORM_PROPS = Platform.select({ web: { enabled: false } });
+
+/** Hidden from screen readers and the keyboard, which reorder with buttons. */
+export function DragHandle({ onDragStart }: { onDragStart: () => void }): ReactNode {
+  return (
+    <Touchable aria-hidden tabIndex={-1} testID="drag-handle" onPressIn={onDragStart} style={styles.handle}>
+      <Icon name="drag" color="mutedText" />
+    </Touchable>
+  );
+}
+
+interface ReorderableListProps<Item> {
+  items: Item[];
+  header: ReactElement;
+  footer: ReactElement;
+  renderItem: (item: Item, index: number, onDragStart: () => void) => ReactNode;
+  onMove: (fromIndex: number, toIndex: number) => void;
+}
+
+export function ReorderableList<Item extends { id: string }>({
+  items,
+  header,
+  footer,
+  renderItem,
+  onMove,
+}: ReorderableListProps<Item>): ReactNode {
+  return (
+    <GestureHandlerRootView style={layout.fill}>
+      <DraggableFlatList
+        {...PLATFORM_PROPS}
+        data={items}
+        keyExtractor={(item) => item.id}
+        // The list's own `getIndex` is stale during the render that follows a move.
+        renderItem={({ item, drag }) => renderItem(item, items.indexOf(item), drag)}
+        onDragEnd={({ from, to }) => onMove(from, to)}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        keyboardShouldPersistTaps="handled"
+        // On Android, a clipped text input loses its focus.
+        removeClippedSubviews={false}
+        containerStyle={layout.fill}
+        contentContainerStyle={styles.content}
+      />
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 8 },
+  handle: {
+    width: MIN_TARGET_SIZE,
+    height: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    touchAction: 'none',
+  },
+});

@@ -1,0 +1,114 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { useLocale } from './locale';
+import { goBack } from './navigation';
+import { Text } from './text';
+import { createThemedStyles, GUTTER, layout, MAX_COLUMN_WIDTH, MIN_TARGET_SIZE } from './theme';
+
+/** The root of a tab. The tab bar covers the bottom inset. */
+export function TabScreen({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.background, { paddingTop: insets.top }]}>
+      <View style={styles.column}>
+        <Text role="heading" variant="largeTitle" style={styles.largeTitle}>
+          {title}
+        </Text>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+interface StackScreenProps {
+  children: ReactNode;
+  /** A string is shown as the heading. */
+  title?: ReactNode;
+  /** Replaces the back button with a close button. */
+  onClose?: () => void;
+  headerAction?: ReactNode;
+  /** Stays under the thumb, and above the keyboard. */
+  footer?: ReactNode;
+  surface?: 'background' | 'card';
+}
+
+export function StackScreen({
+  children,
+  title,
+  onClose,
+  headerAction,
+  footer,
+  surface = 'background',
+}: StackScreenProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { formatMessage } = useLocale();
+  return (
+    // Android draws edge to edge, so it does not resize the window for the keyboard either.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles[surface]}>
+      <View style={[styles.column, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+        <View style={styles.header}>
+          {onClose ? (
+            <IconButton icon="close" label={formatMessage('common.close')} onPress={onClose} />
+          ) : (
+            <IconButton icon="back" label={formatMessage('common.back')} onPress={goBack} />
+          )}
+          <View style={layout.fill}>
+            {typeof title === 'string' ? (
+              <Text role="heading" variant="strong" numberOfLines={1} style={layout.centeredText}>
+                {title}
+              </Text>
+            ) : (
+              title
+            )}
+          </View>
+          <View style={styles.headerAction}>{headerAction}</View>
+        </View>
+        <View style={layout.fill}>{children}</View>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+export function ScrollPage({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.page}>
+      {children}
+    </ScrollView>
+  );
+}
+
+export function SectionHeader({ title, action }: { title: string; action?: ReactNode }): ReactNode {
+  return (
+    <View style={useStyles().sectionHeader}>
+      <Text role="heading" variant="heading" style={layout.shrink}>
+        {title}
+      </Text>
+      {action}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  background: { flex: 1, backgroundColor: colors.background },
+  card: { flex: 1, backgroundColor: colors.card },
+  column: { flex: 1, width: '100%', maxWidth: MAX_COLUMN_WIDTH, alignSelf: 'center' },
+  largeTitle: { paddingHorizontal: GUTTER, paddingTop: 20, paddingBottom: 8 },
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: 6 },
+  headerAction: { flexDirection: 'row', minWidth: MIN_TARGET_SIZE },
+  footer: { paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: GUTTER, gap: 10 },
+  sectionHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+    minHeight: MIN_TARGET_SIZE,
+    marginBottom: -6,
+  },
+}));

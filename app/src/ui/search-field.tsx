@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconButton } from './button';
+import { Icon } from './icon';
+import { useLocale } from './locale';
+import { Input } from './text-field';
+import { createThemedStyles, GUTTER, MIN_TARGET_SIZE } from './theme';
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+}
+
+export function SearchField({ label, value, onChange }: SearchFieldProps): ReactNode {
+  const styles = useStyles();
+  const { formatMessage } = useLocale();
+  return (
+    <View style={styles.container}>
+      <Input
+        role="searchbox"
+        label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChange}
+        maxLength={200}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={styles.input}
+      />
+      <View style={styles.icon}>
+        <Icon name="search" color="mutedText" size={19} />
+      </View>
+      {value !== '' && (
+        <View style={styles.clearButton}>
+          <IconButton
+            icon="close"
+            color="mutedText"
+            label={formatMessage('common.clearSearch')}
+            onPress={() => onChange('')}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { justifyContent: 'center', marginHorizontal: GUTTER, marginVertical: 4 },
+  input: { paddingLeft: 38, paddingRight: MIN_TARGET_SIZE, fontSize: 16, backgroundColor: colors.strongFill },
+  icon: { position: 'absolute', left: 12, pointerEvents: 'none' },
+  clearButton: { position: 'absolute', right: 0 },
+}));

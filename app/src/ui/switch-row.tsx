@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, Switch, View } from 'react-native';
+import { Text } from './text';
+import { layout, MIN_TARGET_SIZE, useColors } from './theme';
+
+interface SwitchRowProps {
+  label: string;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+  /** Shown between the label and the switch. */
+  children?: ReactNode;
+}
+
+export function SwitchRow({ label, isOn, onChange, children }: SwitchRowProps): ReactNode {
+  const colors = useColors();
+  const browserProps = Platform.select({ web: { activeThumbColor: colors.onStrong, style: styles.browserSwitch } });
+  return (
+    <View style={[layout.row, styles.row]}>
+      <Text aria-hidden variant="strong" style={layout.fill}>
+        {label}
+      </Text>
+      {children}
+      <Switch
+        {...browserProps}
+        aria-label={label}
+        value={isOn}
+        onValueChange={onChange}
+        thumbColor={colors.onStrong}
+        trackColor={{ true: colors.accent, false: colors.mutedText }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ row: { minHeight: MIN_TARGET_SIZE, gap: 12 }, browserSwitch: { height: 26 } });
