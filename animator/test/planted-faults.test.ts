@@ -42,21 +42,35 @@ function moveFromStanding(...poses: Pose[]) {
   });
 }
 
-// prettier-ignore
 const FAULTS: [fault: string, check: string, id: string, changes: PoseChanges][] = [
   ['a grip out of reach', 'unreachable target', 'barbell-back-squat', { arms: { target: [0.9, 0, 0] } }],
-  ['a goal that its parameter cannot meet', 'unmet goal', 'dumbbell-curl', { goals: { 'neck.flexion': placeLandmark('head', 'y', 2) } }],
+  [
+    'a goal that its parameter cannot meet',
+    'unmet goal',
+    'dumbbell-curl',
+    { goals: { 'neck.flexion': placeLandmark('head', 'y', 2) } },
+  ],
   ['feet that drift', 'sliding', 'barbell-back-squat', { legs: { target: [0.28, 0, 0.075], isSliding: true } }],
   ['hands that drift', 'sliding', 'push-up', { arms: { target: [0.34, 0, 0.38], isSliding: true } }],
   ['hands in the floor', 'sinking', 'push-up', { arms: { target: [0.29, -0.03, 0.38] } }],
   ['hips off the bench', 'hovering', 'barbell-bench-press', { pelvis: { y: 0.6 } }],
-  ['a bar behind the heels', 'balance at rest', 'barbell-back-squat', { goals: { 'pelvis.z': keepOverMidFoot('backRack', -0.17) } }],
+  [
+    'a bar behind the heels',
+    'balance at rest',
+    'barbell-back-squat',
+    { goals: { 'pelvis.z': keepOverMidFoot('backRack', -0.17) } },
+  ],
   ['a swing that falls over', 'balance in motion', 'kettlebell-swing', { pelvis: { z: 0.6 } }],
   ['a bar through the chest', 'gear in body', 'barbell-bench-press', { arms: { target: [0.37, -0.04, 0] } }],
   ['hips through the pad', 'soft gear in body', 'barbell-bench-press', { pelvis: { y: 0.48 } }],
   ['hips through the ball', 'ball in body', 'stability-ball-crunch', { pelvis: { y: 0.5 } }],
   ['a forearm through the trunk', 'body in body', 'dumbbell-curl', { arms: { flexion: 0, rotation: -85, elbow: 90 } }],
-  ['dumbbells through each other', 'weight in obstacle', 'incline-dumbbell-press', { arms: { target: [0.11, 0.4, 0] } }],
+  [
+    'dumbbells through each other',
+    'weight in obstacle',
+    'incline-dumbbell-press',
+    { arms: { target: [0.11, 0.4, 0] } },
+  ],
   ['hands beside the bar', 'grip gap', 'pull-up', { arms: { target: [0.33, 2.3, 0.05] } }],
   ['hands across the bar', 'grip angle', 'pull-up', { arms: { thumb: 'backward' } }],
   ['an over-bent elbow', 'joint range elbowFlexion', 'dumbbell-curl', { arms: { elbow: 165 } }],

@@ -20,7 +20,7 @@ export interface CheckResult extends Reading {
 }
 
 /** Negative within the range. */
-export function measureExcess(value: number, [minimum, maximum]: Range): number {
+function measureExcess(value: number, [minimum, maximum]: Range): number {
   return Number.isNaN(value) ? Infinity : Math.max(minimum - value, value - maximum);
 }
 
@@ -49,8 +49,9 @@ export function formatResult(result: CheckResult): string {
   const { check, subject, value, unit, limit, measuredRange, frameIndex, bodyName } = result;
   const formatNumber = (number: number): string =>
     Math.abs(number) === Infinity ? '' : number.toFixed(unit === 'm' ? 3 : 0);
-  const limitText = limit.some(Number.isFinite)
-    ? `${formatNumber(value)} ${unit}, limit ${limit.map(formatNumber).join('..')}, at ${(frameIndex / FRAMES_PER_SECOND).toFixed(2)} s, `
-    : '';
-  return `${isViolation(result) ? '✗' : ' '} ${bodyName}: ${check}${subject ? ` (${subject})` : ''}: ${limitText}measured ${measuredRange.map(formatNumber).join('..')}`;
+  const formatRange = (range: Range): string => range.map(formatNumber).join('..');
+  const seconds = (frameIndex / FRAMES_PER_SECOND).toFixed(2);
+  const title = `${isViolation(result) ? '✗' : ' '} ${bodyName}: ${check}${subject ? ` (${subject})` : ''}`;
+  const comparison = `${formatNumber(value)} ${unit}, limit ${formatRange(limit)}, at ${seconds} s, `;
+  return `${title}: ${limit.some(Number.isFinite) ? comparison : ''}measured ${formatRange(measuredRange)}`;
 }

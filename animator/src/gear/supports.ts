@@ -74,10 +74,10 @@ export function createMat(): Gear {
     const centers = [start, peak]
       .flatMap((skeleton) => PART_NAMES.flatMap((part) => getSpheres(skeleton, part)))
       .map(({ center }) => center);
-    const bounds = new Box3().setFromPoints(centers.filter(({ y }) => y < 0.35));
+    const bounds = new Box3().setFromPoints(centers.filter(({ y }) => y < 0.25));
     const size = bounds.getSize(toVector([0, 0, 0]));
     const matSize: Triple =
-      size.x > size.z ? [Math.max(size.x + 0.25, 1.5), 0.008, 0.7] : [0.7, 0.008, Math.max(size.z + 0.25, 1.5)];
+      size.x > size.z ? [Math.max(size.x + 0.32, 1.5), 0.008, 0.7] : [0.7, 0.008, Math.max(size.z + 0.32, 1.5)];
     return {
       fixedParts: [
         buildBox(bounds.getCenter(size).setY(-0.004), matSize, { name: 'mat', material: 'mat', cornerRadius: 0.003 }),

@@ -24,9 +24,9 @@ function selectFrames({ frames, peakIndex }: Animation, frameCount?: number): Fr
 }
 
 function createLabel(text: string, width: number): Buffer {
-  return Buffer.from(
-    `<svg width="${width}" height="${LABEL_HEIGHT}"><rect width="100%" height="100%" fill="#eee"/><text x="6" y="16" font-family="sans-serif" font-size="15">${text}</text></svg>`,
-  );
+  const background = '<rect width="100%" height="100%" fill="#eee"/>';
+  const caption = `<text x="6" y="16" font-family="sans-serif" font-size="15">${text}</text>`;
+  return Buffer.from(`<svg width="${width}" height="${LABEL_HEIGHT}">${background}${caption}</svg>`);
 }
 
 /** Returns the bytes of a PNG image with one row per motion. */

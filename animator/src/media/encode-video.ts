@@ -17,7 +17,7 @@ function listArguments(soundPath: string, videoPath: string): string[] {
     '-r', `${FRAMES_PER_SECOND}`, '-i', 'pipe:0',
     '-f', 'f32le', '-ar', `${SAMPLE_RATE}`, '-ac', '1', '-i', soundPath,
     // One thread, because clips are encoded in parallel.
-    '-c:v', 'libx264', '-profile:v', 'main', '-level', '3.1', '-preset', 'faster', '-crf', '24', '-threads', '1',
+    '-c:v', 'libx264', '-profile:v', 'main', '-level', '3.1', '-preset', 'veryfast', '-crf', '24', '-threads', '1',
     '-g', '600', '-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'bt709', '-color_range', 'tv',
     '-c:a', 'aac', '-b:a', '40k',
     '-movflags', '+faststart', '-fflags', '+bitexact', videoPath,

@@ -3,7 +3,7 @@ import type { Animation } from '../motion/animate';
 import type { MotionDefinition } from '../motion/motion';
 import { listSoundCues } from './sound-cues';
 
-/** Raise this after a change to `sculpt`, `render` or `media` that alters the output; every clip is then rendered again. */
+/** Raise this when a change to `sculpt`, `render` or `media` alters the output: every clip is rendered again. */
 const RENDERER_VERSION = 1;
 
 /** Rounds away differences that no pixel would show. */

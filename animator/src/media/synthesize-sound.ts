@@ -5,11 +5,11 @@ export const SAMPLE_RATE = 48_000;
 
 /** A breath is noise through two resonances that glide: up and thin on the way in, down and full on the way out. */
 const BREATHS = {
-  inhale: { resonances: [950, 1900], glide: 1.2, peakTime: 0.5, gain: 0.1 },
-  exhale: { resonances: [620, 1250], glide: 0.78, peakTime: 0.2, gain: 0.26 },
+  inhale: { resonances: [950, 1900], glide: 1.2, peakTime: 0.5, gain: 0.16 },
+  exhale: { resonances: [620, 1250], glide: 0.78, peakTime: 0.2, gain: 0.4 },
 };
 /** A fifth apart, in hertz. */
-const TONES = { highTone: { frequency: 587.33, gain: 0.13 }, lowTone: { frequency: 392, gain: 0.11 } };
+const TONES = { highTone: { frequency: 587.33, gain: 0.18 }, lowTone: { frequency: 392, gain: 0.15 } };
 
 /** Seeded, so that a clip has the same bytes in every run. */
 function createNoise(): () => number {

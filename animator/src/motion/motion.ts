@@ -32,7 +32,7 @@ export interface MotionDefinition {
   rules?: Rule[];
   /** For each measure whose family rule `rules` replaces, the reason why this exercise differs. */
   ruleExceptions?: Partial<Record<MeasureName, string>>;
-  /** Default: the peak, from a camera that depends on the id. */
+  /** Default: the peak, from the camera that shows more of the primary muscles. */
   thumbnail?: { pose?: 'start' | 'middle' | 'peak'; cameraIndex?: 0 | 1 };
 }
 

@@ -36,7 +36,7 @@ const EASINGS: Record<Easing, (time: number) => number> = {
 };
 
 /** Weights are rounded to this many steps, so that the way back finds the samples of the way out. */
-const WEIGHT_STEP_COUNT = 1000;
+const WEIGHT_STEP_COUNT = 500;
 const INHALATION_STEP_COUNT = 6;
 
 /** The greatest distance between a joint of `first` and the same joint of `second`. */

@@ -54,7 +54,7 @@ export function createSequence(start: Pose, phases: Phase[]): Timeline {
 export function createRep(
   start: Pose,
   end: Pose,
-  { firstPhase, via = [], concentricSeconds = 1.1 }: RepOptions,
+  { firstPhase, via = [], concentricSeconds = 1 }: RepOptions,
 ): Timeline {
   // At a ratio of exactly 2:3, every second concentric frame is also an eccentric one and is rendered once.
   const beatSeconds = Math.floor((concentricSeconds * FRAMES_PER_SECOND) / 2) / FRAMES_PER_SECOND;

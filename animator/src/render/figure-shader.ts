@@ -44,6 +44,7 @@ const HAIR_COLOR = createColor(0.085, 0.085, 0.09);
 const SHOE_COLOR = createColor(0.045, 0.05, 0.06);
 const SHOE_TRIM_COLOR = createColor(0.8, 0.8, 0.8);
 
+const FACE_HALF_HEIGHT = 0.08;
 const HEM_DEPTH = 0.012;
 const FIBER_FREQUENCY = 820;
 /** One period of the irregular stripes of muscle fibres. */
@@ -72,11 +73,37 @@ function computeHighlightDepths(
   return depths;
 }
 
-/** The shader's inputs, interleaved by vertex. */
+export interface FigureAttributes {
+  /** Interleaved by vertex. */
+  values: Float32Array;
+  /** For each triangle, a bit for each attribute that can affect its colour; the others need no interpolation. */
+  activeMasks: Int32Array;
+}
+
+/** Stands in for an attribute outside a triangle's mask: far outside every region. */
+export const INACTIVE_VALUE = -1;
+/** A region this far from all corners of a triangle does not reach it, even with an antialiased edge. */
+const REGION_REACH = 0.01;
+
+function computeActiveMask(channels: Float32Array[], first: number, second: number, third: number): number {
+  let mask = (1 << FIBER) | (1 << CAVITY);
+  // Only the greatest border channel is drawn, so one that is below another at every corner is hidden.
+  let borderFloor = -REGION_REACH;
+  for (const values of channels.slice(0, BORDER_CHANNEL_COUNT))
+    borderFloor = Math.max(borderFloor, Math.min(values[first]!, values[second]!, values[third]!));
+  channels.forEach((values, channel) => {
+    const threshold = channel < BORDER_CHANNEL_COUNT ? borderFloor : -REGION_REACH;
+    const maximum = Math.max(values[first]!, values[second]!, values[third]!);
+    if (channel === EYE_Y && maximum > -FACE_HALF_HEIGHT) mask |= (1 << EYE_X) | (1 << EYE_Y);
+    else if (channel !== EYE_X && maximum >= threshold) mask |= 1 << channel;
+  });
+  return mask;
+}
+
 export function createFigureAttributes(
   { mesh, body }: Figure,
   { primaryMuscles, secondaryMuscles = [] }: Highlights,
-): Float32Array {
+): FigureAttributes {
   const { positions, fibers } = mesh;
   const eyeCenterX = body.name === 'woman' ? 0.029 : 0.031;
   const primary = primaryMuscles.flatMap((selection) => MUSCLES[selection]);
@@ -109,7 +136,11 @@ export function createFigureAttributes(
     for (let vertex = 0; vertex < values.length; vertex++)
       attributes[vertex * ATTRIBUTE_COUNT + channel] = values[vertex]!;
   });
-  return attributes;
+  const { indices } = mesh;
+  const activeMasks = new Int32Array(indices.length / 3).map((_, triangle) =>
+    computeActiveMask(channels, indices[triangle * 3]!, indices[triangle * 3 + 1]!, indices[triangle * 3 + 2]!),
+  );
+  return { values: attributes, activeMasks };
 }
 
 /** Brightness of the eye, lashes, brow and mouth, at an offset from the centre of the eye. */
@@ -146,7 +177,7 @@ function shadeSkin(values: Float64Array, pixelSize: number, surface: SurfaceSamp
     const contrast = smoothstep(0.002, 0.008, depth) * smoothstep(3, 1.4, pixelSize * FIBER_FREQUENCY);
     brightness *= 1 + stripe * contrast * (values[PRIMARY]! > 0 ? 0.22 : 0.12);
   }
-  if (values[EYE_X]! < 0.03 && Math.abs(values[EYE_Y]!) < 0.08)
+  if (values[EYE_X]! < 0.03 && Math.abs(values[EYE_Y]!) < FACE_HALF_HEIGHT)
     brightness *= computeFaceBrightness(values[EYE_X]!, values[EYE_Y]!);
   blendColor(surface, TENDON_COLOR, 1, brightness);
   if (depth <= -0.002) return;
@@ -177,7 +208,8 @@ function shadeCloth(values: Float64Array, pixelSize: number, surface: SurfaceSam
 export function shadeFigure(values: Float64Array, pixelSize: number, surface: SurfaceSample): void {
   surface.specular = 0.16;
   surface.openness = clamp(1 + values[CAVITY]! * 110, 0.5, 1.08);
-  shadeSkin(values, pixelSize, surface);
+  const isCovered = values[CLOTH]! > pixelSize || values[HAIR]! > pixelSize || values[SHOE]! > pixelSize;
+  if (!isCovered) shadeSkin(values, pixelSize, surface);
   if (values[CLOTH]! > -pixelSize) shadeCloth(values, pixelSize, surface);
   if (values[HAIR]! > -pixelSize) {
     paintRegion(surface, HAIR_COLOR, values[HAIR]!, pixelSize);

@@ -43,13 +43,17 @@ function listCorners(part: Part): BoundingSphere[] {
   );
 }
 
+function isCarriedWeight({ mass, shape, isFixed }: Part): boolean {
+  return !isFixed && (mass !== undefined || (shape.kind === 'cylinder' && shape.profile !== 'plain'));
+}
+
 function listSubjectSpheres({ skeleton, parts }: Frame): BoundingSphere[] {
   return [
     ...PART_NAMES.flatMap((part) => getSpheres(skeleton, part)),
     { center: getLandmark(skeleton, 'head'), radius: 0.125 },
     { center: getLandmark(skeleton, 'leftFingertips'), radius: 0 },
     { center: getLandmark(skeleton, 'rightFingertips'), radius: 0 },
-    ...parts.filter((part) => part.mass).flatMap(listCorners),
+    ...parts.filter(isCarriedWeight).flatMap(listCorners),
   ];
 }
 

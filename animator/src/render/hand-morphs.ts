@@ -25,7 +25,7 @@ function locateJoints(shape: HandShape | 'bind', hand: Transform, side: Side): V
 function createPhalanges(bindJoints: Vector3[], posedJoints: Vector3[]): Phalanx[] {
   let rotation = new Quaternion();
   return [0, 1, 2].map((index) => {
-    const bindSegment = new Line3(bindJoints[index]!, bindJoints[index + 1]!);
+    const bindSegment = new Line3(bindJoints[index], bindJoints[index + 1]);
     // Accumulated joint by joint, because a fingertip turns through more than 180 degrees.
     const carriedDirection = getDirection(bindSegment.start, bindSegment.end).applyQuaternion(rotation);
     rotation = new Quaternion()

@@ -1,7 +1,7 @@
 import { hypot, smoothstep } from '../math/scalar';
 import { offsetPoint } from '../math/vector';
 import { LIGHT_DIRECTION } from './camera';
-import { ATTRIBUTE_COUNT, shadeFigure } from './figure-shader';
+import { ATTRIBUTE_COUNT, INACTIVE_VALUE, shadeFigure, type FigureAttributes } from './figure-shader';
 import { FIGURE_MATERIAL_INDEX, GEAR_MATERIALS, getMaterialIndex, type SurfaceSample } from './materials';
 import { VERTEX_STRIDE, type RasterTarget } from './rasterizer';
 import { AMBIENT_FIELD, NORMAL_FIELD, SCREEN_FIELD, SHADOW_FIELD, type SceneBuffer } from './scene-buffer';
@@ -11,7 +11,7 @@ export interface ShadingInputs {
   scene: SceneBuffer;
   visibility: RasterTarget;
   shadowDepths: Float32Array;
-  figureAttributes: Float32Array;
+  figureAttributes: FigureAttributes;
   focalLength: number;
   /** RGB. Holds the floor beforehand and the finished image afterwards. */
   pixels: Uint8Array;
@@ -32,7 +32,8 @@ const GAMMA_TABLE = Float32Array.from({ length: 4096 }, (_, index) => 255 * (ind
 
 // Reused for every pixel.
 const vertexValues = new Float64Array(VERTEX_STRIDE);
-const attributeValues = new Float64Array(ATTRIBUTE_COUNT);
+const attributeValues = new Float64Array(ATTRIBUTE_COUNT).fill(INACTIVE_VALUE);
+let previousMask = 0;
 const surface: SurfaceSample = { specular: 0.5, openness: 0.5, red: 0.5, green: 0.5, blue: 0.5 };
 const colorSums = new Float64Array(3);
 
@@ -52,33 +53,44 @@ function interpolateTriangle(
   const first = indices[triangleOffset]!;
   const second = indices[triangleOffset + 1]!;
   const third = indices[triangleOffset + 2]!;
-  const originX = vertices[first * VERTEX_STRIDE]!;
-  const originY = vertices[first * VERTEX_STRIDE + 1]!;
-  const secondX = vertices[second * VERTEX_STRIDE]! - originX;
-  const secondY = vertices[second * VERTEX_STRIDE + 1]! - originY;
-  const thirdX = vertices[third * VERTEX_STRIDE]! - originX;
-  const thirdY = vertices[third * VERTEX_STRIDE + 1]! - originY;
+  const firstOffset = first * VERTEX_STRIDE;
+  const secondOffset = second * VERTEX_STRIDE;
+  const thirdOffset = third * VERTEX_STRIDE;
+  const originX = vertices[firstOffset]!;
+  const originY = vertices[firstOffset + 1]!;
+  const secondX = vertices[secondOffset]! - originX;
+  const secondY = vertices[secondOffset + 1]! - originY;
+  const thirdX = vertices[thirdOffset]! - originX;
+  const thirdY = vertices[thirdOffset + 1]! - originY;
   const x = column + visibility.sampleOffsets[sample]! - originX;
   const y = row + (sample + 0.5) / SAMPLE_COUNT - originY;
   const inverseArea = 1 / (secondX * thirdY - secondY * thirdX);
   const secondWeight = (x * thirdY - y * thirdX) * inverseArea;
   const thirdWeight = (secondX * y - secondY * x) * inverseArea;
   const firstWeight = 1 - secondWeight - thirdWeight;
-  const isFigure = scene.materialIndices[first] === FIGURE_MATERIAL_INDEX;
-  for (let pass = isFigure ? 0 : 1; pass < 2; pass++) {
-    const source = pass === 0 ? figureAttributes : vertices;
-    const output = pass === 0 ? attributeValues : vertexValues;
-    const stride = output.length;
-    const firstOffset = first * stride;
-    const secondOffset = second * stride;
-    const thirdOffset = third * stride;
-    for (let field = 0; field < stride; field++) {
-      output[field] =
-        source[firstOffset + field]! * firstWeight +
-        source[secondOffset + field]! * secondWeight +
-        source[thirdOffset + field]! * thirdWeight;
-    }
+  // Fields 0 and 1, the pixel's position, are known.
+  for (let field = 2; field < vertexValues.length; field++) {
+    vertexValues[field] =
+      vertices[firstOffset + field]! * firstWeight +
+      vertices[secondOffset + field]! * secondWeight +
+      vertices[thirdOffset + field]! * thirdWeight;
   }
+  if (scene.materialIndices[first] !== FIGURE_MATERIAL_INDEX) return;
+
+  const { values, activeMasks } = figureAttributes;
+  const stride = attributeValues.length;
+  const mask = activeMasks[(triangleOffset / 3) | 0]!;
+  for (let remaining = mask | previousMask; remaining !== 0; remaining &= remaining - 1) {
+    const bit = remaining & -remaining;
+    const field = 31 - Math.clz32(bit);
+    attributeValues[field] =
+      mask & bit
+        ? values[first * stride + field]! * firstWeight +
+          values[second * stride + field]! * secondWeight +
+          values[third * stride + field]! * thirdWeight
+        : INACTIVE_VALUE;
+  }
+  previousMask = mask;
 }
 
 function shadeGear(materialIndex: number, reflectionY: number): void {
@@ -98,7 +110,7 @@ function shadeGear(materialIndex: number, reflectionY: number): void {
 /** Lights the interpolated point with a warm key, a cool fill and a rim light, and adds it to `colorSums`. */
 function addLitColor({ shadowDepths, focalLength }: ShadingInputs, materialIndex: number, sampleCount: number): void {
   const inverseLength =
-    1 / hypot(vertexValues[NORMAL_FIELD]!, vertexValues[NORMAL_FIELD + 1]!, vertexValues[NORMAL_FIELD + 2]!);
+    1 / hypot(vertexValues[NORMAL_FIELD]!, vertexValues[NORMAL_FIELD + 1]!, vertexValues[NORMAL_FIELD + 2]);
   const normalX = vertexValues[NORMAL_FIELD]! * inverseLength;
   const normalY = vertexValues[NORMAL_FIELD + 1]! * inverseLength;
   const normalZ = vertexValues[NORMAL_FIELD + 2]! * inverseLength;
@@ -167,7 +179,9 @@ function shadePixel(inputs: ShadingInputs, column: number, row: number): void {
     let mergedCount = 1;
     for (let other = sample + 1; other < firstSample + SAMPLE_COUNT; other++) {
       if (Math.abs(depths[other]! - depth) >= depth * depth * MERGE_DISTANCE) continue;
-      if (scene.materialIndices[scene.indices[triangleOffsets[other]!]!] !== materialIndex) continue;
+      const otherOffset = triangleOffsets[other]!;
+      if (otherOffset !== triangleOffset && scene.materialIndices[scene.indices[otherOffset]!] !== materialIndex)
+        continue;
       depths[other] = 0;
       mergedCount++;
     }

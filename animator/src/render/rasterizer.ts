@@ -48,7 +48,8 @@ export function rasterizeTriangles(
   indices: Uint32Array,
 ): void {
   const { width, height, sampleOffsets, depths, triangleOffsets, rowStarts, rowEnds } = target;
-  const sampleCount = sampleOffsets.length;
+  const sampleCount = sampleOffsets.length | 0;
+  const lineHeight = 1 / sampleCount;
   const sampleShift = Math.log2(sampleCount) | 0;
   for (let triangleOffset = 0; triangleOffset < indices.length; triangleOffset += 3) {
     const first = indices[triangleOffset]! * VERTEX_STRIDE + fieldOffset;
@@ -85,7 +86,7 @@ export function rasterizeTriangles(
     const depthPerY = thirdDepth * secondX - secondDepth * thirdX;
 
     for (let line = firstLine; line < endLine; line++) {
-      const y = (line + 0.5) / sampleCount;
+      const y = (line + 0.5) * lineHeight;
       const sample = line & (sampleCount - 1);
       const sampleX = sampleOffsets[sample]!;
       const longColumn = Math.ceil(topX + (y - topY) * longSlope - sampleX) | 0;
@@ -98,7 +99,7 @@ export function rasterizeTriangles(
       if (startColumn < rowStarts[row]!) rowStarts[row] = startColumn;
       if (endColumn > rowEnds[row]!) rowEnds[row] = endColumn - 1;
       let depth = originDepth + (startColumn + sampleX - originX) * depthPerX + (y - originY) * depthPerY;
-      let index = (row * width + startColumn) * sampleCount + sample;
+      let index = ((row * width + startColumn) << sampleShift) + sample;
       for (let column = startColumn; column < endColumn; column++, index += sampleCount, depth += depthPerX) {
         if (depth <= depths[index]!) continue;
         depths[index] = depth;

@@ -12,6 +12,16 @@ export function sampleShadowMap(depths: Float32Array, u: number, v: number, dept
   const fractionU = u - 1.5 - column;
   const fractionV = v - 1.5 - row;
   const biasedDepth = depth + DEPTH_BIAS;
+  // Away from a shadow's edge the four corners agree, and the other texels need not be read.
+  const firstRow = row * SHADOW_MAP_SIZE + column;
+  const lastRow = firstRow + 3 * SHADOW_MAP_SIZE;
+  if (
+    depths[firstRow]! < biasedDepth &&
+    depths[firstRow + 3]! < biasedDepth &&
+    depths[lastRow]! < biasedDepth &&
+    depths[lastRow + 3]! < biasedDepth
+  )
+    return 1;
   let litArea = 0;
   for (let line = 0; line < 4; line++) {
     const offset = (row + line) * SHADOW_MAP_SIZE + column;

@@ -42,7 +42,7 @@ type FieldsOfEither<First, Second> =
   (Partial<First> & { [Field in keyof Second]?: never }) | (Partial<Second> & { [Field in keyof First]?: never });
 
 export type ArmChanges = Partial<ArmDetails> & FieldsOfEither<ArmAngles, ArmTarget<Direction>>;
-export type LegChanges = { axes?: Axes } & FieldsOfEither<LegAngles, LegTarget>;
+type LegChanges = { axes?: Axes } & FieldsOfEither<LegAngles, LegTarget>;
 
 export interface PoseChanges {
   pelvis?: Partial<PelvisPose>;
@@ -160,7 +160,7 @@ function changeLeg(base: LegPose, changes: LegChanges | undefined, coordinateSid
     ...(mode === base.mode ? base : defaults),
     ...changes,
     ...resolveTarget(changes, coordinateSide),
-  } as LegPose;
+  };
 }
 
 /** When a goal on both limbs passes to one of them, it rests only that side's hand or foot. */

@@ -105,13 +105,13 @@ export type LegPose = AngleLeg | TargetLeg;
 
 /**
  * A number of the pose that the solver may change. A limb's `x`, `y` and `z` are those of its target;
- * `reach` scales the target's y and z together, which moves the hand away from its anchor at a constant width.
+ * `reach` scales the target's y and z together, which moves it away from its anchor at a constant width.
  */
 export type Parameter =
   | `pelvis.${keyof PelvisPose}`
   | `${'spine' | 'neck'}.${keyof SpinePose}`
   | `${'arms' | Sided<'arm'>}.${Axis | 'reach' | keyof ArmAngles}`
-  | `${'legs' | Sided<'leg'>}.${Axis | keyof LegAngles | 'heelRaise'}`;
+  | `${'legs' | Sided<'leg'>}.${Axis | 'reach' | keyof LegAngles | 'heelRaise'}`;
 
 export type Goal =
   | { kind: 'joint'; subject: 'elbow' | 'knee' | Sided<'elbow' | 'knee'>; value: number }

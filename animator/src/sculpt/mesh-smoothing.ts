@@ -50,7 +50,7 @@ export function computeNormals(surface: Surface, smoothingIterationCount: number
   }
   const normals = smoothAttribute(surface, sums, smoothingIterationCount);
   for (let offset = 0; offset < normals.length; offset += 3) {
-    const length = hypot(normals[offset]!, normals[offset + 1]!, normals[offset + 2]!) || 1;
+    const length = hypot(normals[offset]!, normals[offset + 1]!, normals[offset + 2]) || 1;
     for (let axis = 0; axis < 3; axis++) normals[offset + axis]! /= length;
   }
   return normals;

@@ -80,6 +80,21 @@ function simplifySurface(
   )[0];
 }
 
+/** Orders triangles in horizontal bands, so that the renderer's memory accesses stay close together. */
+function sortTriangles({ positions, indices }: Surface): Uint32Array {
+  const triangles = Array.from({ length: indices.length / 3 }, (_, triangle) => {
+    const offset = indices[triangle * 3]! * 3;
+    return {
+      corners: [...indices.subarray(triangle * 3, triangle * 3 + 3)],
+      x: positions[offset]!,
+      band: Math.floor(positions[offset + 1]! / 0.03),
+    };
+  });
+  return Uint32Array.from(
+    triangles.sort((first, second) => first.band - second.band || first.x - second.x).flatMap(({ corners }) => corners),
+  );
+}
+
 export async function sculptFigure(body: Body): Promise<FigureMesh> {
   const field = createBodyField(body);
   const rawSurface = extractSurface(field.measureDistance);
@@ -104,7 +119,7 @@ export async function sculptFigure(body: Body): Promise<FigureMesh> {
     { values: armShares, weight: 2 },
     { values: legShares, weight: 2 },
   ];
-  const indices = simplifySurface(
+  const simplifiedIndices = simplifySurface(
     surface,
     [
       ...deformationChannels,
@@ -115,6 +130,7 @@ export async function sculptFigure(body: Body): Promise<FigureMesh> {
     ],
     TRIANGLE_COUNT,
   );
+  const indices = sortTriangles({ ...surface, indices: simplifiedIndices });
   const shadowChannels = deformationChannels.map(({ values, weight }) => ({ values, weight: weight / 50 }));
   const shadowIndices = simplifySurface({ ...surface, indices }, shadowChannels, SHADOW_TRIANGLE_COUNT);
 

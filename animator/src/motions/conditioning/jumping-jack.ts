@@ -44,4 +44,5 @@ export default defineMotion({
   contacts: ['foot'],
   isBallistic: true,
   rules: [reachRange('armElevation', [155, 180])],
+  thumbnail: { pose: 'middle', cameraIndex: 0 },
 });

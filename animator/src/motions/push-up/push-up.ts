@@ -5,7 +5,7 @@ const top = derivePose(HIGH_PLANK, { arms: { target: [0.29, 0, 0.38], elbowDirec
 const bottom = derivePose(top, { arms: { retraction: 10 }, goals: { 'pelvis.pitch': restPart('chest', 0.08) } });
 
 export default defineMotion({
-  timeline: createRep(top, bottom, { firstPhase: 'eccentric', concentricSeconds: 1 }),
+  timeline: createRep(top, bottom, { firstPhase: 'eccentric' }),
   primaryMuscles: ['chest'],
   secondaryMuscles: ['triceps', 'frontDelts', 'abs'],
   cameras: [

@@ -13,8 +13,8 @@ export default defineMotion({
   secondaryMuscles: ['rotatorCuff', 'traps'],
   cameras: [
     { azimuth: 28, elevation: 10 },
-    { azimuth: 148, elevation: 16 },
+    { azimuth: 135, elevation: 24 },
   ],
   contacts: ['foot'],
-  thumbnail: { cameraIndex: 0 },
+  thumbnail: { pose: 'middle' },
 });

@@ -43,4 +43,5 @@ export default defineMotion({
   ],
   contacts: ['foot'],
   rules: [reachRange('hipAboveKnee', [-0.1, 0.02]), keepWithin('gripAheadOfMidFoot', [-0.04, 0.04])],
+  thumbnail: { cameraIndex: 0 },
 });

@@ -28,5 +28,5 @@ export default defineMotion({
     { azimuth: 152, elevation: 8 },
   ],
   contacts: ['foot', 'pelvis'],
-  thumbnail: { pose: 'middle', cameraIndex: 1 },
+  thumbnail: { pose: 'middle' },
 });

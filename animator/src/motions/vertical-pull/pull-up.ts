@@ -35,5 +35,4 @@ export default defineMotion({
     { azimuth: 165, elevation: 4 },
   ],
   contacts: ['hand'],
-  thumbnail: { cameraIndex: 1 },
 });
