@@ -6,6 +6,7 @@ interface Environment {
   databaseUrl: string;
   serverPort: number;
   appPort: number;
+  chromiumPath: string | undefined;
 }
 
 /** Returns the settings for development and tests, from the process environment and then from `.env`. */
@@ -18,5 +19,6 @@ export function loadEnvironment(): Environment {
     databaseUrl: process.env.DATABASE_URL ?? 'postgres://localhost:5432/workout_exercise',
     serverPort: Number(process.env.PORT ?? 3000),
     appPort: Number(process.env.APP_PORT ?? 8081),
+    chromiumPath: process.env.CHROMIUM_PATH,
   };
 }

@@ -18,6 +18,7 @@ await build({
   platform: 'node',
   format: 'esm',
   charset: 'utf8',
+  sourcemap: true,
   // The workspaces are TypeScript and get bundled; packages load from node_modules.
   external: Object.keys(serverPackage.dependencies).filter((name) => !name.startsWith('@workout/')),
 });

@@ -3,10 +3,15 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
+export interface TaskStatus {
+  hasRun: boolean;
+  /** The failure of the latest run, or undefined after a success. */
+  error: unknown;
+}
+
 /** Background work that never overlaps itself, and retries with exponential back-off for ever. */
 export interface RetryingTask {
-  /** `error` is the failure of the latest run, or undefined after a success. */
-  status: StoreApi<{ error: unknown }>;
+  status: StoreApi<TaskStatus>;
   /** Runs the task now, or again after the current run. Resolves when it is idle, and never rejects. */
   requestRun: () => Promise<void>;
   stop: () => void;
@@ -21,7 +26,7 @@ interface RetryingTaskOptions {
 }
 
 export function createRetryingTask({ run, pollIntervalMs, shouldPause }: RetryingTaskOptions): RetryingTask {
-  const status = createStore<{ error: unknown }>(() => ({ error: undefined }));
+  const status = createStore<TaskStatus>(() => ({ hasRun: false, error: undefined }));
   const controller = new AbortController();
   let currentRuns: Promise<void> | undefined;
   let isRunRequested = false;
@@ -33,11 +38,11 @@ export function createRetryingTask({ run, pollIntervalMs, shouldPause }: Retryin
     try {
       await run(controller.signal);
       failureCount = 0;
-      status.setState({ error: undefined });
+      status.setState({ hasRun: true, error: undefined });
       return pollIntervalMs;
     } catch (error) {
       failureCount += 1;
-      status.setState({ error });
+      status.setState({ hasRun: true, error });
       if (shouldPause?.(error)) return undefined;
       return Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
     }

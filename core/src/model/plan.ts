@@ -15,7 +15,7 @@ export type Plan = v.InferOutput<typeof PlanSchema>;
 
 export type PlanState = 'planned' | 'done' | 'missed';
 
-export function fulfillsPlan(session: Session, plan: Plan): boolean {
+function fulfillsPlan(session: Session, plan: Plan): boolean {
   return isCompleted(session) && session.workoutId === plan.workoutId && session.localDate === plan.date;
 }
 

@@ -45,7 +45,6 @@ const SessionItemSchema = v.object({
   sets: createArraySchema(LoggedSetSchema, LOG_LIMITS.sets),
   notes: NotesSchema,
 });
-export type SessionItem = v.InferOutput<typeof SessionItemSchema>;
 
 /** An ended session. One that is in progress is an `ActiveSession`, and stays on its device. */
 export const SessionSchema = v.pipe(

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount, type Account } from '../../data/app-data';
 import type { AccountRecords, OutboxEntry } from '../../data/records';
+import type { TaskStatus } from '../../data/retrying-task';
 import { isTokenExpired, retryRejectedDocuments } from '../../data/sync';
 import { Button } from '../../ui/button';
 import { useLocale } from '../../ui/locale';
@@ -17,16 +18,17 @@ function getDocumentTitle(records: AccountRecords, { id }: OutboxEntry): string 
   return records.workout[id]?.title ?? (records.session[id] ?? records.plan[id])?.workoutTitle;
 }
 
-function getStatusMessageId(syncError: unknown, unsentCount: number): MessageId {
-  if (isTokenExpired(syncError)) return 'sync.expired';
+function getStatusMessageId({ hasRun, error }: TaskStatus, unsentCount: number): MessageId {
+  if (isTokenExpired(error)) return 'sync.expired';
   if (unsentCount > 0) return 'sync.pending';
-  return syncError ? 'sync.offline' : 'sync.upToDate';
+  if (!hasRun) return 'common.loading';
+  return error ? 'sync.offline' : 'sync.upToDate';
 }
 
 export function SyncStatus({ account }: { account: Account }): ReactNode {
   const { formatMessage } = useLocale();
   const runWrite = useRunWrite();
-  const { error } = useStore(account.sync.status);
+  const status = useStore(account.sync.status);
   const entries = Object.values(useStore(account.store.state, (records) => records.outbox));
   const rejectedTitles = entries
     .filter((entry) => entry.isRejected)
@@ -36,9 +38,9 @@ export function SyncStatus({ account }: { account: Account }): ReactNode {
     <>
       <View style={layout.row}>
         <Text role="status" variant="caption" color="mutedText" style={layout.fill}>
-          {formatMessage(getStatusMessageId(error, entries.length), { count: entries.length })}
+          {formatMessage(getStatusMessageId(status, entries.length), { count: entries.length })}
         </Text>
-        {isTokenExpired(error) ? (
+        {isTokenExpired(status.error) ? (
           <Button
             variant="link"
             label={formatMessage('signIn.submit.signIn')}

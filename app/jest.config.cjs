@@ -1,0 +1,29 @@
+function defineProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/native/*.test.tsx'],
+    setupFilesAfterEnv: ['<rootDir>/test/native/setup.cjs'],
+    transform: {
+      '\\.[jt]sx?$': ['babel-jest', createBabelOptions(platform)],
+      '\\.mjs$': ['babel-jest', createBabelOptions(platform)],
+    },
+    // These packages ship untranspiled source or ES modules.
+    transformIgnorePatterns: [
+      '/node_modules/(?!(@?react-native|@?expo|standard-navigation|@formatjs|intl-messageformat|@shopify|lucide|p-limit|yocto-queue))',
+    ],
+  };
+}
+
+function createBabelOptions(platform) {
+  return {
+    presets: ['babel-preset-expo'],
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+    caller: { name: 'metro', bundler: 'metro', platform },
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [defineProject('ios'), defineProject('android')],
+};

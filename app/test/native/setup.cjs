@@ -1,0 +1,61 @@
+/* global jest */
+require('react-native-gesture-handler/jestSetup');
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });
+
+// Hermes has none of these.
+for (const name of ['PluralRules', 'Locale', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'DisplayNames'])
+  delete Intl[name];
+delete globalThis.crypto;
+delete Array.prototype.toSorted;
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+
+// jest-expo has no native side for these modules.
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: require('../../../test/harness/sqlite').openSqliteConnection }));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: jest.fn(),
+  createAudioPlayer: () => ({ seekTo: jest.fn(), play: jest.fn() }),
+}));
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: jest.fn() }) }));
+jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
+jest.mock('expo-localization', () => ({
+  getLocales: jest.fn(),
+  getCalendars: () => [{ firstWeekday: 2, uses24hourClock: true }],
+}));
+
+jest.mock('expo-secure-store', () => {
+  const secrets = new Map();
+  return {
+    getItemAsync: async (key) => secrets.get(key) ?? null,
+    setItemAsync: async (key, value) => void secrets.set(key, value),
+    deleteItemAsync: async (key) => void secrets.delete(key),
+  };
+});
+
+jest.mock('expo-video', () => ({
+  VideoView: require('react-native').View,
+  useVideoPlayer: (uri, configurePlayer) =>
+    require('react').useMemo(() => {
+      const player = { uri, play: jest.fn(), pause: jest.fn(), addListener: () => ({ remove: jest.fn() }) };
+      configurePlayer(player);
+      return player;
+    }, [uri]),
+}));
+
+jest.mock('expo-notifications', () => {
+  const requests = new Map();
+  return {
+    AndroidImportance: {},
+    AndroidNotificationVisibility: {},
+    SchedulableTriggerInputTypes: { DATE: 'date' },
+    setNotificationChannelAsync: jest.fn(),
+    requestPermissionsAsync: async () => ({ granted: true }),
+    scheduleNotificationAsync: async (request) => void requests.set(request.identifier, request),
+    cancelScheduledNotificationAsync: async (identifier) => void requests.delete(identifier),
+    getAllScheduledNotificationsAsync: async () => [...requests.values()],
+  };
+});
+
+// Installs expo-router's own mocks before any test imports the router.
+require('expo-router/testing-library');

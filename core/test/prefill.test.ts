@@ -1,0 +1,50 @@
+import { expect, test } from 'vitest';
+import { BENCH_PRESS_ITEM, PLANK_ITEM } from '../../test/harness/documents';
+import { findPreviousSets, getPrefill } from '../src/model/prefill';
+
+const createSet = (value, reps) => ({ reps, weight: { value, unit: 'kg' } });
+const createItem = (firstSet = null) => ({ target: BENCH_PRESS_ITEM, sets: [firstSet, null, null] });
+const createSession = (workoutId, ...setLists) => ({
+  workoutId,
+  items: setLists.map((sets) => ({ exerciseId: 'bench', sets })),
+});
+const PYRAMID = [createSet(60, 12), createSet(70, 8)];
+
+test('without history, a set has the target reps and no weight', () => {
+  expect(getPrefill(createItem(), 0, [])).toEqual({ reps: 10 });
+});
+
+test('without history, a set repeats the one before it', () => {
+  expect(getPrefill(createItem(createSet(50, 9)), 1, [])).toEqual(createSet(50, 9));
+});
+
+test('a pyramid repeats while the member follows it', () => {
+  expect(getPrefill(createItem(createSet(60, 12)), 1, PYRAMID)).toEqual(createSet(70, 8));
+});
+
+test('a changed weight carries over to the later sets', () => {
+  expect(getPrefill(createItem(createSet(65, 10)), 2, PYRAMID)).toEqual(createSet(65, 10));
+});
+
+test('a set beyond those of last time repeats the last of them', () => {
+  expect(getPrefill(createItem(), 2, PYRAMID)).toEqual(createSet(70, 8));
+});
+
+test('a timed set starts from its target', () => {
+  expect(getPrefill({ target: PLANK_ITEM, sets: [null, null] }, 0, [{ durationSec: 12 }])).toEqual({ durationSec: 30 });
+});
+
+test('the same workout is preferred to a newer session of another', () => {
+  const sessions = [createSession('other', [createSet(100, 3)]), createSession('push', PYRAMID)];
+  expect(findPreviousSets(sessions, 'push', 'bench', 0)).toEqual(PYRAMID);
+});
+
+test('a session in which the exercise was skipped is passed over', () => {
+  expect(findPreviousSets([createSession('push', []), createSession('other', PYRAMID)], 'push', 'bench', 0)).toEqual(
+    PYRAMID,
+  );
+});
+
+test('each occurrence of an exercise in a workout has its own history', () => {
+  expect(findPreviousSets([createSession('push', [createSet(20, 15)], PYRAMID)], 'push', 'bench', 1)).toEqual(PYRAMID);
+});

@@ -1,0 +1,14 @@
+import { defineConfig } from '@playwright/test';
+import { getChromiumOptions, PHONE_CONTEXT } from './dev/chromium';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  globalSetup: './test/harness/test-databases.ts',
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: true,
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: { ...PHONE_CONTEXT, launchOptions: getChromiumOptions(), actionTimeout: 15_000, screenshot: 'only-on-failure' },
+});

@@ -1,0 +1,39 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { startTestServer } from '../harness/test-server';
+import { AppPage } from './app-page';
+
+export const test = baseTest.extend({
+  server: [
+    async ({ browser }, use) => {
+      const server = await startTestServer();
+      await use(server);
+      await Promise.all(browser.contexts().map((context) => context.close()));
+      await server.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  member: async ({ server }, use) => use(await server.createMember()),
+
+  /** Returns a function that wraps a page. An uncaught error in any wrapped page fails the test. */
+  wrapPage: async ({ server }, use) => {
+    const pageErrors = [];
+    await use((page) => {
+      page.on('pageerror', (error) => pageErrors.push(error));
+      return new AppPage(page, server.url);
+    });
+    expect(pageErrors).toEqual([]);
+  },
+
+  app: ({ page, wrapPage }, use) => use(wrapPage(page)),
+
+  /** Returns a function that opens the app in a browser context with its own storage. */
+  openDevice: async ({ browser, wrapPage }, use) => {
+    const pages = [];
+    await use(async (contextOptions) => {
+      pages.push(await browser.newPage(contextOptions));
+      return wrapPage(pages.at(-1));
+    });
+    await Promise.all(pages.map((page) => page.close()));
+  },
+});

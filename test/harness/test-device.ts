@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import { logSet } from '@workout/core/model/active-session';
+import { onTestFinished } from 'vitest';
+import { completeSignIn } from '../../app/src/data/accounts';
+import {
+  endActiveSession,
+  getActiveSession,
+  startActiveSession,
+  updateActiveSession,
+} from '../../app/src/data/active-session';
+import { openAppData } from '../../app/src/data/open-app-data';
+import { openSqlStorage } from '../../app/src/device/phone/sql-storage';
+import { BENCH_PRESS_ITEM } from './documents';
+import { openSqliteConnection } from './sqlite';
+
+function failRequest() {
+  return Promise.reject(new TypeError('Network request failed'));
+}
+
+/** Runs the app's real data layer on the phone's SQL storage. Assign `fetch` to simulate a network fault. */
+async function openTestDevice(server) {
+  const storage = await openSqlStorage(await openSqliteConnection());
+  let secret = null;
+  const platform = {
+    apiUrl: server.url,
+    fetch: (url, init) => device.fetch(url, init),
+    createUuid: randomUUID,
+    openStorage: async () => storage,
+    secretStore: {
+      read: async () => secret,
+      write: async (value) => void (secret = value),
+      clear: async () => void (secret = null),
+    },
+    subscribeToResume: () => () => {},
+  };
+
+  const device = {
+    platform,
+    fetch,
+    data: undefined,
+    get account() {
+      return device.data.account.getState();
+    },
+    get records() {
+      return device.account.store.state.getState();
+    },
+    goOffline: () => void (device.fetch = failRequest),
+    goOnline: () => void (device.fetch = fetch),
+    runSync: () => device.account.sync.requestRun(),
+    async signIn({ email, password }) {
+      await completeSignIn(device.data, await device.data.callPublicApi('signIn', { email, password }));
+      await device.runSync();
+    },
+    async restartApp() {
+      device.data?.close();
+      device.data = await openAppData(platform);
+    },
+    /** Starts a session and logs `setCount` sets. Returns the session id. */
+    async startSession(setCount, values = { reps: 10, weight: { value: 60, unit: 'kg' } }) {
+      await startActiveSession(device.account, {
+        id: 'first-steps',
+        title: 'First Steps',
+        items: [{ ...BENCH_PRESS_ITEM, sets: 4 }],
+      });
+      const { id } = getActiveSession(device.account);
+      for (let setIndex = 0; setIndex < setCount; setIndex += 1) {
+        await updateActiveSession(device.account, id, (session, now) =>
+          logSet(session, { itemIndex: 0, setIndex }, values, now),
+        );
+      }
+      return id;
+    },
+    async completeSession(values) {
+      const id = await device.startSession(1, values);
+      await endActiveSession(device.account, id, 'finished');
+      return id;
+    },
+  };
+  await device.restartApp();
+  onTestFinished(() => device.data.close());
+  return device;
+}
+
+export async function openSignedInDevice(server, member) {
+  const device = await openTestDevice(server);
+  await device.signIn(member);
+  return device;
+}
