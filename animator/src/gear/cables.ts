@@ -10,7 +10,7 @@ import { buildCylinder, buildHandle, buildSphere, buildTube } from './primitives
 import { assembleWeightStack } from './weight-stack';
 
 /** `handle` and `ankleStrap` take one `side`; the others take both hands, and fit their spacing. */
-type AttachmentName = 'handle' | 'doubleHandle' | 'rope' | 'bar' | 'ankleStrap';
+type AttachmentName = 'handle' | 'doubleHandle' | 'rope' | 'invertedRope' | 'bar' | 'ankleStrap';
 
 interface Attachment {
   parts: Part[];
@@ -44,16 +44,17 @@ function attachHandles(skeleton: Skeleton, pulley: Point, sides: readonly Side[]
   return { parts, hook };
 }
 
-/** The rope enters each fist at the thumb and ends in a knob below the little finger. */
-function attachRope(skeleton: Skeleton, pulley: Point): Attachment {
+/** The rope runs through each fist and ends in a knob at `knobSide`. */
+function attachRope(skeleton: Skeleton, pulley: Point, knobSide: 'littleFinger' | 'thumb'): Attachment {
+  const knobSign = knobSide === 'thumb' ? 1 : -1;
   const center = getLandmark(skeleton, 'grip');
   const halfSpread = center.distanceTo(getLandmark(skeleton, 'leftGrip'));
   const hook = offsetPoint(center, getDirection(center, pulley), Math.sqrt(Math.max(0.3 ** 2 - halfSpread ** 2, 0.01)));
   const parts = SIDES.flatMap((side) => {
     const grip = getGripTransform(skeleton, side);
-    const knob = transformPoint([0, 0, -0.062], grip);
+    const knob = transformPoint([0, 0, knobSign * 0.062], grip);
     return [
-      ...buildTube([hook, transformPoint([0, 0, 0.05], grip), knob], 0.013, {
+      ...buildTube([hook, transformPoint([0, 0, -knobSign * 0.05], grip), knob], 0.013, {
         name: 'rope',
         material: 'rope',
         isHandle: true,
@@ -94,7 +95,9 @@ function buildAttachment(skeleton: Skeleton, { attachment, pulley, side = 'left'
     case 'doubleHandle':
       return attachHandles(skeleton, pulley, SIDES);
     case 'rope':
-      return attachRope(skeleton, pulley);
+      return attachRope(skeleton, pulley, 'littleFinger');
+    case 'invertedRope':
+      return attachRope(skeleton, pulley, 'thumb');
     case 'bar':
       return attachBar(skeleton);
     case 'ankleStrap':
