@@ -11,7 +11,7 @@ import {
 
 const extended = derivePose(QUADRUPED, {
   leftArm: { anchor: 'leftShoulder', target: [0.02, 0.02, 0.63], palm: 'inward', fingers: 'forward' },
-  rightLeg: { flexion: -88, abduction: 0, knee: 3, ankle: -25 },
+  rightLeg: { flexion: -88, abduction: 0, knee: 3, ankle: -5 },
   goals: { 'leftArm.z': straightenElbows('left'), 'pelvis.pitch': straightenElbows('right') },
 });
 

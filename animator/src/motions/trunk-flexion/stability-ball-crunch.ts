@@ -4,21 +4,20 @@ import {
   createStabilityBall,
   defineMotion,
   derivePose,
-  HANDS_BEHIND_HEAD,
   limitTravel,
   restOnBall,
 } from '../../authoring';
+import { ARMS_CROSSED_ON_CHEST } from './shared/crossed-arms';
 
-const stretched = createPose({
-  pelvis: { y: 0.6, z: 0.19, pitch: -68 },
-  spine: { flexion: -22 },
+const stretched = createPose(ARMS_CROSSED_ON_CHEST, {
+  pelvis: { y: 0.6, z: 0.2, pitch: -67 },
+  spine: { flexion: -24 },
   neck: { flexion: 8 },
-  arms: HANDS_BEHIND_HEAD,
-  legs: { target: [0.22, 0, 0.82], toeOut: 10 },
+  legs: { target: [0.25, 0, 0.82], toeOut: 12 },
   goals: { 'pelvis.y': restOnBall('pelvis') },
 });
 
-const curled = derivePose(stretched, { spine: { flexion: 30 }, neck: { flexion: 14 } });
+const curled = derivePose(stretched, { spine: { flexion: 26 }, neck: { flexion: 14 } });
 
 export default defineMotion({
   timeline: createRep(stretched, curled, { firstPhase: 'concentric' }),
