@@ -2,7 +2,7 @@ import { createRep, createSeated, defineMotion, derivePose, limitTravel, reachRa
 import { createLegExtensionMachine } from '../../gear/machines/leg-extension-machine';
 
 const bent = derivePose(createSeated({ seatHeight: 0.56, recline: 12 }), {
-  arms: { anchor: 'pelvis', target: [0.27, -0.06, 0.04], thumb: 'forward', hand: 'grip' },
+  arms: { anchor: 'pelvis', target: [0.27, -0.065, -0.06], thumb: [0, 0.4, 1], hand: 'grip' },
   legs: { axes: 'world', flexion: 86, abduction: 2, knee: 95, ankle: 0 },
 });
 

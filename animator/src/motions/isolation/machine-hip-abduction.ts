@@ -1,0 +1,16 @@
+import { createHold, defineMotion } from '../../authoring';
+import { createHipMachine } from '../../gear/machines/hip-machine';
+import { createHipMachinePose, HIP_MACHINE_RULES } from './shared/hip-machine-seat';
+
+export default defineMotion({
+  timeline: createHold(createHipMachinePose(0), createHipMachinePose(42), { transitionSeconds: 1.2, holdSeconds: 1 }),
+  gear: [createHipMachine('outside')],
+  primaryMuscles: ['abductors', 'glutes'],
+  cameras: [
+    { azimuth: 10, elevation: 28 },
+    { azimuth: 62, elevation: 28 },
+  ],
+  contacts: ['foot', 'knee', 'pelvis', 'chest'],
+  rules: HIP_MACHINE_RULES,
+  thumbnail: { pose: 'middle', cameraIndex: 1 },
+});
