@@ -11,6 +11,7 @@ import {
   restPart,
   straightenElbows,
 } from '../../authoring';
+import { ELBOW_PASSES_BACK, HANGING_ROW_ARM } from './shared/row-arms';
 
 const bottom = createPose({
   pelvis: { y: 0.9, pitch: 80 },
@@ -19,13 +20,7 @@ const bottom = createPose({
   rightLeg: { axes: 'world', flexion: 10, abduction: 2, knee: 100, ankle: -45 },
   leftLeg: { target: [0.27, 0, -0.04], toeOut: 12 },
   rightArm: { ...PALMS_DOWN, target: [-0.13, BENCH_HEIGHT, 0.6], fingers: 'forward' },
-  leftArm: {
-    anchor: 'leftShoulder',
-    target: [0.03, -0.65, 0],
-    elbowDirection: [0.2, -1, -0.6],
-    hand: 'grip',
-    retraction: -10,
-  },
+  leftArm: HANGING_ROW_ARM,
   goals: {
     'pelvis.y': restPart('rightKnee', BENCH_HEIGHT),
     'pelvis.pitch': straightenElbows('right'),
@@ -40,7 +35,7 @@ const halfway = derivePose(bottom, { leftArm: { target: [0.05, -0.56, -0.14], re
 
 export default defineMotion({
   timeline: createRep(bottom, top, { firstPhase: 'concentric', via: [halfway] }),
-  gear: [createFlatBench({ x: -0.11, z: 0.3 }), createDumbbells('left')],
+  gear: [createFlatBench({ x: -0.11, z: 0.2 }), createDumbbells('left')],
   primaryMuscles: ['leftLats', 'leftMidBack'],
   secondaryMuscles: ['leftRearDelts', 'leftBiceps'],
   cameras: [
@@ -48,5 +43,5 @@ export default defineMotion({
     { azimuth: 110, elevation: 22 },
   ],
   contacts: ['leftFoot', 'rightKnee', 'rightHand'],
-  rules: [keepWithin('forearmTilt', [0, 20], 'left')],
+  rules: [keepWithin('forearmTilt', [0, 20], 'left'), ELBOW_PASSES_BACK],
 });
