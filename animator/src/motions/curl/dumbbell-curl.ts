@@ -1,13 +1,9 @@
-import { createDumbbells, createRep, defineMotion, derivePose, STANDING } from '../../authoring';
-
-const bottom = derivePose(STANDING, {
-  arms: { flexion: 5, abduction: 14, rotation: 12, elbow: 14, supination: 60, hand: 'grip', retraction: 3 },
-});
-
-const top = derivePose(bottom, { arms: { flexion: 12, abduction: 10, elbow: 132, supination: 85 } });
+import { createDumbbells, createRep, defineMotion } from '../../authoring';
+import { UNDERHAND_GRIP } from './shared/grip-rules';
+import { ELBOWS_AT_SIDES, UNDERHAND_CURL_BOTTOM, UNDERHAND_CURL_TOP } from './shared/standing-curl';
 
 export default defineMotion({
-  timeline: createRep(bottom, top, { firstPhase: 'concentric' }),
+  timeline: createRep(UNDERHAND_CURL_BOTTOM, UNDERHAND_CURL_TOP, { firstPhase: 'concentric' }),
   gear: [createDumbbells()],
   primaryMuscles: ['biceps'],
   secondaryMuscles: ['brachialis', 'forearms'],
@@ -16,5 +12,6 @@ export default defineMotion({
     { azimuth: 72, elevation: 5 },
   ],
   contacts: ['foot'],
+  rules: [ELBOWS_AT_SIDES, UNDERHAND_GRIP],
   thumbnail: { pose: 'middle' },
 });
