@@ -19,7 +19,7 @@ const open = derivePose(closed, {
   legs: { target: [0.42, 0, 0.075], toeOut: 18 },
 });
 
-const landing: PoseChanges = { pelvis: { pitch: 6 }, legs: { heelRaise: 4 }, goals: { 'pelvis.y': bendKnees(34) } };
+const landing: PoseChanges = { pelvis: { pitch: 6 }, legs: { heelRaise: 9 }, goals: { 'pelvis.y': bendKnees(34) } };
 
 export default defineMotion({
   timeline: createSequence(closed, [
