@@ -1,36 +1,37 @@
 // Imported one by one, because Metro would otherwise bundle the whole icon set.
-import AudioLines from 'lucide-react-native/icons/audio-lines';
-import Calendar from 'lucide-react-native/icons/calendar';
-import Check from 'lucide-react-native/icons/check';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import Copy from 'lucide-react-native/icons/copy';
-import Download from 'lucide-react-native/icons/download';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import Flame from 'lucide-react-native/icons/flame';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import Maximize from 'lucide-react-native/icons/maximize';
-import Pause from 'lucide-react-native/icons/pause';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Play from 'lucide-react-native/icons/play';
-import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
-import SkipForward from 'lucide-react-native/icons/skip-forward';
-import Square from 'lucide-react-native/icons/square';
-import Trash from 'lucide-react-native/icons/trash';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import User from 'lucide-react-native/icons/user';
-import Volume2 from 'lucide-react-native/icons/volume-2';
-import VolumeX from 'lucide-react-native/icons/volume-x';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
-import X from 'lucide-react-native/icons/x';
+import AudioLines from '@lucide/icons/icons/audio-lines';
+import Calendar from '@lucide/icons/icons/calendar';
+import Check from '@lucide/icons/icons/check';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
+import ChevronLeft from '@lucide/icons/icons/chevron-left';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
+import ChevronUp from '@lucide/icons/icons/chevron-up';
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import ClipboardList from '@lucide/icons/icons/clipboard-list';
+import Copy from '@lucide/icons/icons/copy';
+import Download from '@lucide/icons/icons/download';
+import Dumbbell from '@lucide/icons/icons/dumbbell';
+import Eye from '@lucide/icons/icons/eye';
+import EyeOff from '@lucide/icons/icons/eye-off';
+import Flame from '@lucide/icons/icons/flame';
+import GripVertical from '@lucide/icons/icons/grip-vertical';
+import Maximize from '@lucide/icons/icons/maximize';
+import Pause from '@lucide/icons/icons/pause';
+import Pencil from '@lucide/icons/icons/pencil';
+import Play from '@lucide/icons/icons/play';
+import Plus from '@lucide/icons/icons/plus';
+import Search from '@lucide/icons/icons/search';
+import SkipForward from '@lucide/icons/icons/skip-forward';
+import Square from '@lucide/icons/icons/square';
+import Trash from '@lucide/icons/icons/trash';
+import Info from '@lucide/icons/icons/info';
+import User from '@lucide/icons/icons/user';
+import Volume2 from '@lucide/icons/icons/volume-2';
+import VolumeX from '@lucide/icons/icons/volume-x';
+import WifiOff from '@lucide/icons/icons/wifi-off';
+import X from '@lucide/icons/icons/x';
 import type { ReactNode } from 'react';
+import { IconShape } from './graphics';
 import { useColors, type ColorName } from './theme';
 
 const ICONS = {
@@ -63,7 +64,7 @@ const ICONS = {
   streak: Flame,
   up: ChevronUp,
   voice: AudioLines,
-  warning: TriangleAlert,
+  warning: Info,
   workouts: ClipboardList,
 };
 export type IconName = keyof typeof ICONS;
@@ -75,6 +76,5 @@ interface IconProps {
 }
 
 export function Icon({ name, color = 'text', size = 22 }: IconProps): ReactNode {
-  const Component = ICONS[name];
-  return <Component aria-hidden color={useColors()[color]} size={size} />;
+  return <IconShape icon={ICONS[name]} color={useColors()[color]} size={size} />;
 }

@@ -19,6 +19,8 @@ interface IndexEntry {
   exercise: ExerciseSummary;
   displayedName: IndexedName;
   otherNames: IndexedName[];
+  /** All names in one string, to rule out most entries with one comparison per term. */
+  allNames: string;
 }
 
 export type SearchIndex = readonly IndexEntry[];
@@ -43,19 +45,23 @@ function indexName(name: string): IndexedName {
   return { words, joinedWords: words.join('') };
 }
 
+function indexExercise(exercise: ExerciseSummary, language: Language): IndexEntry {
+  const name = exercise.names[language];
+  const displayedName = indexName(name);
+  const otherNames = [transliterateUmlauts(name), exercise.names.en, ...exercise.aliases]
+    .filter((otherName) => otherName.toLowerCase() !== name.toLowerCase())
+    .map(indexName);
+  const allNames = [displayedName, ...otherNames].map(({ joinedWords }) => joinedWords).join(' ');
+  return { exercise, displayedName, otherNames, allNames };
+}
+
 /** Indexes the exercises that are not retired, sorted by their names in `language`. */
 export function createSearchIndex(exercises: readonly ExerciseSummary[], language: Language): SearchIndex {
   const collator = new Intl.Collator(language);
   return exercises
     .filter((exercise) => !exercise.isRetired)
     .sort((left, right) => collator.compare(left.names[language], right.names[language]))
-    .map((exercise) => ({
-      exercise,
-      displayedName: indexName(exercise.names[language]),
-      otherNames: [transliterateUmlauts(exercise.names[language]), exercise.names.en, ...exercise.aliases].map(
-        indexName,
-      ),
-    }));
+    .map((exercise) => indexExercise(exercise, language));
 }
 
 /** Returns 3 if `terms` cover all words of `name`, 2 if each starts a word, 1 if each is a substring, else 0. */
@@ -66,6 +72,7 @@ function scoreName(name: IndexedName, terms: readonly string[]): number {
 }
 
 function scoreEntry(entry: IndexEntry, terms: readonly string[]): number {
+  if (!terms.every((term) => entry.allNames.includes(term))) return 0;
   const displayedScore = scoreName(entry.displayedName, terms);
   const bestScore = Math.max(displayedScore, ...entry.otherNames.map((name) => scoreName(name, terms)));
   // The displayed name breaks ties.

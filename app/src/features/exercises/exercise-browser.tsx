@@ -1,8 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { EQUIPMENT, MUSCLES, type Equipment, type ExerciseSummary, type Muscle } from '@workout/core/model/exercise';
 import { createSearchIndex, searchExercises } from '@workout/core/model/exercise-search';
 import memoizeOne from 'memoize-one';
-import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useCatalog } from '../../data/catalog';
 import { Separator } from '../../ui/card';
@@ -11,6 +11,7 @@ import { useLocale } from '../../ui/locale';
 import { SearchField } from '../../ui/search-field';
 import { EmptyState } from '../../ui/states';
 import { createThemedStyles, GUTTER, RADIUS } from '../../ui/theme';
+import { VirtualList } from '../../ui/virtual-list';
 import { describeExercise, ExerciseRow } from './exercise-row';
 
 const getSearchIndex = memoizeOne(createSearchIndex);
@@ -31,7 +32,7 @@ export function ExerciseBrowser({ picker }: ExerciseBrowserProps): ReactNode {
   const exercises = searchExercises(searchIndex, { query, muscles, equipment });
 
   const listRef = useRef<FlashListRef<ExerciseSummary>>(null);
-  useLayoutEffect(() => listRef.current?.scrollToTop(), [query, muscles, equipment]);
+  useEffect(() => listRef.current?.scrollToTop(), [query, muscles, equipment]);
 
   function clearFilters(): void {
     setQuery('');
@@ -61,11 +62,12 @@ export function ExerciseBrowser({ picker }: ExerciseBrowserProps): ReactNode {
         onChange={setEquipment}
       />
       <View style={styles.list}>
-        <FlashList
+        <VirtualList
           ref={listRef}
           data={exercises}
           keyExtractor={(exercise) => exercise.id}
-          keyboardShouldPersistTaps="handled"
+          drawDistance={120}
+
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.content}
           ListEmptyComponent={

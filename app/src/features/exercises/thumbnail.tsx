@@ -1,9 +1,9 @@
-import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useDevice, useResumeListener } from '../../data/app-data';
 import { useExercise } from '../../data/catalog';
 import { resolveMediaUrl, useIsDownloaded, useMediaUri } from '../../data/downloads';
+import { Picture } from '../../ui/graphics';
 import { Icon } from '../../ui/icon';
 import { createThemedStyles, RADIUS } from '../../ui/theme';
 
@@ -11,11 +11,7 @@ function OfflineImage({ thumbUrl, onResume }: { thumbUrl: string; onResume: () =
   useResumeListener(onResume);
   const uri = useMediaUri(thumbUrl);
   const isDownloaded = useIsDownloaded(thumbUrl);
-  return isDownloaded ? (
-    <Image alt="" source={uri} style={StyleSheet.absoluteFill} />
-  ) : (
-    <Icon name="exercises" color="mutedText" />
-  );
+  return isDownloaded ? <Picture uri={uri} /> : <Icon name="exercises" color="mutedText" />;
 }
 
 export function Thumbnail({ exerciseId, size = 64 }: { exerciseId: string | undefined; size?: number }): ReactNode {
@@ -28,13 +24,7 @@ export function Thumbnail({ exerciseId, size = 64 }: { exerciseId: string | unde
       {thumbUrl === '' || thumbUrl === failedUrl ? (
         <OfflineImage thumbUrl={thumbUrl} onResume={() => setFailedUrl('')} />
       ) : (
-        <Image
-          alt=""
-          source={resolveMediaUrl(device, thumbUrl)}
-          recyclingKey={thumbUrl}
-          onError={() => setFailedUrl(thumbUrl)}
-          style={StyleSheet.absoluteFill}
-        />
+        <Picture uri={resolveMediaUrl(device, thumbUrl)} onError={() => setFailedUrl(thumbUrl)} />
       )}
     </View>
   );

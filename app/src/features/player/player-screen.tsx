@@ -1,12 +1,12 @@
-import { selectItem, type ActiveItem, type ActiveSession } from '@workout/core/model/active-session';
-import { isCompleted } from '@workout/core/model/session';
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { selectItem, startSession, type ActiveItem, type ActiveSession } from '@workout/core/model/active-session';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useActiveSession } from '../../data/active-session';
 import { useAccountRecords, useAppData } from '../../data/app-data';
 import { useExercise } from '../../data/catalog';
 import { savePreference, usePreference } from '../../data/settings';
+import { useWorkout } from '../../data/workouts';
 import { Button, IconButton } from '../../ui/button';
 import { useLocale } from '../../ui/locale';
 import { ScrollPage, StackScreen } from '../../ui/screen';
@@ -73,7 +73,7 @@ function Player({ session, item }: PlayerProps): ReactNode {
   const entries = useSetEntries(session, item);
   const { requestFinish, requestDiscard } = useEndSession(session);
   useAlertPermission();
-  useEffect(() => data.device.keepScreenAwake?.(), [data]);
+  useFocusEffect(useCallback(() => data.device.keepScreenAwake?.(), [data]));
 
   return (
     <StackScreen
@@ -112,15 +112,17 @@ function Player({ session, item }: PlayerProps): ReactNode {
   );
 }
 
-/** Leaves when the session ends, whether here, in another tab or by its timeout. */
+/**
+ * Leaves when the session ends, whether here, in another tab or by its timeout.
+ * While it is prefetched, it renders the workout `workoutId` off screen, so that Start only has to reveal it.
+ */
 export function PlayerScreen(): ReactNode {
-  const session = useActiveSession();
-  const [sessionId] = useState(session?.id ?? '');
-  const hasCompleted = useAccountRecords(({ session: sessions }) => {
-    const record = sessions[sessionId];
-    return record !== undefined && isCompleted(record);
-  });
-  const isActive = session?.id === sessionId;
+  const activeSession = useActiveSession();
+  const upcomingWorkout = useWorkout(useLocalSearchParams<{ workoutId?: string }>().workoutId);
+  const [sessionId, setSessionId] = useState('');
+  if (activeSession && activeSession.id !== sessionId) setSessionId(activeSession.id);
+  const hasCompleted = useAccountRecords((records) => records.session[sessionId]?.state === 'completed');
+  const isActive = activeSession !== undefined;
 
   useFocusEffect(
     useCallback(() => {
@@ -129,8 +131,10 @@ export function PlayerScreen(): ReactNode {
     }, [hasCompleted, isActive, sessionId]),
   );
 
+  const previewSession = upcomingWorkout && sessionId === '' ? startSession('', upcomingWorkout, 0) : undefined;
+  const session = activeSession ?? previewSession;
   const item = session?.items[session.currentItemIndex];
-  return isActive && item && <Player session={session} item={item} />;
+  return session && item && <Player session={session} item={item} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useAppData } from '../../data/app-data';
 import { savePreference, usePreference } from '../../data/settings';
@@ -8,6 +9,7 @@ import { useLocale } from '../../ui/locale';
 export function useAlertPermission(): void {
   const data = useAppData();
   const { formatMessage } = useLocale();
+  const isFocused = useIsFocused();
   const hasRequested = usePreference('hasRequestedAlerts');
 
   const requestPermissions = useEffectEvent(async () => {
@@ -25,5 +27,7 @@ export function useAlertPermission(): void {
       ],
     });
   });
-  useEffect(() => void requestPermissions(), []);
+  useEffect(() => {
+    if (isFocused) void requestPermissions();
+  }, [isFocused]);
 }

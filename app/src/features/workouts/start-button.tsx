@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, type ReactNode } from 'react';
 import { getActiveSession, startActiveSession } from '../../data/active-session';
 import { useAccountRecords } from '../../data/app-data';
 import type { ListedWorkout } from '../../data/workouts';
@@ -7,6 +7,9 @@ import { Button } from '../../ui/button';
 import { showDialog } from '../../ui/dialog';
 import { useLocale } from '../../ui/locale';
 import { useRunAsMember } from '../sign-in/member-action';
+
+// Lets the transition to the current screen finish first.
+const PREFETCH_DELAY_MS = 350;
 
 function openPlayer(): void {
   router.navigate('/player');
@@ -36,6 +39,16 @@ export function StartButton({ workout }: { workout: ListedWorkout }): ReactNode 
   const { formatMessage } = useLocale();
   const startWorkout = useStartWorkout();
   const isInProgress = useAccountRecords((records) => records.local.activeSession?.workoutId === workout.id);
+  const workoutId = workout.id;
+  useFocusEffect(
+    useCallback(() => {
+      const timeout = setTimeout(
+        () => router.prefetch({ pathname: '/player', params: { workoutId } }),
+        PREFETCH_DELAY_MS,
+      );
+      return () => clearTimeout(timeout);
+    }, [workoutId]),
+  );
   return (
     <Button
       icon="play"

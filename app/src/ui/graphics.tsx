@@ -1,0 +1,30 @@
+import { buildLucideSvg } from '@lucide/icons/build';
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+import type { IconShapeProps, PictureProps } from './graphics-props';
+
+export function IconShape({ icon, color, size }: IconShapeProps): ReactNode {
+  return (
+    <SvgXml
+      aria-hidden
+      xml={buildLucideSvg(icon, { color, includeDefaultClasses: false, hasA11yProp: true })}
+      width={size}
+      height={size}
+    />
+  );
+}
+
+export function Picture({ uri, onError }: PictureProps): ReactNode {
+  return (
+    <Image
+      alt=""
+      source={uri}
+      recyclingKey={uri}
+      cachePolicy="memory-disk"
+      onError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
