@@ -13,5 +13,5 @@ export default defineMotion({
   ],
   contacts: ['foot'],
   rules: [ELBOWS_AT_SIDES, keepWithin('supination', [55, 80])],
-  thumbnail: { pose: 'middle', cameraIndex: 0 },
+  thumbnail: { cameraIndex: 0 },
 });

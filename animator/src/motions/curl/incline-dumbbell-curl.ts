@@ -28,5 +28,5 @@ export default defineMotion({
   ],
   contacts: ['foot', 'pelvis', 'chest', 'head'],
   rules: [keepWithin('shoulderExtension', [20, 45]), UNDERHAND_GRIP],
-  thumbnail: { pose: 'middle', cameraIndex: 1 },
+  thumbnail: { cameraIndex: 1 },
 });

@@ -45,4 +45,5 @@ export default defineMotion({
   ],
   contacts: ['foot'],
   rules: [ELBOWS_AT_SIDES, NEUTRAL_GRIP],
+  thumbnail: { pose: 'middle', cameraIndex: 1 },
 });

@@ -47,4 +47,5 @@ export default defineMotion({
   ],
   contacts: ['foot', 'hand'],
   rules: [keepWithin('hipFlexion', [-5, 8]), ELBOW_PASSES_BACK],
+  thumbnail: { pose: 'middle' },
 });

@@ -36,4 +36,5 @@ export default defineMotion({
   ],
   contacts: ['foot'],
   rules: [keepWithin('forearmTilt', [0, 20], 'left'), ELBOW_PASSES_BACK],
+  thumbnail: { cameraIndex: 0 },
 });

@@ -35,4 +35,5 @@ export default defineMotion({
   ],
   contacts: ['foot', 'pelvis'],
   rules: [keepWithin('spineTwist', [-4, 4]), ELBOW_PASSES_BACK],
+  thumbnail: { pose: 'start' },
 });
