@@ -45,4 +45,5 @@ export default defineMotion({
     keepWithin('spineFlexion', [3, 12]),
     reachRange('armElevation', [130, 170]),
   ],
+  thumbnail: { cameraIndex: 1 },
 });

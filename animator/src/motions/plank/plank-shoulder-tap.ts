@@ -42,4 +42,5 @@ export default defineMotion({
   ],
   contacts: ['foot'],
   rules: [LEVEL_HIPS, keepWithin(createBodyBendMeasure(), [0, 8])],
+  thumbnail: { cameraIndex: 1 },
 });

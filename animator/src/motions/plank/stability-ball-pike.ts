@@ -18,12 +18,24 @@ const piked = derivePose(PLANK_WITH_LEGS_ON_BALL, {
   goals: {
     'pelvis.y': straightenElbows(),
     'pelvis.z': placeLandmark('shoulder', 'z', 0.35),
-    'legs.flexion': placeLandmark('ankle', 'y', 0.79),
+    'legs.flexion': placeLandmark('ankle', 'y', 0.755),
   },
 });
 
+// The feet roll onto their toes early, which lifts the ankles.
+const halfway = derivePose(piked, {
+  pelvis: { pitch: 124 },
+  spine: { flexion: 5 },
+  legs: { ankle: -29, toeBend: 10 },
+  goals: { 'pelvis.z': placeLandmark('shoulder', 'z', 0.365), 'legs.flexion': placeLandmark('ankle', 'y', 0.72) },
+});
+
 export default defineMotion({
-  timeline: createRep(PLANK_WITH_LEGS_ON_BALL, piked, { firstPhase: 'concentric', concentricSeconds: 1.35 }),
+  timeline: createRep(PLANK_WITH_LEGS_ON_BALL, piked, {
+    firstPhase: 'concentric',
+    via: [halfway],
+    concentricSeconds: 1.35,
+  }),
   gear: [createRollingBall('ankle', 0)],
   primaryMuscles: ['obliques', 'abs'],
   secondaryMuscles: ['frontDelts', 'hipFlexors', 'quads'],

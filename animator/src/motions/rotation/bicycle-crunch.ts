@@ -28,4 +28,5 @@ export default defineMotion({
   cameras: SUPINE_CAMERAS,
   contacts: ['pelvis'],
   rules: [HEELS_OFF_FLOOR, limitTravel('spineTwist', [60, 90]), limitTravel('kneeFlexion', [90, 125])],
+  thumbnail: { pose: 'start', cameraIndex: 0 },
 });

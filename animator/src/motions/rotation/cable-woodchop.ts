@@ -19,4 +19,5 @@ export default defineMotion({
   ],
   contacts: ['foot'],
   rules: CHOP_RULES,
+  thumbnail: { pose: 'start', cameraIndex: 1 },
 });

@@ -34,4 +34,5 @@ export default defineMotion({
   cameras: SUPINE_CAMERAS,
   contacts: ['pelvis', 'chest', 'head', 'hand'],
   rules: [LOWER_BACK_DOWN, STRAIGHT_KNEES, HEELS_OFF_FLOOR, limitTravel('hipFlexion', [12, 25])],
+  thumbnail: { cameraIndex: 0 },
 });
