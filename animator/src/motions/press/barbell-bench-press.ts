@@ -1,41 +1,17 @@
-import {
-  createBarbell,
-  createFlatBench,
-  createRep,
-  defineMotion,
-  derivePose,
-  keepWithin,
-  straightenElbows,
-  SUPINE_ON_BENCH,
-} from '../../authoring';
-
-const top = derivePose(SUPINE_ON_BENCH, {
-  spine: { flexion: -8 },
-  arms: {
-    anchor: 'shoulder',
-    target: [0.37, 0.58, 0.02],
-    thumb: 'inward',
-    hand: 'grip',
-    elbowDirection: [1, -0.7, -0.6],
-    retraction: 6,
-  },
-  goals: { 'arms.y': straightenElbows() },
-});
-
-const bottom = derivePose(top, {
-  arms: { anchor: 'sternum', target: [0.37, 0.02, 0.01], elbowDirection: [0.6, -0.5, -1], retraction: 10 },
-});
+import { createBarbell, createFlatBench, defineMotion, keepWithin } from '../../authoring';
+import { createPressRack } from '../../gear/press-rack';
+import { CHEST_PRESS_MUSCLES, createBarbellPressRep } from './shared/chest-press';
+import { ON_FLAT_BENCH } from './shared/postures';
 
 export default defineMotion({
-  timeline: createRep(top, bottom, { firstPhase: 'eccentric' }),
-  gear: [createFlatBench({ z: -0.35 }), createBarbell()],
-  primaryMuscles: ['chest'],
-  secondaryMuscles: ['triceps', 'frontDelts'],
+  ...CHEST_PRESS_MUSCLES,
+  timeline: createBarbellPressRep(ON_FLAT_BENCH, { y: 0.02, z: 0.02 }, [0.6, -0.5, -1]),
+  gear: [createFlatBench({ z: -0.35 }), createPressRack(), createBarbell()],
   cameras: [
-    { azimuth: 52, elevation: 20 },
-    { azimuth: -30, elevation: 34 },
+    { azimuth: 42, elevation: 22 },
+    { azimuth: -22, elevation: 38 },
   ],
   contacts: ['foot', 'pelvis', 'chest', 'head'],
   rules: [keepWithin('forearmTilt', [0, 25])],
-  thumbnail: { pose: 'middle' },
+  thumbnail: { pose: 'start', cameraIndex: 0 },
 });
