@@ -46,4 +46,5 @@ export default defineMotion({
   ],
   contacts: ['foot'],
   rules: [keepWithin('trunkLean', [0, 8]), reachRange('kneeFlexion', [8, 28]), limitTravel('elbowFlexion', [30, 80])],
+  thumbnail: { cameraIndex: 1 },
 });

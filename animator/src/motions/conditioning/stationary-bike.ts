@@ -52,4 +52,5 @@ export default defineMotion({
   ],
   contacts: ['foot', 'pelvis'],
   rules: [reachRange('kneeFlexion', [20, 38]), keepWithin('kneeFlexion', [20, 118])],
+  thumbnail: { cameraIndex: 1 },
 });

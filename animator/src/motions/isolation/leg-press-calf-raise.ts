@@ -27,4 +27,5 @@ export default defineMotion({
   ],
   contacts: ['foot', 'pelvis', 'chest'],
   rules: [FULL_ANKLE_RANGE, keepWithin('kneeFlexion', [5, 15])],
+  thumbnail: { cameraIndex: 1 },
 });

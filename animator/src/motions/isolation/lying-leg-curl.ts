@@ -27,4 +27,5 @@ export default defineMotion({
   ],
   contacts: ['pelvis', 'chest', 'thigh', 'shin'],
   rules: [limitTravel('kneeFlexion', [95, 125]), limitTravel('hipFlexion', [0, 3])],
+  thumbnail: { pose: 'middle', cameraIndex: 1 },
 });

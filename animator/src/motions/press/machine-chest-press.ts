@@ -20,4 +20,5 @@ export default defineMotion({
   ],
   contacts: ['foot', 'pelvis', 'chest'],
   rules: [keepWithin('forearmTilt', [65, 90]), keepWithin('wristBend', [0, 25])],
+  thumbnail: { cameraIndex: 0 },
 });

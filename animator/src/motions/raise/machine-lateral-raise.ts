@@ -16,4 +16,5 @@ export default defineMotion({
   ],
   contacts: ['foot', 'pelvis', 'chest', 'upperArm'],
   rules: [reachRange('armElevation', [85, 95]), keepWithin('elbowFlexion', [80, 100])],
+  thumbnail: { cameraIndex: 1 },
 });

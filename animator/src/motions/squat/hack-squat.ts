@@ -41,4 +41,5 @@ export default defineMotion({
   ],
   contacts: ['foot', 'pelvis', 'chest'],
   rules: [limitTravel('trunkLean', [0, 1]), keepWithin('kneeFlexion', [8, 120]), reachRange('hipFlexion', [88, 105])],
+  thumbnail: { cameraIndex: 1 },
 });

@@ -26,4 +26,5 @@ export default defineMotion({
   ],
   contacts: ['forearm', 'chest'],
   rules: [reachRange('hipAboveKnee', [-0.3, -0.1]), reachRange('spineFlexion', [15, 30])],
+  thumbnail: { cameraIndex: 0 },
 });
