@@ -14,7 +14,7 @@ const top = derivePose(STANDING, {
   pelvis: { pitch: -2 },
   arms: {
     anchor: 'shoulder',
-    target: [0.045, -0.04, 0.62],
+    target: [0.045, -0.11, 0.62],
     thumb: 'inward',
     hand: 'grip',
     elbowDirection: [1, -0.5, -0.4],
@@ -48,9 +48,9 @@ export default defineMotion({
   ]),
   gear: [createTwoHandKettlebell('handle')],
   primaryMuscles: ['glutes', 'hamstrings'],
-  secondaryMuscles: ['lowerBack', 'abs', 'frontDelts'],
+  secondaryMuscles: ['lowerBack', 'abs'],
   cameras: [
-    { azimuth: 42, elevation: 8 },
+    { azimuth: 52, elevation: 8 },
     { azimuth: 108, elevation: 6 },
   ],
   contacts: ['foot'],

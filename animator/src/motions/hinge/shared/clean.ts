@@ -1,0 +1,95 @@
+import {
+  bendKnees,
+  createBarbell,
+  derivePose,
+  keepOverMidFoot,
+  type MotionDefinition,
+  type Phase,
+  type Pose,
+  type PoseChanges,
+  STANDING,
+} from '../../../authoring';
+import { BARBELL_ON_SHOULDERS } from '../../squat/shared/arm-poses';
+import { BARBELL_LOCKOUT, GRIP_HALF_WIDTH } from './barbell-pull';
+import { createFullExtension } from './explosive-lift';
+import { createPullPosition } from './pull';
+
+/** Wider than a deadlift's, to leave room for the squat in the catch. */
+export const CLEAN_STANCE: PoseChanges = { legs: { target: [0.19, 0, 0.075], toeOut: 16 } };
+export const CLEAN_LOCKOUT = derivePose(BARBELL_LOCKOUT, CLEAN_STANCE);
+
+const barAtThighs = createPullPosition(CLEAN_LOCKOUT, {
+  grip: [GRIP_HALF_WIDTH, 0.7, 0.085],
+  hipZ: -0.14,
+  kneeFlexion: 34,
+});
+const extension = createFullExtension(CLEAN_LOCKOUT);
+
+const highPull = derivePose(extension, {
+  arms: { target: [GRIP_HALF_WIDTH, 1.15, 0.15], elbowDirection: [1, 0.3, -0.6] },
+  legs: { heelRaise: 16 },
+  goals: { 'pelvis.y': bendKnees(18) },
+});
+
+const turnover = derivePose(CLEAN_LOCKOUT, {
+  pelvis: { z: -0.11, pitch: 4 },
+  arms: { target: [GRIP_HALF_WIDTH, 1.3, 0.15], elbowDirection: [0.9, -1, 0], wrist: -15 },
+  goals: { 'pelvis.y': bendKnees(48) },
+});
+
+const racked = derivePose(
+  STANDING,
+  CLEAN_STANCE,
+  { arms: BARBELL_ON_SHOULDERS },
+  {
+    spine: { flexion: -4 },
+    arms: { target: [GRIP_HALF_WIDTH, 0, 0] },
+    goals: { 'pelvis.z': keepOverMidFoot('frontRack', 0.04) },
+  },
+);
+
+const unracking = derivePose(CLEAN_LOCKOUT, {
+  arms: { target: [GRIP_HALF_WIDTH, 1.3, 0.22], elbowDirection: [0.85, -0.9, -0.2] },
+  goals: { 'pelvis.y': bendKnees(10) },
+});
+
+interface CleanOptions {
+  /** The poses that the bar passes before it reaches mid-thigh. */
+  firstPull: Pose[];
+  pullSeconds: number;
+  catchKneeFlexion: number;
+}
+
+/** The pull, the catch, the stand, and the return of the bar to mid-thigh. */
+export function createCleanPhases({ firstPull, pullSeconds, catchKneeFlexion }: CleanOptions): Phase[] {
+  const caught = derivePose(racked, {
+    pelvis: { y: 0.7, pitch: catchKneeFlexion / 4.5 },
+    spine: { flexion: -8 },
+    arms: { elbowDirection: [0, -0.15, 1] },
+    goals: { 'pelvis.y': bendKnees(catchKneeFlexion) },
+  });
+  const catchSeconds = 0.45 + catchKneeFlexion / 300;
+  return [
+    { to: extension, via: [...firstPull, barAtThighs], seconds: pullSeconds, easing: 'accelerate' },
+    {
+      to: caught,
+      via: [highPull, turnover],
+      seconds: catchSeconds,
+      pauseSeconds: 0.15,
+      easing: 'decelerate',
+      isPeak: true,
+    },
+    { to: racked, seconds: catchSeconds + 0.1, pauseSeconds: 0.35, breath: 'exhale' },
+    { to: unracking, seconds: 0.45, easing: 'accelerate' },
+    { to: barAtThighs, via: [CLEAN_LOCKOUT], seconds: 0.75, pauseSeconds: 0.1, easing: 'decelerate' },
+  ];
+}
+
+export const CLEAN = {
+  gear: [createBarbell('heavy')],
+  primaryMuscles: ['quads', 'glutes', 'hamstrings', 'traps'],
+  secondaryMuscles: ['lowerBack', 'frontDelts', 'sideDelts'],
+  contacts: ['foot'],
+  isBallistic: true,
+  thumbnail: { cameraIndex: 1 },
+} satisfies Partial<MotionDefinition>;
