@@ -19,4 +19,5 @@ export default defineMotion({
   ],
   contacts: ['foot', 'pelvis', 'chest'],
   rules: [STRAIGHT_KNEES, reachRange('ankleFlexion', [12, 25])],
+  thumbnail: { cameraIndex: 1 },
 });

@@ -26,8 +26,8 @@ export default defineMotion({
   gear: [createTwoHandDumbbell('chest')],
   secondaryMuscles: ['abs', 'adductors'],
   cameras: [
-    { azimuth: 28, elevation: 8 },
-    { azimuth: -62, elevation: 8 },
+    { azimuth: 68, elevation: 8 },
+    { azimuth: -20, elevation: 8 },
   ],
   rules: [HIPS_BELOW_KNEES, keepWithin('trunkLean', [0, 30])],
   thumbnail: { cameraIndex: 1 },

@@ -20,4 +20,5 @@ export default defineMotion({
   ],
   contacts: ['foot', 'pelvis', 'chest'],
   rules: [THIGHS_LEVEL, keepWithin('trunkLean', [0, 5]), keepWithin('kneeFlexion', [0, 95])],
+  thumbnail: { cameraIndex: 1 },
 });
