@@ -50,7 +50,7 @@ const turn = createSequence(createTurnPose(100), [
 ]);
 
 export default defineMotion({
-  timeline: repeatInOneBreath(turn, 4),
+  timeline: repeatInOneBreath(turn, 3),
   gear: [createJumpRope(TURN_CENTER)],
   primaryMuscles: ['calves'],
   secondaryMuscles: ['quads', 'sideDelts', 'forearms'],

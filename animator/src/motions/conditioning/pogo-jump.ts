@@ -35,7 +35,7 @@ const hop = createSequence(takeoff, [
 ]);
 
 export default defineMotion({
-  timeline: repeatInOneBreath(hop, 4),
+  timeline: repeatInOneBreath(hop, 3),
   primaryMuscles: ['calves'],
   secondaryMuscles: ['quads'],
   cameras: [

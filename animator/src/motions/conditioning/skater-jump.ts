@@ -49,4 +49,5 @@ export default defineMotion({
   contacts: [],
   isBallistic: true,
   rules: [keepWithin('trunkLean', [20, 50]), reachRange('hipAbduction', [15, 40])],
+  thumbnail: { cameraIndex: 0 },
 });

@@ -39,7 +39,7 @@ const step = createSequence(touchdown, [
 ]);
 
 export default defineMotion({
-  timeline: repeatInOneBreath(alternateSides(step), 3),
+  timeline: repeatInOneBreath(alternateSides(step), 2),
   gear: [createTreadmill()],
   primaryMuscles: ['quads', 'hamstrings', 'calves'],
   secondaryMuscles: ['glutes'],

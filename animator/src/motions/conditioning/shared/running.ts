@@ -33,7 +33,7 @@ interface RunInPlaceOptions {
   pitch: number;
 }
 
-/** Three strides on the balls of the feet. */
+/** Two strides on the balls of the feet. */
 export function createRunInPlace({ partlyLiftedLeg, liftedLeg, armSwingAngle, pitch }: RunInPlaceOptions): Timeline {
   const touchdown = createPose(swingArms(0.65 * armSwingAngle), {
     pelvis: { x: 0.01, pitch },
@@ -56,5 +56,5 @@ export function createRunInPlace({ partlyLiftedLeg, liftedLeg, armSwingAngle, pi
     { to: touchdown, seconds: 0.1, easing: 'accelerate' },
     { to: mirrorPose(touchdown), via: [midFlight], seconds: 0.2, easing: 'linear', jumpHeight: 0.045 },
   ]);
-  return repeatInOneBreath(alternateSides(step), 3);
+  return repeatInOneBreath(alternateSides(step), 2);
 }
