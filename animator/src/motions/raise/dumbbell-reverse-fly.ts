@@ -18,4 +18,5 @@ export default defineMotion({
   ],
   contacts: ['foot'],
   rules: [...REVERSE_FLY_RULES, keepWithin('trunkLean', [65, 90])],
+  thumbnail: { cameraIndex: 1 },
 });

@@ -73,4 +73,5 @@ export default defineMotion({
     keepWithin('ankleFlexion', [0, 20], 'left'),
     reachRange('hipFlexion', [95, 120], 'right'),
   ],
+  thumbnail: { cameraIndex: 0 },
 });

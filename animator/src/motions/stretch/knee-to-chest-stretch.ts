@@ -28,4 +28,5 @@ export default defineMotion({
   ],
   contacts: ['pelvis', 'chest', 'head', 'rightFoot'],
   rules: [reachRange('hipFlexion', [122, 140], 'left'), keepWithin('kneeFlexion', [0, 10], 'right')],
+  thumbnail: { cameraIndex: 0 },
 });

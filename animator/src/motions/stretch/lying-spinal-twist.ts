@@ -57,4 +57,5 @@ export default defineMotion({
       [0, 0.13],
     ),
   ],
+  thumbnail: { cameraIndex: 0 },
 });

@@ -48,4 +48,5 @@ export default defineMotion({
   ],
   contacts: ['foot'],
   rules: [reachRange('hipFlexion', [90, 130]), keepWithin('kneeFlexion', [8, 40])],
+  thumbnail: { cameraIndex: 0 },
 });

@@ -18,4 +18,5 @@ export default defineMotion({
     { azimuth: 82, elevation: 8 },
     { azimuth: 120, elevation: 26 },
   ],
+  thumbnail: { cameraIndex: 0 },
 });

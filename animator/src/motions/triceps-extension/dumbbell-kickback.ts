@@ -27,4 +27,5 @@ export default defineMotion({
     { azimuth: 120, elevation: 28 },
   ],
   contacts: ['leftFoot', 'rightKnee', 'rightHand'],
+  thumbnail: { cameraIndex: 0 },
 });

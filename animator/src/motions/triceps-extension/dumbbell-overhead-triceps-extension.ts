@@ -29,4 +29,5 @@ export default defineMotion({
   ],
   contacts: ['foot'],
   rules: [keepWithin('armElevation', [160, 180]), reachRange('elbowFlexion', [105, 135])],
+  thumbnail: { pose: 'middle', cameraIndex: 0 },
 });

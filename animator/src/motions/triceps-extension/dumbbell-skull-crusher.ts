@@ -10,4 +10,5 @@ export default defineMotion({
     { azimuth: 80, elevation: 12 },
     { azimuth: -38, elevation: 28 },
   ],
+  thumbnail: { pose: 'middle', cameraIndex: 0 },
 });

@@ -13,4 +13,5 @@ export default defineMotion({
     { azimuth: 62, elevation: 16 },
     { azimuth: -32, elevation: 28 },
   ],
+  thumbnail: { pose: 'middle', cameraIndex: 0 },
 });
