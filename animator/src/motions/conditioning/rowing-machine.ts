@@ -74,5 +74,5 @@ export default defineMotion({
   ],
   contacts: ['foot', 'pelvis'],
   rules: [LEGS_BEFORE_ARMS, limitTravel('kneeFlexion', [100, 130]), keepWithin('trunkLean', [0, 30])],
-  thumbnail: { pose: 'middle', cameraIndex: 0 },
+  thumbnail: { pose: 'start', cameraIndex: 1 },
 });

@@ -7,10 +7,10 @@ export default defineMotion({
   gear: [createHipMachine('outside')],
   primaryMuscles: ['abductors', 'glutes'],
   cameras: [
-    { azimuth: 10, elevation: 28 },
-    { azimuth: 62, elevation: 28 },
+    { azimuth: 16, elevation: 38 },
+    { azimuth: 78, elevation: 30 },
   ],
   contacts: ['foot', 'knee', 'pelvis', 'chest'],
   rules: HIP_MACHINE_RULES,
-  thumbnail: { pose: 'middle', cameraIndex: 1 },
+  thumbnail: { cameraIndex: 1 },
 });

@@ -5,14 +5,14 @@ import { STEP_UP_DEFAULTS } from './shared/step-ups';
 const BOX_HEIGHT = 0.3;
 
 const footOnBox = derivePose(STANDING, {
-  pelvis: { x: 0.02, z: -0.1, pitch: 14 },
+  pelvis: { x: 0.07, z: -0.11, pitch: 14 },
   arms: HANDS_CLASPED,
-  leftLeg: { target: [0.3, BOX_HEIGHT, 0.075], toeOut: 14 },
-  rightLeg: { target: [-0.1, 0, 0.075] },
+  leftLeg: { target: [0.3, BOX_HEIGHT, 0.075], toeOut: 18 },
+  rightLeg: { target: [-0.03, 0, 0.075] },
 });
 
 const weightShifted = derivePose(footOnBox, {
-  pelvis: { x: 0.14, z: -0.13, pitch: 24 },
+  pelvis: { x: 0.17, z: -0.13, pitch: 24 },
   neck: { flexion: -10 },
   rightLeg: { heelRaise: 15 },
   goals: { 'pelvis.y': bendKnees(14) },
@@ -26,11 +26,11 @@ const top = derivePose(footOnBox, {
 
 export default defineMotion({
   ...STEP_UP_DEFAULTS,
-  timeline: createRep(footOnBox, top, { firstPhase: 'concentric', via: [weightShifted], concentricSeconds: 1.3 }),
+  timeline: createRep(footOnBox, top, { firstPhase: 'concentric', via: [weightShifted], concentricSeconds: 1.4 }),
   gear: [createBox([0.45, BOX_HEIGHT, 0.5], { x: 0.41 })],
   cameras: [
-    { azimuth: 6, elevation: 8 },
-    { azimuth: -48, elevation: 10 },
+    { azimuth: 2, elevation: 8 },
+    { azimuth: 42, elevation: 10 },
   ],
   thumbnail: { pose: 'start', cameraIndex: 0 },
 });

@@ -13,6 +13,7 @@ const bottom = derivePose(touchdown, {
   pelvis: { x: 0.675, z: -0.27, pitch: 42 },
   spine: { flexion: -4 },
   neck: { flexion: -16 },
+  arms: { target: [0.008, 0.12, 0.17] },
 });
 
 export default defineMotion({

@@ -15,8 +15,8 @@ export default defineMotion({
   primaryMuscles: ['chest'],
   secondaryMuscles: ['triceps', 'frontDelts'],
   cameras: [
-    { azimuth: 70, elevation: 8 },
-    { azimuth: -22, elevation: 14 },
+    { azimuth: 34, elevation: 12 },
+    { azimuth: -72, elevation: 8 },
   ],
   contacts: ['foot', 'pelvis', 'chest'],
   rules: [keepWithin('forearmTilt', [65, 90]), keepWithin('wristBend', [0, 25])],

@@ -44,7 +44,7 @@ const top = derivePose(SQUAT_STANCE, {
   arms: {
     anchor: 'shoulder',
     axes: 'chest',
-    target: [0.26, 0.06, 0.16],
+    target: [0.25, 0.09, 0.15],
     hand: 'grip',
     supination: -40,
     elbowDirection: [-0.1, -1, 0.6],

@@ -6,10 +6,10 @@ import { createThruster, THRUSTER_DEFAULTS } from './shared/thrusters';
 const racked = derivePose(
   SQUAT_STANCE,
   { spine: { flexion: -4 }, neck: { flexion: -8 }, arms: BARBELL_ON_SHOULDERS },
-  { arms: { thumb: 'inward', fingers: [0, 0.6, -0.8], elbowDirection: [0.15, -0.7, 1] } },
+  { arms: { thumb: 'inward', fingers: [0, 0.6, -0.8], elbowDirection: [0.1, -0.5, 1] } },
 );
 
-const pastFace = derivePose(racked, {
+const midPress = derivePose(racked, {
   arms: {
     target: [0.31, 0.26, 0.025],
     thumb: 'inward',
@@ -34,7 +34,7 @@ const overhead = derivePose(racked, {
 
 export default defineMotion({
   ...THRUSTER_DEFAULTS,
-  timeline: createThruster(racked, pastFace, overhead),
+  timeline: createThruster({ racked, bottomArms: { elbowDirection: [0.05, 0, 1] }, midPress, overhead }),
   gear: [createBarbell('light')],
   secondaryMuscles: ['triceps', 'sideDelts', 'abs'],
   cameras: [

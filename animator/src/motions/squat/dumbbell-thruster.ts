@@ -22,7 +22,12 @@ const overhead = derivePose(racked, {
 
 export default defineMotion({
   ...THRUSTER_DEFAULTS,
-  timeline: createThruster(racked, midPress, overhead),
+  timeline: createThruster({
+    racked,
+    bottomArms: { target: [0.21, 0.16, 0.11], elbowDirection: [0.15, -0.5, 1] },
+    midPress,
+    overhead,
+  }),
   gear: [createDumbbells()],
   thumbnail: { pose: 'middle', cameraIndex: 0 },
 });

@@ -11,9 +11,9 @@ const top = derivePose(SQUAT_STANCE, {
   arms: {
     anchor: 'sternum',
     axes: 'chest',
-    target: [0.055, 0.08, 0.075],
-    palm: [-0.85, 0.55, 0],
-    fingers: [0.55, 0.85, 0.1],
+    target: [0.06, 0.09, 0.08],
+    palm: [-0.6, 0.8, 0],
+    fingers: [0.8, 0.6, 0.25],
     elbowDirection: [0.1, -1, 0.4],
     retraction: -8,
   },

@@ -51,11 +51,11 @@ const standing = derivePose(SQUAT_STANCE, {
   },
 });
 
-const bottom = derivePose(createFrontLoadedBottom(standing), { arms: { target: [MEDICINE_BALL_RADIUS, 0.04, 0.26] } });
+const bottom = derivePose(createFrontLoadedBottom(standing), { arms: { target: [MEDICINE_BALL_RADIUS, 0.11, 0.235] } });
 
 const drive = derivePose(standing, {
   pelvis: { y: 0.86, pitch: 8 },
-  arms: { target: [MEDICINE_BALL_RADIUS, 0.12, 0.27] },
+  arms: { target: [MEDICINE_BALL_RADIUS, 0.13, 0.27] },
 });
 
 const release = derivePose(standing, {
@@ -83,4 +83,5 @@ export default defineMotion({
     { azimuth: 88, elevation: 4 },
     { azimuth: -128, elevation: 6 },
   ],
+  thumbnail: { pose: 'start', cameraIndex: 0 },
 });

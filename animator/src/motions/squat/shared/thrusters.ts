@@ -1,5 +1,21 @@
-import { createSequence, reachRange, type MotionDefinition, type Pose, type Timeline } from '../../../authoring';
+import {
+  createSequence,
+  derivePose,
+  reachRange,
+  type ArmChanges,
+  type MotionDefinition,
+  type Pose,
+  type Timeline,
+} from '../../../authoring';
 import { createFrontLoadedBottom, HIPS_BELOW_KNEES, SQUAT_DEFAULTS } from './squats';
+
+interface ThrusterPoses {
+  racked: Pose;
+  /** Raises the elbows relative to the chest, to offset the trunk's lean at the bottom of the squat. */
+  bottomArms: ArmChanges;
+  midPress: Pose;
+  overhead: Pose;
+}
 
 export const THRUSTER_DEFAULTS = {
   ...SQUAT_DEFAULTS,
@@ -10,9 +26,10 @@ export const THRUSTER_DEFAULTS = {
 } satisfies Partial<MotionDefinition>;
 
 /** The press starts from `racked` without a stop, so the load leaves the shoulders only once the legs are straight. */
-export function createThruster(racked: Pose, midPress: Pose, overhead: Pose): Timeline {
+export function createThruster({ racked, bottomArms, midPress, overhead }: ThrusterPoses): Timeline {
+  const bottom = derivePose(createFrontLoadedBottom(racked), { arms: bottomArms });
   return createSequence(racked, [
-    { to: createFrontLoadedBottom(racked), seconds: 1.2, breath: 'inhale' },
+    { to: bottom, seconds: 1.2, breath: 'inhale' },
     { to: overhead, via: [racked, midPress], seconds: 1.3, pauseSeconds: 0.3, breath: 'exhale', isPeak: true },
     { to: racked, via: [midPress], seconds: 0.9 },
   ]);
