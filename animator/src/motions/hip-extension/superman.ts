@@ -28,11 +28,11 @@ const lifted = derivePose(lying, {
 export default defineMotion({
   timeline: createHold(lying, lifted, { transitionSeconds: 1, holdSeconds: 2 }),
   gear: [createMat()],
-  primaryMuscles: ['lowerBack'],
-  secondaryMuscles: ['glutes', 'hamstrings', 'rearDelts', 'midBack'],
+  primaryMuscles: ['lowerBack', 'glutes'],
+  secondaryMuscles: ['hamstrings', 'rearDelts', 'midBack'],
   cameras: [
     { azimuth: 88, elevation: 12 },
-    { azimuth: -48, elevation: 30 },
+    { azimuth: -66, elevation: 42 },
   ],
   contacts: ['pelvis'],
   rules: [

@@ -28,7 +28,7 @@ export default defineMotion({
   secondaryMuscles: ['obliques', 'sideDelts', 'hamstrings'],
   cameras: [
     { azimuth: 85, elevation: 10 },
-    { azimuth: -58, elevation: 26 },
+    { azimuth: -66, elevation: 42 },
   ],
   contacts: [],
   rules: [limitTravel('trunkLean', [0, 4])],

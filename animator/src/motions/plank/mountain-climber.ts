@@ -27,7 +27,7 @@ const rightKneeForward = mirrorPose(leftKneeForward);
 
 const switching = derivePose(leftKneeForward, {
   pelvis: { y: 0.54 },
-  legs: { target: [0.105, 0.06, -0.63], heelRaise: 88 },
+  legs: { target: [0.105, 0.035, -0.68], heelRaise: 82 },
 });
 
 const STRIDE = { via: [switching], seconds: 0.43, pauseSeconds: 0.07 };

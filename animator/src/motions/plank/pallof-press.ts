@@ -18,17 +18,17 @@ const stance = derivePose(STANDING, {
   goals: { 'pelvis.y': bendKnees(22) },
 });
 
-const atChest = derivePose(stance, claspHandle([0, -0.14, 0.27]));
-const pressed = derivePose(stance, claspHandle([0, -0.1, 0.58]), { goals: { 'leftArm.z': bendElbows(14) } });
+const atChest = derivePose(stance, claspHandle([0, -0.11, 0.25]));
+const pressed = derivePose(stance, claspHandle([0, -0.08, 0.58]), { goals: { 'leftArm.z': bendElbows(14) } });
 
 export default defineMotion({
   timeline: createHold(atChest, pressed, { transitionSeconds: 1.1, holdSeconds: 2.2 }),
-  gear: [createCableStation({ pulley: [-1.1, 1.28, 0.36], attachment: 'handle', towerOffset: [-0.16, 0, 0] })],
+  gear: [createCableStation({ pulley: [-1.1, 1.31, 0.36], attachment: 'handle', towerOffset: [-0.16, 0, 0] })],
   primaryMuscles: ['obliques', 'abs'],
-  secondaryMuscles: ['frontDelts', 'glutes'],
+  secondaryMuscles: ['frontDelts'],
   cameras: [
     { azimuth: 64, elevation: 8 },
-    { azimuth: 3, elevation: 24 },
+    { azimuth: 14, elevation: 10 },
   ],
   contacts: ['foot'],
   rules: [

@@ -21,7 +21,7 @@ export default defineMotion({
     { ...HOP, to: together },
   ]),
   primaryMuscles: ['obliques', 'abs', 'abductors'],
-  secondaryMuscles: ['frontDelts', 'glutes', 'calves'],
+  secondaryMuscles: ['frontDelts', 'calves'],
   cameras: [
     { azimuth: 108, elevation: 16 },
     { azimuth: -42, elevation: 34 },

@@ -18,7 +18,7 @@ const tapping = derivePose(plank, {
   leftArm: {
     anchor: 'rightShoulder',
     axes: 'chest',
-    target: [0.08, -0.035, 0.125],
+    target: [0.04, 0, 0.11],
     palm: [-0.3, 0, -1],
     fingers: [-1, 0.4, -0.3],
     elbowDirection: [0.4, -0.8, 1],

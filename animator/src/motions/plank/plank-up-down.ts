@@ -44,8 +44,8 @@ const high = derivePose(low, {
 export default defineMotion({
   timeline: alternateSides(
     createSequence(low, [
-      { to: leftPalmPlanted, seconds: 0.65, isPeak: true },
-      { to: high, seconds: 0.75, pauseSeconds: 0.2, breath: 'exhale' },
+      { to: leftPalmPlanted, seconds: 0.65 },
+      { to: high, seconds: 0.75, pauseSeconds: 0.2, breath: 'exhale', isPeak: true },
       { to: mirrorPose(leftPalmPlanted), seconds: 0.75, breath: 'inhale' },
       { to: low, seconds: 0.65, pauseSeconds: 0.2 },
     ]),
@@ -59,4 +59,5 @@ export default defineMotion({
   ],
   contacts: ['foot'],
   rules: [LEVEL_HIPS, reachRange('elbowFlexion', [0, 15]), reachRange(createClearanceMeasure('elbow'), [-0.01, 0.01])],
+  thumbnail: { pose: 'middle', cameraIndex: 0 },
 });

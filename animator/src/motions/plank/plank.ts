@@ -13,7 +13,7 @@ export default defineMotion({
   timeline: createHold(kneesDown, lifted),
   gear: [createMat()],
   primaryMuscles: ['obliques', 'abs'],
-  secondaryMuscles: ['frontDelts', 'glutes'],
+  secondaryMuscles: ['frontDelts'],
   cameras: [
     { azimuth: 88, elevation: 4 },
     { azimuth: -58, elevation: 8 },

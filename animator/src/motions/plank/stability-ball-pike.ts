@@ -45,4 +45,5 @@ export default defineMotion({
   ],
   contacts: ['hand', 'foot'],
   rules: [SHOULDERS_OVER_WRISTS, keepWithin('kneeFlexion', [0, 8]), reachRange('hipFlexion', [70, 110])],
+  thumbnail: { cameraIndex: 0 },
 });

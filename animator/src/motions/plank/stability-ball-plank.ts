@@ -45,7 +45,7 @@ export default defineMotion({
   ]),
   gear: [createStabilityBall({ z: ELBOW_Z + 0.09 })],
   primaryMuscles: ['obliques', 'abs'],
-  secondaryMuscles: ['frontDelts', 'glutes'],
+  secondaryMuscles: ['frontDelts'],
   cameras: [
     { azimuth: 90, elevation: 5 },
     { azimuth: -58, elevation: 12 },

@@ -28,7 +28,7 @@ export default defineMotion({
   secondaryMuscles: ['midBack', 'rotatorCuff', 'traps'],
   cameras: [
     { azimuth: 28, elevation: 10 },
-    { azimuth: 135, elevation: 24 },
+    { azimuth: 130, elevation: 32 },
   ],
   contacts: ['foot'],
   rules: [
@@ -36,5 +36,5 @@ export default defineMotion({
     keepWithin('elbowFlexion', [0, 15]),
     limitTravel('shoulderExtension', [65, 95]),
   ],
-  thumbnail: { pose: 'middle', cameraIndex: 0 },
+  thumbnail: { pose: 'middle', cameraIndex: 1 },
 });

@@ -10,7 +10,7 @@ const bottom = derivePose(STANDING, {
   rightArm: { target: SUPPORT_HANDLE, thumb: 'up', hand: 'grip', elbowDirection: [0.2, -1, -0.3] },
 });
 
-const top = derivePose(bottom, { leftArm: { ...LATERAL_RAISE_TOP_ARM, abduction: 72 } });
+const top = derivePose(bottom, { leftArm: { ...LATERAL_RAISE_TOP_ARM, abduction: 76 } });
 
 export default defineMotion({
   timeline: createRep(bottom, top, { firstPhase: 'concentric', concentricSeconds: 1.2 }),
@@ -21,7 +21,7 @@ export default defineMotion({
   primaryMuscles: ['leftSideDelts'],
   secondaryMuscles: ['leftFrontDelts'],
   cameras: [
-    { azimuth: 18, elevation: 18 },
+    { azimuth: 14, elevation: 6 },
     { azimuth: 140, elevation: 20 },
   ],
   contacts: ['foot'],

@@ -13,13 +13,13 @@ const open = derivePose(crossed, { arms: { abduction: 86, retraction: 12 } });
 export default defineMotion({
   timeline: createRep(crossed, open, { firstPhase: 'concentric', concentricSeconds: 1.2 }),
   gear: [
-    createCableStation({ pulley: [-0.7, 1.48, 1], attachment: 'handle', side: 'left' }),
-    createCableStation({ pulley: [0.7, 1.38, 1], attachment: 'handle', side: 'right' }),
+    createCableStation({ pulley: [-0.8, 1.48, 1], attachment: 'handle', side: 'left' }),
+    createCableStation({ pulley: [0.8, 1.38, 1], attachment: 'handle', side: 'right' }),
   ],
   primaryMuscles: ['rearDelts'],
   secondaryMuscles: ['midBack', 'traps', 'rotatorCuff'],
   cameras: [
-    { azimuth: 4, elevation: 16 },
+    { azimuth: 0, elevation: 16 },
     { azimuth: 160, elevation: 24 },
   ],
   contacts: ['foot'],

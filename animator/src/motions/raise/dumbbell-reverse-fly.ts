@@ -13,7 +13,7 @@ export default defineMotion({
   primaryMuscles: ['rearDelts'],
   secondaryMuscles: ['midBack', 'traps', 'rotatorCuff'],
   cameras: [
-    { azimuth: 68, elevation: 12 },
+    { azimuth: 48, elevation: 12 },
     { azimuth: -20, elevation: 24 },
   ],
   contacts: ['foot'],

@@ -4,7 +4,7 @@ import { SHOULDER_HEIGHT_RULES } from './shared/rules';
 
 export default defineMotion({
   timeline: createFrontRaiseTimeline({
-    arms: { flexion: 10, rotation: -15, elbow: 16, supination: 15, wrist: 18, hand: 'relaxed' },
+    arms: { flexion: 10, rotation: -15, elbow: 16, supination: 15, wrist: 18, hand: 'fist' },
     goals: { 'arms.abduction': placeLandmark('leftPalm', 'x', PLATE_RADIUS) },
   }),
   gear: [createPlate()],

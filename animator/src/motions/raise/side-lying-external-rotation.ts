@@ -15,7 +15,7 @@ export default defineMotion({
   gear: [createMat(), createDumbbells('left')],
   primaryMuscles: ['leftRotatorCuff', 'leftRearDelts'],
   cameras: [
-    { azimuth: -20, elevation: 34 },
+    { azimuth: -48, elevation: 16 },
     { azimuth: -150, elevation: 26 },
   ],
   contacts: ['pelvis', 'rightShoulder', 'rightFoot'],

@@ -11,10 +11,10 @@ import {
 import { createSupineMat, curlTrunk, HEELS_OFF_FLOOR, SUPINE_CAMERAS } from '../trunk-flexion/shared/supine';
 
 const turnedLeft = derivePose(SUPINE, curlTrunk(44), {
-  spine: { twist: 36 },
+  spine: { twist: 42 },
   neck: { twist: 10 },
   arms: HANDS_BEHIND_HEAD,
-  leftLeg: { flexion: 202, abduction: -1, knee: 112 },
+  leftLeg: { flexion: 208, abduction: -1, knee: 112 },
   rightLeg: { flexion: 110, knee: 5 },
 });
 

@@ -12,7 +12,7 @@ export default defineMotion({
   timeline: createRep(top, bottom, { firstPhase: 'concentric', via: [middle], concentricSeconds: 1.2 }),
   gear: [createCableStation({ pulley: [-1.15, 2.05, 0.85], attachment: 'handle', towerOffset: [-0.16, 0, 0] })],
   primaryMuscles: ['obliques'],
-  secondaryMuscles: ['abs', 'frontDelts', 'glutes'],
+  secondaryMuscles: ['abs', 'frontDelts'],
   cameras: [
     { azimuth: 12, elevation: 6 },
     { azimuth: 58, elevation: 14 },

@@ -37,7 +37,7 @@ export default defineMotion({
   timeline: createRep(top, bottom, { firstPhase: 'concentric', via: [middle], concentricSeconds: 1.1 }),
   gear: [createMedicineBall()],
   primaryMuscles: ['obliques'],
-  secondaryMuscles: ['abs', 'frontDelts', 'glutes', 'quads'],
+  secondaryMuscles: ['abs', 'frontDelts', 'quads'],
   cameras: [
     { azimuth: -4, elevation: 6 },
     { azimuth: 52, elevation: 12 },

@@ -1,13 +1,5 @@
-import {
-  createHold,
-  createMat,
-  createPose,
-  defineMotion,
-  derivePose,
-  keepWithin,
-  placeLandmark,
-  restPart,
-} from '../../authoring';
+import { createHold, createPose, defineMotion, derivePose, keepWithin, placeLandmark, restPart } from '../../authoring';
+import { createSupineMat } from '../trunk-flexion/shared/supine';
 
 const upright = createPose({
   pelvis: { y: 0.1, pitch: 9 },
@@ -33,12 +25,11 @@ const leaning = derivePose(upright, { pelvis: { pitch: 26 }, legs: { flexion: 98
 
 export default defineMotion({
   timeline: createHold(upright, leaning),
-  gear: [createMat()],
-  primaryMuscles: ['glutes', 'adductors'],
-  secondaryMuscles: ['hamstrings'],
+  gear: [createSupineMat()],
+  primaryMuscles: ['adductors'],
   cameras: [
-    { azimuth: -88, elevation: 18 },
-    { azimuth: 20, elevation: 26 },
+    { azimuth: -80, elevation: 22 },
+    { azimuth: 26, elevation: 38 },
   ],
   contacts: ['pelvis', 'foot'],
   rules: [keepWithin('hipAbduction', [45, 65]), keepWithin('spineFlexion', [0, 15])],

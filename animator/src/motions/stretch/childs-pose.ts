@@ -29,7 +29,7 @@ export default defineMotion({
   timeline: createHold(kneeling, folded, { transitionSeconds: 1.5, holdSeconds: 2.8 }),
   gear: [createMat()],
   primaryMuscles: ['lats', 'lowerBack'],
-  secondaryMuscles: ['rearDelts', 'glutes'],
+  secondaryMuscles: ['rearDelts'],
   cameras: [
     { azimuth: 88, elevation: 12 },
     { azimuth: -52, elevation: 30 },

@@ -61,11 +61,10 @@ const held = derivePose(lifted, {
 export default defineMotion({
   timeline: createHold(crossed, held, { via: [reaching, lifted], transitionSeconds: 1.8, holdSeconds: 2.4 }),
   gear: [createMat()],
-  primaryMuscles: ['leftGlutes'],
-  secondaryMuscles: ['leftAbductors'],
+  primaryMuscles: ['leftGlutes', 'leftAbductors'],
   cameras: [
-    { azimuth: 78, elevation: 22 },
-    { azimuth: 36, elevation: 42 },
+    { azimuth: 84, elevation: 14 },
+    { azimuth: 155, elevation: 42 },
   ],
   contacts: ['pelvis', 'chest', 'head'],
   rules: [

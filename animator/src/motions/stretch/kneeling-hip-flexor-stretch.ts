@@ -18,7 +18,6 @@ export default defineMotion({
   timeline: createHold(upright, shifted),
   gear: [createMat()],
   primaryMuscles: ['rightQuads', 'rightHipFlexors'],
-  secondaryMuscles: ['rightGlutes'],
   cameras: [
     { azimuth: -88, elevation: 6 },
     { azimuth: -40, elevation: 12 },

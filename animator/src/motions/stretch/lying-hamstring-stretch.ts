@@ -27,7 +27,7 @@ export default defineMotion({
   ]),
   gear: [createMat()],
   primaryMuscles: ['leftHamstrings'],
-  secondaryMuscles: ['leftCalves', 'leftGlutes'],
+  secondaryMuscles: ['leftCalves'],
   cameras: [
     { azimuth: 86, elevation: 8 },
     { azimuth: 38, elevation: 18 },

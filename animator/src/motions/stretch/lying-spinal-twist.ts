@@ -1,7 +1,5 @@
 import {
   alternateSides,
-  buildBox,
-  createFixedGear,
   createSequence,
   defineMotion,
   derivePose,
@@ -11,6 +9,7 @@ import {
   restPart,
   SUPINE,
 } from '../../authoring';
+import { createSupineMat } from '../trunk-flexion/shared/supine';
 
 const centered = derivePose(SUPINE, {
   arms: { target: [0.712, 0.038, -0.44], palm: 'up', fingers: 'outward', elbowDirection: [0, -1, 0.1], retraction: 10 },
@@ -33,16 +32,10 @@ export default defineMotion({
       { to: centered, seconds: 1.3, breath: 'inhale' },
     ]),
   ),
-  // `createMat` would align the mat with the spread arms instead of the spine.
-  gear: [
-    createFixedGear([
-      buildBox([0, -0.004, -0.18], [0.7, 0.008, 1.6], { name: 'mat', material: 'mat', cornerRadius: 0.003 }),
-    ]),
-  ],
-  primaryMuscles: ['lowerBack', 'lats'],
-  secondaryMuscles: ['glutes', 'obliques'],
+  gear: [createSupineMat()],
+  primaryMuscles: ['lowerBack', 'lats', 'obliques'],
   cameras: [
-    { azimuth: 12, elevation: 48 },
+    { azimuth: 140, elevation: 48 },
     { azimuth: -90, elevation: 14 },
   ],
   contacts: ['pelvis', 'chest', 'head', 'hand'],

@@ -1,5 +1,6 @@
 import {
   createCableStation,
+  createMat,
   createRep,
   defineMotion,
   derivePose,
@@ -27,11 +28,11 @@ const curled = derivePose(top, { pelvis: { pitch: 40 }, spine: { flexion: 60 }, 
 
 export default defineMotion({
   timeline: createRep(top, curled, { firstPhase: 'concentric', concentricSeconds: 1.1 }),
-  gear: [createCableStation({ pulley: [0, 1.9, 0.66], attachment: 'rope', towerOffset: [0, 0, 0.25] })],
+  gear: [createMat(), createCableStation({ pulley: [0, 1.9, 0.6], attachment: 'rope', towerOffset: [0, 0, 0.22] })],
   primaryMuscles: ['abs', 'obliques'],
   cameras: [
-    { azimuth: 108, elevation: 4 },
-    { azimuth: -64, elevation: 6 },
+    { azimuth: 78, elevation: 4 },
+    { azimuth: -120, elevation: 6 },
   ],
   contacts: ['knee', 'foot'],
   rules: [
@@ -39,5 +40,5 @@ export default defineMotion({
     limitTravel('hipFlexion', [0, 15]),
     limitTravel('hipAboveKnee', [0, 0.01]),
   ],
-  thumbnail: { pose: 'middle' },
+  thumbnail: { pose: 'middle', cameraIndex: 0 },
 });

@@ -80,4 +80,5 @@ export default defineMotion({
   cameras: SUPINE_CAMERAS,
   contacts: ['pelvis'],
   rules: [LOWER_BACK_DOWN, STRAIGHT_KNEES, reachRange('spineFlexion', [45, 60])],
+  thumbnail: { pose: 'middle', cameraIndex: 1 },
 });

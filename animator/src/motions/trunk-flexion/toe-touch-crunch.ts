@@ -25,4 +25,5 @@ export default defineMotion({
     keepWithin(createOffsetMeasure('ankle', 'z', 'hip'), [-0.05, 0.05]),
     reachRange('spineFlexion', [45, 60]),
   ],
+  thumbnail: { cameraIndex: 0 },
 });

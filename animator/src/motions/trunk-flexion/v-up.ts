@@ -22,4 +22,5 @@ export default defineMotion({
   cameras: SUPINE_CAMERAS,
   contacts: ['pelvis'],
   rules: [STRAIGHT_KNEES, reachRange('trunkLean', [20, 45]), reachRange('hipFlexion', [85, 120])],
+  thumbnail: { cameraIndex: 0 },
 });

@@ -19,11 +19,17 @@ const TURNED_LEFT = derivePose(SEATED_ON_FLOOR, {
   legs: { target: [0.1, 0, 0.78], heelRaise: -25 },
 });
 
-/** `armChanges` place the hands beside the left hip. */
-export function createRussianTwist(armChanges: PoseChanges, load: Gear[] = []): MotionDefinition {
-  const turnedLeft = derivePose(TURNED_LEFT, armChanges);
+interface HandPositions {
+  besideLeftHip: PoseChanges;
+  /** High enough for the hands and the load to clear the thighs. */
+  centered: PoseChanges;
+}
+
+export function createRussianTwist(hands: HandPositions, load: Gear[] = []): MotionDefinition {
+  const turnedLeft = derivePose(TURNED_LEFT, hands.besideLeftHip);
+  const centered = derivePose(TURNED_LEFT, { spine: { twist: 0 }, neck: { twist: 0 } }, hands.centered);
   return defineMotion({
-    timeline: createCycle([turnedLeft, mirrorPose(turnedLeft)], 3),
+    timeline: createCycle([turnedLeft, centered, mirrorPose(turnedLeft), centered], 3),
     gear: [createMat(), ...load],
     primaryMuscles: ['obliques'],
     secondaryMuscles: ['abs', 'hipFlexors', 'lowerBack'],
