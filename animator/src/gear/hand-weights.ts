@@ -61,7 +61,7 @@ export function createKettlebells(side?: Side): Gear {
   return createMovingGear((skeleton) =>
     (side ? [side] : SIDES).flatMap((hand) => {
       const { position, rotation } = getGripTransform(skeleton, hand);
-      const rollAngle = 120 * smoothstep(0, 0.7, getBoneDirection(skeleton, 'forearm', [0, -1, 0], hand).y);
+      const rollAngle = 130 * smoothstep(0, 0.7, getBoneDirection(skeleton, 'forearm', [0, -1, 0], hand).y);
       return transformParts(parts, { position, rotation: rotateJoint(rotation, 0, SIDE_SIGNS[hand] * rollAngle, 90) });
     }),
   );

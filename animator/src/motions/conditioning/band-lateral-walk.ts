@@ -8,8 +8,8 @@ import {
   type Pose,
 } from '../../authoring';
 
-const NARROW_WIDTH = 0.3;
-const STEP_LENGTH = 0.25;
+const NARROW_WIDTH = 0.27;
+const STEP_LENGTH = 0.28;
 
 /** Each foot has taken the given number of steps to the left. */
 function createStance(leftStepCount: number, rightStepCount: number): Pose {
@@ -48,4 +48,5 @@ export default defineMotion({
   ],
   contacts: [],
   rules: [keepWithin('kneeFlexion', [35, 85]), keepWithin('hipAbduction', [4, 30])],
+  thumbnail: { cameraIndex: 0 },
 });

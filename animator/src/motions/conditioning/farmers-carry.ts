@@ -10,13 +10,20 @@ import {
 import { createCarry, createWalkingLane } from './shared/carry';
 
 const standing = derivePose(STANDING, {
-  arms: { anchor: 'shoulder', target: [0.29, -0.62, 0.02], thumb: 'forward', hand: 'grip', retraction: 3 },
+  arms: {
+    anchor: 'shoulder',
+    target: [0.29, -0.62, 0.02],
+    thumb: 'forward',
+    hand: 'grip',
+    retraction: 3,
+    elbowDirection: [1, -0.2, -0.4],
+  },
   goals: { 'arms.y': straightenElbows() },
 });
 
 const squatting = derivePose(standing, {
-  pelvis: { y: 0.5, z: -0.24, pitch: 60 },
-  spine: { flexion: 12 },
+  pelvis: { y: 0.5, z: -0.24, pitch: 54 },
+  spine: { flexion: 11 },
   neck: { flexion: -18 },
   arms: { retraction: -14, shrug: -5 },
   goals: { 'pelvis.y': placeLandmark('grip', 'y', 0.06) },

@@ -6,7 +6,7 @@ export default defineMotion({
     partlyLiftedLeg: { flexion: 76, knee: 92, ankle: -8 },
     liftedLeg: { flexion: 97, knee: 104, ankle: 0 },
     armSwingAngle: 45,
-    pitch: 3,
+    pitch: 6,
   }),
   primaryMuscles: ['quads', 'hipFlexors'],
   secondaryMuscles: ['calves', 'abs'],

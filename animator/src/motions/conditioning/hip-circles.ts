@@ -40,5 +40,5 @@ export default defineMotion({
     limitTravel('hipFlexion', [20, 50]),
     keepWithin('kneeFlexion', [5, 30]),
   ],
-  thumbnail: { pose: 'middle' },
+  thumbnail: { pose: 'middle', cameraIndex: 0 },
 });

@@ -9,6 +9,7 @@ import {
   placeLandmark,
   reachRange,
   restPart,
+  straightenElbows,
   type Phase,
   type PoseChanges,
 } from '../../authoring';
@@ -63,7 +64,8 @@ const handSteps = [
   derivePose(walking, placeHands(1.16, 1.33), leanLegs(62, 3, 52), { spine: { flexion: 3 } }),
 ];
 
-const plank = derivePose(folded, placeHands(1.33, 1.33), leanLegs(72, 2, 68), { spine: { flexion: 0 } });
+const lastStep = derivePose(folded, placeHands(1.33, 1.33), leanLegs(72, 2, 68), { spine: { flexion: 0 } });
+const plank = derivePose(lastStep, { goals: { 'pelvis.pitch': straightenElbows() } });
 
 const STEP_SECONDS = 0.43;
 const stepPhases = handSteps.map((to): Phase => ({ to, seconds: STEP_SECONDS }));
@@ -72,7 +74,9 @@ export default defineMotion({
   timeline: createSequence(standing, [
     { to: folded, via: [halfFolded], seconds: 1.5, breath: 'exhale' },
     ...stepPhases,
-    { to: plank, seconds: STEP_SECONDS, pauseSeconds: 0.5, breath: 'inhale', isPeak: true },
+    { to: lastStep, seconds: STEP_SECONDS, breath: 'inhale' },
+    { to: plank, seconds: 0.2, pauseSeconds: 0.4, isPeak: true },
+    { to: lastStep, seconds: 0.2 },
     ...stepPhases.toReversed(),
     { to: folded, seconds: STEP_SECONDS },
     { to: standing, via: [halfFolded], seconds: 1.5, pauseSeconds: 0.3 },

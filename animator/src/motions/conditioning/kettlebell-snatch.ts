@@ -11,11 +11,11 @@ import {
 
 const highPull = derivePose(BELL_AT_WAIST, {
   pelvis: { pitch: -3 },
-  leftArm: { target: [-0.04, -0.12, 0.52], palm: [-0.2, -1, -0.2], elbowDirection: [1, -0.1, -0.3] },
+  leftArm: { target: [-0.02, -0.08, 0.42], palm: [-0.2, -1, -0.2], elbowDirection: [1, -0.1, -0.3] },
 });
 
 const pastHead = derivePose(highPull, {
-  leftArm: { target: [0, 0.36, 0.38], palm: [-0.3, -0.7, 0.7], elbowDirection: [1, -0.5, 0.2] },
+  leftArm: { target: [0, 0.38, 0.32], palm: [-0.3, -0.7, 0.7], elbowDirection: [1, -0.5, 0.2] },
 });
 
 const overhead = derivePose(BELL_AT_WAIST, {

@@ -28,15 +28,15 @@ const barAtHips = createPullPosition(lockout, { grip: [GRIP_X, 0.77, 0.08], hipZ
 const extension = createFullExtension(lockout);
 
 const highPull = derivePose(extension, {
-  arms: { target: [GRIP_X, 1.28, 0.16], elbowDirection: [1, 0.45, -0.6] },
+  arms: { target: [GRIP_X, 1.32, 0.16], elbowDirection: [1, 0.45, -0.6] },
   legs: { heelRaise: 18 },
-  goals: { 'pelvis.y': bendKnees(16) },
+  goals: { 'pelvis.y': bendKnees(10) },
 });
 
 const turnover = derivePose(lockout, {
-  pelvis: { z: -0.1, pitch: 4 },
-  arms: { target: [GRIP_X, 1.6, 0.17], elbowDirection: [1, -0.4, -0.2] },
-  goals: { 'pelvis.y': bendKnees(46) },
+  pelvis: { z: -0.07, pitch: 2 },
+  arms: { target: [GRIP_X, 1.7, 0.17], elbowDirection: [1, -0.4, -0.2] },
+  goals: { 'pelvis.y': bendKnees(30) },
 });
 
 const overhead = derivePose(lockout, {
@@ -57,7 +57,7 @@ const pastChest = derivePose(pastFace, { arms: { target: [GRIP_X, 1.2, 0.18], el
 export default defineMotion({
   timeline: createSequence(barOnFloor, [
     { to: extension, via: [barAtKnees, barAtHips], seconds: 1, easing: 'accelerate' },
-    { to: caught, via: [highPull, turnover], seconds: 0.8, pauseSeconds: 0.2, easing: 'decelerate', isPeak: true },
+    { to: caught, via: [highPull, turnover], seconds: 0.6, pauseSeconds: 0.35, easing: 'decelerate', isPeak: true },
     { to: overhead, seconds: 0.7, pauseSeconds: 0.35, breath: 'exhale' },
     { to: barAtHips, via: [pastFace, pastChest, lockout], seconds: 1.2, pauseSeconds: 0.1 },
     { to: barOnFloor, via: [barAtKnees], seconds: 0.9, pauseSeconds: 0.4, breath: 'inhale' },

@@ -113,12 +113,12 @@ export default defineMotion({
   timeline: createSequence(lying, [
     { ...STAGE, to: onElbow, via: [rolling], breath: 'exhale' },
     { ...STAGE, to: onHand, seconds: 0.6, breath: 'inhale' },
-    { ...STAGE, to: bridged, seconds: 0.7, breath: 'exhale', isPeak: true },
+    { ...STAGE, to: bridged, seconds: 0.7, breath: 'exhale' },
     { ...STAGE, to: kneeDown, via: [kneeDrawnIn, sweeping], seconds: 1.3, breath: 'inhale' },
     { to: kneeling, seconds: 0.8, breath: 'exhale' },
     { ...STAGE, to: lunge, seconds: 0.5, breath: 'inhale' },
     { to: splitStance, seconds: 0.7, breath: 'exhale' },
-    { to: standing, seconds: 0.8, pauseSeconds: 0.5 },
+    { to: standing, seconds: 0.8, pauseSeconds: 0.5, isPeak: true },
     { to: splitStance, seconds: 0.8 },
     { ...STAGE, to: lunge, seconds: 0.7, breath: 'inhale' },
     { to: kneeling, seconds: 0.5 },
@@ -139,5 +139,5 @@ export default defineMotion({
   // The free heel slides as the hips rise, and the toes as the shin swivels.
   slidingParts: ['leftFoot'],
   rules: [...VERTICAL_ARM_RULES, limitTravel('trunkLean', [80, 100])],
-  thumbnail: { cameraIndex: 0 },
+  thumbnail: { pose: 'middle', cameraIndex: 0 },
 });

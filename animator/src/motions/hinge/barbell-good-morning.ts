@@ -9,7 +9,8 @@ export default defineMotion({
   timeline: createGoodMorning(BARBELL_ON_BACK, 72, -0.05),
   gear: [createBarbell('light'), createSquatRack('backRack')],
   cameras: [
-    { azimuth: -100, elevation: 18 },
+    { azimuth: -118, elevation: 8 },
     { azimuth: 128, elevation: 10 },
   ],
+  thumbnail: { pose: 'middle', cameraIndex: 1 },
 });

@@ -16,9 +16,9 @@ const bellOnFloor = createPullPosition(lockout, {
 });
 const bellAtChest = derivePose(lockout, {
   arms: {
-    target: [HANDLE_GRIP_X, 1.25, 0.23],
+    target: [HANDLE_GRIP_X, 1.27, 0.21],
     thumb: [-1, 0.35, 0.3],
-    elbowDirection: [1, 0.4, -0.05],
+    elbowDirection: [1, 0.65, -0.05],
     retraction: 0,
     shrug: 6,
   },

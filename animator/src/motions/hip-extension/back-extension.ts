@@ -35,5 +35,5 @@ export default defineMotion({
   ],
   contacts: ['foot', 'thigh', 'shin'],
   rules: [keepWithin('spineFlexion', [-3, 5]), keepWithin('hipFlexion', [-3, 90]), limitTravel('hipFlexion', [60, 90])],
-  thumbnail: { pose: 'start' },
+  thumbnail: { pose: 'start', cameraIndex: 0 },
 });

@@ -19,8 +19,8 @@ export default defineMotion({
   primaryMuscles: ['glutes'],
   secondaryMuscles: ['hamstrings', 'abs'],
   cameras: [
-    { azimuth: 32, elevation: 22 },
-    { azimuth: -43, elevation: 5 },
+    { azimuth: 128, elevation: 24 },
+    { azimuth: -36, elevation: 8 },
   ],
   contacts: ['foot', 'chest', 'head'],
   rules: [RIBS_DOWN_RULE, keepWithin('elbowFlexion', [0, 30])],

@@ -12,7 +12,7 @@ export default defineMotion({
   timeline: createPausedRep(bottom, top),
   gear: [HIP_THRUST_BENCH, ...PADDED_BARBELL],
   cameras: [
-    { azimuth: 50, elevation: 8 },
+    { azimuth: 34, elevation: 20 },
     { azimuth: -40, elevation: 12 },
   ],
   thumbnail: { pose: 'middle', cameraIndex: 1 },

@@ -18,7 +18,7 @@ export default defineMotion({
   primaryMuscles: ['leftGlutes', 'leftAbductors'],
   secondaryMuscles: ['abs', 'obliques'],
   cameras: [
-    { azimuth: 40, elevation: 22 },
+    { azimuth: 14, elevation: 26 },
     { azimuth: 158, elevation: 18 },
   ],
   contacts: ['hand', 'rightKnee'],

@@ -64,4 +64,5 @@ export default defineMotion({
   isBallistic: true,
   rules: [keepWithin('hipFlexion', [-3, 15]), limitTravel('trunkLean', [70, 90])],
   ruleExceptions: { trunkLean: 'The shins are fixed, so the trunk moves with the thighs as the knees open.' },
+  thumbnail: { cameraIndex: 0 },
 });

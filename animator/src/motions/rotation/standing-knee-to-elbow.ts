@@ -17,9 +17,9 @@ const standing = derivePose(STANDING, {
 });
 
 const crunched = derivePose(standing, {
-  pelvis: { x: -0.09, pitch: 6 },
-  spine: { flexion: 36, twist: 48 },
-  leftLeg: { target: [0.03, 0.56, 0.28], heelRaise: 35, toeOut: -10, kneeDirection: [-0.3, 0.6, 1] },
+  pelvis: { x: -0.09, pitch: 12 },
+  spine: { flexion: 44, twist: 50 },
+  leftLeg: { target: [0.03, 0.58, 0.28], heelRaise: 35, toeOut: -10, kneeDirection: [-0.3, 0.6, 1] },
   goals: { 'pelvis.y': bendKnees(16) },
 });
 

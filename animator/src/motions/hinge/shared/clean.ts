@@ -37,7 +37,7 @@ const turnover = derivePose(CLEAN_LOCKOUT, {
   goals: { 'pelvis.y': bendKnees(48) },
 });
 
-const racked = derivePose(
+const elbowsLowered = derivePose(
   STANDING,
   CLEAN_STANCE,
   { arms: BARBELL_ON_SHOULDERS },
@@ -47,6 +47,10 @@ const racked = derivePose(
     goals: { 'pelvis.z': keepOverMidFoot('frontRack', 0.04) },
   },
 );
+
+const racked = derivePose(elbowsLowered, {
+  arms: { thumb: 'inward', fingers: [0, -0.55, -1], elbowDirection: [0.2, -0.1, 1] },
+});
 
 const unracking = derivePose(CLEAN_LOCKOUT, {
   arms: { target: [GRIP_HALF_WIDTH, 1.3, 0.22], elbowDirection: [0.85, -0.9, -0.2] },
@@ -65,10 +69,10 @@ export function createCleanPhases({ firstPull, pullSeconds, catchKneeFlexion }: 
   const caught = derivePose(racked, {
     pelvis: { y: 0.7, pitch: catchKneeFlexion / 4.5 },
     spine: { flexion: -8 },
-    arms: { elbowDirection: [0, -0.15, 1] },
+    arms: { elbowDirection: [0.2, 0.07, 1] },
     goals: { 'pelvis.y': bendKnees(catchKneeFlexion) },
   });
-  const catchSeconds = 0.45 + catchKneeFlexion / 300;
+  const catchSeconds = 0.5 + catchKneeFlexion / 450;
   return [
     { to: extension, via: [...firstPull, barAtThighs], seconds: pullSeconds, easing: 'accelerate' },
     {
@@ -79,7 +83,8 @@ export function createCleanPhases({ firstPull, pullSeconds, catchKneeFlexion }: 
       easing: 'decelerate',
       isPeak: true,
     },
-    { to: racked, seconds: catchSeconds + 0.1, pauseSeconds: 0.35, breath: 'exhale' },
+    { to: racked, seconds: catchSeconds + 0.15, pauseSeconds: 0.25, breath: 'exhale' },
+    { to: elbowsLowered, seconds: 0.2 },
     { to: unracking, seconds: 0.45, easing: 'accelerate' },
     { to: barAtThighs, via: [CLEAN_LOCKOUT], seconds: 0.75, pauseSeconds: 0.1, easing: 'decelerate' },
   ];

@@ -46,7 +46,7 @@ export const BELL_AT_WAIST = derivePose(HIP_DRIVE, {
 });
 
 export const BELL_RACKED = derivePose(BELL_AT_WAIST, {
-  leftArm: { target: [-0.09, 0.02, 0.2], palm: [-1, 0, -0.3], elbowDirection: [0.15, -1, 0.2] },
+  leftArm: { target: [-0.11, 0, 0.19], palm: [-1, 0, 0.1], elbowDirection: [0.15, -1, 0.2] },
 });
 
 export const DROP_TO_BACKSWING: Phase = {
