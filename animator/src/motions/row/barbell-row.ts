@@ -8,6 +8,7 @@ import {
   keepWithin,
   straightenElbows,
 } from '../../authoring';
+import { BARBELL_ROW } from './shared/barbell-rows';
 import { ELBOW_PASSES_BACK } from './shared/row-arms';
 
 const bottom = derivePose(createHinge(67, 32), {
@@ -27,14 +28,12 @@ const top = derivePose(bottom, {
 });
 
 export default defineMotion({
+  ...BARBELL_ROW,
   timeline: createRep(bottom, top, { firstPhase: 'concentric' }),
   gear: [createBarbell()],
-  primaryMuscles: ['lats', 'midBack'],
-  secondaryMuscles: ['biceps', 'rearDelts', 'lowerBack', 'hamstrings'],
   cameras: [
     { azimuth: 48, elevation: 16 },
     { azimuth: -132, elevation: 22 },
   ],
-  contacts: ['foot'],
   rules: [keepWithin('trunkLean', [58, 72]), ELBOW_PASSES_BACK],
 });

@@ -25,7 +25,7 @@ const bottom = createPose({
   legs: { flexion: 1, knee: 2, ankle: -8 },
   goals: {
     'pelvis.y': restPart('foot'),
-    'pelvis.z': placeLandmark('heel', 'z', 0.96),
+    'pelvis.z': placeLandmark('heel', 'z', 0.91),
     'pelvis.pitch': straightenElbows(),
   },
 });
@@ -33,7 +33,7 @@ const bottom = createPose({
 const top = derivePose(bottom, {
   pelvis: { y: 0.55, pitch: -55 },
   arms: { retraction: 15 },
-  goals: { 'pelvis.y': restPart('foot'), 'pelvis.pitch': placeLandmark('sternum', 'y', BAR_HEIGHT - 0.06) },
+  goals: { 'pelvis.y': restPart('foot'), 'pelvis.pitch': placeLandmark('sternum', 'y', BAR_HEIGHT - 0.03) },
 });
 
 export default defineMotion({
@@ -47,5 +47,5 @@ export default defineMotion({
   ],
   contacts: ['foot', 'hand'],
   rules: [keepWithin('hipFlexion', [-5, 8]), ELBOW_PASSES_BACK],
-  thumbnail: { pose: 'middle' },
+  thumbnail: { pose: 'middle', cameraIndex: 1 },
 });

@@ -9,36 +9,35 @@ import {
   keepWithin,
   straightenElbows,
 } from '../../authoring';
+import { BARBELL_ROW } from './shared/barbell-rows';
 import { ELBOW_PASSES_BACK } from './shared/row-arms';
 
-const barOnFloor = derivePose(createHinge(80, 54), {
+const barOnFloor = derivePose(createHinge(80, 56), {
   arms: {
-    target: [0.34, BARBELL_FLOOR_HEIGHT, 0.11],
+    target: [0.34, BARBELL_FLOOR_HEIGHT, 0.07],
     thumb: 'inward',
     hand: 'grip',
     elbowDirection: [1, -0.6, -0.7],
     retraction: -12,
   },
-  goals: { 'pelvis.pitch': straightenElbows(), 'pelvis.z': keepOverMidFoot('pelvis', -0.33) },
+  goals: { 'pelvis.pitch': straightenElbows(), 'pelvis.z': keepOverMidFoot('pelvis', -0.35) },
 });
 
 const top = derivePose(barOnFloor, {
-  pelvis: { pitch: 84 },
+  pelvis: { pitch: 83 },
   arms: { anchor: 'sternum', axes: 'chest', target: [0.34, -0.04, 0.03], retraction: 15 },
 });
 
 export default defineMotion({
+  ...BARBELL_ROW,
   timeline: createSequence(barOnFloor, [
     { to: top, seconds: 0.6, pauseSeconds: 0.15, breath: 'exhale' },
     { to: barOnFloor, seconds: 1.2, pauseSeconds: 0.9, breath: 'inhale' },
   ]),
   gear: [createBarbell('heavy')],
-  primaryMuscles: ['lats', 'midBack'],
-  secondaryMuscles: ['biceps', 'rearDelts', 'lowerBack', 'hamstrings'],
   cameras: [
-    { azimuth: 42, elevation: 20 },
+    { azimuth: 54, elevation: 16 },
     { azimuth: -124, elevation: 28 },
   ],
-  contacts: ['foot'],
   rules: [keepWithin('trunkLean', [75, 90]), ELBOW_PASSES_BACK],
 });

@@ -8,6 +8,7 @@ import {
   straightenElbows,
 } from '../../authoring';
 import { createLandmineWithRowHandle } from '../../gear/landmine';
+import { BARBELL_ROW } from './shared/barbell-rows';
 import { ELBOW_PASSES_BACK } from './shared/row-arms';
 
 const bottom = derivePose(createHinge(62, 44), {
@@ -23,17 +24,15 @@ const bottom = derivePose(createHinge(62, 44), {
   goals: { 'arms.y': straightenElbows(), 'pelvis.z': keepOverMidFoot('pelvis', -0.23) },
 });
 
-const top = derivePose(bottom, { arms: { target: [0.11, -0.275, -0.115], retraction: 16 } });
+const top = derivePose(bottom, { arms: { target: [0.11, -0.293, -0.12], retraction: 16 } });
 
 export default defineMotion({
+  ...BARBELL_ROW,
   timeline: createRep(bottom, top, { firstPhase: 'concentric' }),
   gear: [createLandmineWithRowHandle()],
-  primaryMuscles: ['lats', 'midBack'],
-  secondaryMuscles: ['biceps', 'rearDelts', 'lowerBack', 'hamstrings'],
   cameras: [
     { azimuth: 55, elevation: 12 },
     { azimuth: -112, elevation: 20 },
   ],
-  contacts: ['foot'],
   rules: [keepWithin('trunkLean', [48, 65]), ELBOW_PASSES_BACK],
 });
