@@ -6,7 +6,7 @@ import { PREACHER_POSTURE, UPPER_ARMS_ON_PAD } from './shared/preacher-posture';
 // Parallel arms keep the grips at one radius and one spacing, as the lever requires.
 const bottom = derivePose(PREACHER_POSTURE, { arms: { abduction: 0, elbow: 18, supination: 90, hand: 'grip' } });
 
-const top = derivePose(bottom, { arms: { elbow: 130 } });
+const top = derivePose(bottom, { arms: { elbow: 118 } });
 
 export default defineMotion({
   timeline: createRep(bottom, top, { firstPhase: 'concentric' }),

@@ -9,7 +9,7 @@ export default defineMotion({
     gripHalfWidth: 0.2,
     grip: 'angled',
     upperArmAngles: [PREACHER_PAD_ANGLE, PREACHER_PAD_ANGLE],
-    elbowAngles: [18, 120],
+    elbowAngles: [18, 114],
   }),
   gear: [createPreacherBench(), createEzBar()],
   primaryMuscles: ['biceps'],

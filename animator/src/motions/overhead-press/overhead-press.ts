@@ -1,4 +1,5 @@
 import { createBarbell, createRep, defineMotion, keepWithin, STANDING } from '../../authoring';
+import { createSquatRack } from '../../gear/squat-rack';
 import { holdBarAtForehead, holdBarBelowChin, holdBarOverhead, STANDING_CHEST_UP } from './shared/barbell-poses';
 import { STANDING_PRESS } from './shared/shoulder-press';
 
@@ -8,11 +9,11 @@ export default defineMotion({
     firstPhase: 'concentric',
     via: [holdBarAtForehead(STANDING_CHEST_UP)],
   }),
-  gear: [createBarbell('light')],
+  gear: [createBarbell('light'), createSquatRack('frontRack')],
   secondaryMuscles: ['triceps', 'abs', 'chest'],
   cameras: [
-    { azimuth: 52, elevation: 5 },
-    { azimuth: -20, elevation: 5 },
+    { azimuth: 34, elevation: 5 },
+    { azimuth: -10, elevation: 5 },
   ],
   rules: [...STANDING_PRESS.rules, keepWithin('gripAheadOfMidFoot', [-0.05, 0.12])],
 });

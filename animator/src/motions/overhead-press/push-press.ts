@@ -44,5 +44,5 @@ export default defineMotion({
     keepWithin('trunkLean', [0, 8]),
     keepWithin('kneeTracking', [-0.025, 0.06]),
   ],
-  thumbnail: { pose: 'middle', cameraIndex: 0 },
+  thumbnail: { pose: 'middle', cameraIndex: 1 },
 });

@@ -35,9 +35,9 @@ export default defineMotion({
   ...CHEST_PRESS_MUSCLES,
   cameras: [
     { azimuth: 122, elevation: 8 },
-    { azimuth: -36, elevation: 12 },
+    { azimuth: -44, elevation: 18 },
   ],
   contacts: ['foot'],
   rules: [keepWithin(SHOULDER_ABOVE_ELBOW, [0.02, 0.3])],
-  thumbnail: { cameraIndex: 0 },
+  thumbnail: { cameraIndex: 1 },
 });

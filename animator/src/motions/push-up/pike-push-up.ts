@@ -30,10 +30,10 @@ export default defineMotion({
   primaryMuscles: ['frontDelts', 'sideDelts'],
   secondaryMuscles: ['triceps', 'chest', 'abs'],
   cameras: [
-    { azimuth: 48, elevation: 10 },
+    { azimuth: 56, elevation: 10 },
     { azimuth: 96, elevation: 5 },
   ],
   contacts: ['foot', 'hand'],
   rules: [keepWithin('hipFlexion', [80, 125]), reachRange('armElevation', [155, 180])],
-  thumbnail: { pose: 'middle', cameraIndex: 1 },
+  thumbnail: { pose: 'middle', cameraIndex: 0 },
 });

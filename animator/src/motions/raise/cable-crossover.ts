@@ -11,9 +11,9 @@ export default defineMotion({
     firstPhase: 'concentric',
     concentricSeconds: 1.1,
   }),
-  gear: createCablePair([0.98, 1.98, -0.6]),
+  gear: createCablePair([0.86, 1.98, -0.5]),
   cameras: [
-    { azimuth: -38, elevation: 8 },
+    { azimuth: -36, elevation: 8 },
     { azimuth: 3, elevation: 6 },
   ],
   contacts: ['foot'],

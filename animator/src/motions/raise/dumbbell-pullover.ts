@@ -22,7 +22,7 @@ function createPulloverPose(angle: number): Pose {
       target: rotateVector([0.052, 0.55, 0], rotation).toArray(),
       palm: 'up',
       fingers: [-0.55, 0, -1],
-      hand: 'flat',
+      hand: 'relaxed',
       elbowDirection: rotateVector([0.8, -1, 0], rotation).toArray(),
     },
     goals: { 'arms.reach': bendElbows(24) },
