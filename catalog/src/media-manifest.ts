@@ -1,4 +1,4 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import * as v from 'valibot';
 
@@ -25,5 +25,8 @@ export function readMediaManifest(): MediaManifest {
 
 export function writeMediaManifest(manifest: MediaManifest): void {
   const sortedEntries = Object.entries(manifest).sort(([left], [right]) => left.localeCompare(right, 'en'));
-  writeFileSync(MANIFEST_PATH, `${JSON.stringify(Object.fromEntries(sortedEntries), null, 2)}\n`);
+  // Renaming is atomic, so an interrupted or concurrent run never sees half a manifest.
+  const temporaryPath = `${MANIFEST_PATH}.${process.pid}`;
+  writeFileSync(temporaryPath, `${JSON.stringify(Object.fromEntries(sortedEntries), null, 2)}\n`);
+  renameSync(temporaryPath, MANIFEST_PATH);
 }
