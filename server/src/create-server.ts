@@ -1,59 +1,111 @@
 import fastifyCompress from '@fastify/compress';
 import fastifyCors from '@fastify/cors';
+import fastifyFormBody from '@fastify/formbody';
+import fastifyMultipart from '@fastify/multipart';
 import { MAX_BODY_BYTES } from '@workout/core/api/contract';
 import { sql } from 'drizzle-orm';
 import fastify, { type FastifyInstance, type LogLevel } from 'fastify';
-import type { Database } from './db/database';
+import { sendCode } from './features/accounts/codes';
+import { purgeAccount } from './features/accounts/deletion';
 import { createAccountHandlers } from './features/accounts/routes';
-import { createTokens } from './features/accounts/tokens';
+import { createTokens, type Tokens } from './features/accounts/tokens';
 import { createCatalogHandlers } from './features/catalog/routes';
+import { createMemberHandlers } from './features/members/routes';
+import { createModerationHandlers } from './features/moderation/routes';
+import { createPageHandlers } from './features/pages/routes';
+import { createPhotoHandlers } from './features/photos/routes';
+import { createSharingHandlers } from './features/sharing/routes';
+import { sendReplyMail } from './features/support/replies';
+import { createSupportHandlers } from './features/support/routes';
 import { createTrainingHandlers } from './features/training/routes';
-import { sendError, sendNotFound } from './http/errors';
+import { createUploadHandlers } from './features/uploads/routes';
+import { sweepUploads } from './features/uploads/uploads';
+import { createErrorHandler, removeQueryParameters, sendNotFound } from './http/errors';
 import { createOpenApiDocument } from './http/openapi';
 import { createRateLimiter, type HourlyLimits } from './http/rate-limit';
 import { registerRoutes, type Handlers } from './http/routes';
-import { serveMedia, serveWebApp } from './http/static-files';
+import { serveMedia, serveSinglePageApp } from './http/static-files';
+import { startJobRunner, type JobHandlers } from './jobs/queue';
+import type { Services } from './services';
 
-export interface ServerDependencies {
-  database: Database;
-  tokenSecret: string;
+export interface ServerDependencies extends Omit<Services, 'consumeRateLimit'> {
   hourlyLimits: HourlyLimits;
   /** Addresses or CIDR ranges of the reverse proxies whose X-Forwarded-For header is believed. */
   trustedProxies: string[];
-  mediaDirectory: string;
-  webAppDirectory: string;
+  directories: { media: string; webApp: string; console: string };
   logLevel: LogLevel;
 }
 
-export async function createServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
-  const { database } = dependencies;
-  const tokens = createTokens(database, dependencies.tokenSecret);
-  const handlers: Handlers = {
-    ...createAccountHandlers(database, tokens, createRateLimiter(database, dependencies.hourlyLimits)),
-    ...createCatalogHandlers(database),
-    ...createTrainingHandlers(database),
+function createHandlers(services: Services, tokens: Tokens): Handlers {
+  return {
+    ...createAccountHandlers(services, tokens),
+    ...createCatalogHandlers(services.database),
+    ...createTrainingHandlers(services.database),
+    ...createUploadHandlers(services),
+    ...createPhotoHandlers(services),
+    ...createMemberHandlers(services),
+    ...createSharingHandlers(services),
+    ...createSupportHandlers(services),
+    ...createModerationHandlers(services),
+    ...createPageHandlers(services),
     async getHealth() {
-      await database.execute(sql`select 1`);
+      await services.database.execute(sql`select 1`);
       return { status: 'ok' };
     },
   };
+}
+
+function createJobHandlers(services: Services): JobHandlers {
+  return {
+    sendCode: (payload) => sendCode(services, payload),
+    sendReplyMail: (payload) => sendReplyMail(services, payload),
+    purgeAccount: ({ userId }) => purgeAccount(services, userId),
+    sweepUploads: () => sweepUploads(services),
+  };
+}
+
+/** The server runs jobs from now until it is closed. */
+export async function createServer({
+  hourlyLimits,
+  trustedProxies,
+  directories,
+  logLevel,
+  ...dependencies
+}: ServerDependencies): Promise<FastifyInstance> {
+  const { database, tokenSecret, reportError, webAppUrl } = dependencies;
+  const services = { ...dependencies, consumeRateLimit: createRateLimiter(database, hourlyLimits, tokenSecret) };
+  const tokens = createTokens(database, tokenSecret);
+  const handleError = createErrorHandler(reportError);
 
   const server = fastify({
-    logger: { level: dependencies.logLevel },
-    trustProxy: dependencies.trustedProxies,
+    logger: { level: logLevel },
+    trustProxy: trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
-    frameworkErrors: sendError,
+    frameworkErrors: handleError,
   });
-  server.setErrorHandler(sendError);
+  server.setErrorHandler(handleError);
   server.setNotFoundHandler(sendNotFound);
   // Any origin is safe: requests are authorized by a bearer token, never by a cookie.
-  await server.register(fastifyCors, { origin: '*', maxAge: 86_400 });
-  await server.register(fastifyCompress, { encodings: ['gzip'], threshold: 8192, globalDecompression: false });
+  await server.register(fastifyCors, { origin: '*', methods: '*', maxAge: 86_400 });
+  await server.register(fastifyCompress, { encodings: ['gzip'], threshold: 16_384, globalDecompression: false });
+  await server.register(fastifyFormBody);
+  await server.register(fastifyMultipart);
 
-  registerRoutes(server, handlers, tokens.authenticate);
+  registerRoutes(server, createHandlers(services, tokens), tokens.authenticate);
   const openApiDocument = createOpenApiDocument();
   server.get('/openapi.json', () => openApiDocument);
-  await serveMedia(server, dependencies.mediaDirectory);
-  await serveWebApp(server, dependencies.webAppDirectory);
+  server.get('/', (_request, reply) => reply.redirect(`${webAppUrl}/`));
+  server.get<{ Params: { id: string } }>('/m/:id', ({ params }, reply) =>
+    reply.redirect(`${webAppUrl}/member/${encodeURIComponent(params.id)}`),
+  );
+  await serveMedia(server, directories.media);
+  await serveSinglePageApp(server, '/app', directories.webApp);
+  await serveSinglePageApp(server, '/console', directories.console);
+
+  const jobRunner = await startJobRunner(database, createJobHandlers(services), (error, source) => {
+    server.log.error({ err: removeQueryParameters(error), source });
+    reportError?.(removeQueryParameters(error), { source });
+  });
+  server.addHook('onClose', () => jobRunner.stop());
   return server;
 }

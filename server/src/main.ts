@@ -1,43 +1,45 @@
 import { join } from 'node:path';
 import { readSnapshot } from '@workout/catalog/snapshot';
-import { createIntegerTextSchema } from '@workout/core/model/fields';
-import * as v from 'valibot';
 import { createServer } from './create-server';
 import { connectDatabase, migrateDatabase } from './db/database';
 import { loadCatalog } from './features/catalog/load-catalog';
 import { HOURLY_LIMITS } from './http/rate-limit';
+import { createDiskFileStore } from './outside/files';
+import { createGoogleVerifier, GOOGLE_JWKS_URL } from './outside/google';
+import { createSmtpSender } from './outside/mail';
+import { startSentry } from './outside/monitoring';
+import { readSettings, ServerSettingsSchema } from './settings';
 
-const EnvironmentSchema = v.object(
-  {
-    DATABASE_URL: v.pipe(v.string(), v.regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL')),
-    TOKEN_SECRET: v.pipe(v.string(), v.minLength(32, 'must have at least 32 random characters')),
-    PORT: v.optional(createIntegerTextSchema({ min: 0, max: 65_535 }), '3000'),
-    TRUSTED_PROXIES: v.optional(v.string(), ''),
-  },
-  'is required',
-);
+const settings = readSettings(ServerSettingsSchema);
+const database = connectDatabase(settings.DATABASE_URL);
 
-const environment = v.safeParse(EnvironmentSchema, process.env);
-if (!environment.success) {
-  for (const issue of environment.issues) console.error(`${v.getDotPath(issue)}: ${issue.message}`);
-  process.exit(1);
+/** `npm run build` bundles this file into dist/, beside these directories. */
+function resolveDirectory(name: 'migrations' | 'media' | 'app' | 'console'): string {
+  return join(import.meta.dirname, name);
 }
-const { DATABASE_URL, TOKEN_SECRET, PORT, TRUSTED_PROXIES } = environment.output;
 
-// `npm run build` bundles this file into dist/, beside the three directories named here.
-const database = connectDatabase(DATABASE_URL);
-await migrateDatabase(database, join(import.meta.dirname, 'migrations'));
+await migrateDatabase(database, resolveDirectory('migrations'));
 await loadCatalog(database, readSnapshot());
 const server = await createServer({
   database,
-  tokenSecret: TOKEN_SECRET,
+  files: createDiskFileStore(settings.FILES_DIRECTORY),
+  google: createGoogleVerifier(GOOGLE_JWKS_URL, settings.GOOGLE_CLIENT_IDS),
+  sendMail: createSmtpSender(settings.SMTP_URL, settings.OPERATOR_EMAIL),
+  reportError: await startSentry(settings.SENTRY_DSN),
+  tokenSecret: settings.TOKEN_SECRET,
+  publicUrl: settings.PUBLIC_URL,
+  webAppUrl: `${settings.PUBLIC_URL}/app`,
+  operator: { name: settings.OPERATOR_NAME, address: settings.OPERATOR_ADDRESS, email: settings.OPERATOR_EMAIL },
   hourlyLimits: HOURLY_LIMITS,
-  trustedProxies: TRUSTED_PROXIES.match(/[^,\s]+/g) ?? [],
-  mediaDirectory: join(import.meta.dirname, 'media'),
-  webAppDirectory: join(import.meta.dirname, 'app'),
+  trustedProxies: settings.TRUSTED_PROXIES,
+  directories: {
+    media: resolveDirectory('media'),
+    webApp: resolveDirectory('app'),
+    console: resolveDirectory('console'),
+  },
   logLevel: 'info',
 });
-server.addHook('onClose', () => database.$client.end());
-await server.listen({ host: '0.0.0.0', port: PORT });
+await server.listen({ host: '0.0.0.0', port: settings.PORT });
 
-for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+for (const signal of ['SIGINT', 'SIGTERM'])
+  process.once(signal, () => void server.close().then(() => database.$client.end()));

@@ -42,7 +42,7 @@ describe('sign-up', () => {
   );
 
   test('stores a bcrypt hash of cost 12', async () => {
-    const { id } = await server.createMember();
+    const { id } = (await signUp()).body.user;
     expect(await server.runSql('select password_hash from users where id = $1', [id])).toEqual([
       { password_hash: expect.stringMatching(/^\$2b\$12\$/) },
     ]);
@@ -64,7 +64,7 @@ describe('sign-in', () => {
 
   test('distinguishes passwords that differ after 72 bytes', async () => {
     const prefix = 'длинный'.repeat(10);
-    const { email } = await server.createMember({ password: `${prefix}1` });
+    const { email } = (await signUp({ password: `${prefix}1` })).body.user;
     expect((await signIn(email, `${prefix}2`)).status).toBe(401);
     expect((await signIn(email, `${prefix}1`)).status).toBe(200);
   });
@@ -103,7 +103,7 @@ describe('a token', () => {
 });
 
 test('the current user reflects synced settings', async () => {
-  const member = await server.createMember({ language: 'fr' });
+  const member = await server.createMember({ deviceLanguage: 'fr' });
   await member.pushDocuments({ kind: 'setting', id: 'units', body: { units: 'lb' } });
   expect((await getCurrentUser(member.token)).body).toMatchObject({ language: 'fr', units: 'lb' });
 });

@@ -13,11 +13,30 @@ interface ApiClientOptions {
 /** Rejects with an `ApiError` if the server refuses the request, and with another error if it is unreachable. */
 export type CallApi = <Name extends RouteName>(name: Name, input: RouteInput<Name>) => Promise<RouteOutput<Name>>;
 
+/** Returns the path of a request, with the query string of a GET. */
+export function buildPath<Name extends RouteName>(name: Name, input: RouteInput<Name>): string {
+  const segments: string[] = ROUTES[name].path.split('/');
+  const query = new URLSearchParams();
+  for (const [field, value] of Object.entries(input as Record<string, string | undefined>)) {
+    if (value === undefined) continue;
+    if (segments.includes(`:${field}`)) segments[segments.indexOf(`:${field}`)] = encodeURIComponent(value);
+    else if (ROUTES[name].method === 'GET') query.set(field, value);
+  }
+  return [segments.join('/'), query.toString()].filter(Boolean).join('?');
+}
+
+/** Returns the body of a successful response, and throws the `ApiError` of any other. */
+export function parseResponse<Name extends RouteName>(status: number, bodyText: string): RouteOutput<Name> {
+  const body: unknown = JSON.parse(bodyText);
+  if (status === 200) return body as RouteOutput<Name>;
+  const { code, message, fields } = v.parse(ErrorBodySchema, body);
+  throw new ApiError(code, message, fields);
+}
+
 export function createApiClient({ apiUrl, fetch, readToken }: ApiClientOptions): CallApi {
   return async function callApi<Name extends RouteName>(name: Name, input: RouteInput<Name>) {
-    const { method, path, access } = ROUTES[name];
-    const query = method === 'GET' ? new URLSearchParams(input as Record<string, string>).toString() : '';
-    const body = method === 'GET' ? undefined : JSON.stringify(input);
+    const { method, access } = ROUTES[name];
+    const body = method === 'GET' || method === 'DELETE' ? undefined : JSON.stringify(input);
 
     const headers: Record<string, string> = {};
     if (body) headers['Content-Type'] = 'application/json';
@@ -28,12 +47,13 @@ export function createApiClient({ apiUrl, fetch, readToken }: ApiClientOptions):
     const controller = new AbortController();
     const timeout = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
     try {
-      const url = apiUrl + path + (query && `?${query}`);
-      const response = await fetch(url, { method, headers, body, signal: controller.signal });
-      const responseBody: unknown = await response.json();
-      if (response.ok) return responseBody as RouteOutput<Name>;
-      const { code, message, fields } = v.parse(ErrorBodySchema, responseBody);
-      throw new ApiError(code, message, fields);
+      const response = await fetch(apiUrl + buildPath(name, input), {
+        method,
+        headers,
+        body,
+        signal: controller.signal,
+      });
+      return parseResponse<Name>(response.status, await response.text());
     } finally {
       clearTimeout(timeout);
     }

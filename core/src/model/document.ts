@@ -3,6 +3,7 @@ import { UuidSchema } from './fields';
 import { PlanSchema } from './plan';
 import { SessionSchema } from './session';
 import { SettingsSchema } from './settings';
+import { ShareSchema } from './share';
 import { WorkoutSchema } from './workout';
 
 /** A unit of a member's data that syncs between devices. A null body is a tombstone. */
@@ -10,6 +11,7 @@ export const DocumentSchema = v.variant('kind', [
   v.object({ kind: v.literal('workout'), id: UuidSchema, body: v.nullable(WorkoutSchema) }),
   v.object({ kind: v.literal('session'), id: UuidSchema, body: v.nullable(SessionSchema) }),
   v.object({ kind: v.literal('plan'), id: UuidSchema, body: v.nullable(PlanSchema) }),
+  v.object({ kind: v.literal('share'), id: UuidSchema, body: v.nullable(ShareSchema) }),
   v.object({ kind: v.literal('setting'), id: v.keyof(SettingsSchema), body: SettingsSchema }),
 ]);
 export type MemberDocument = v.InferOutput<typeof DocumentSchema>;

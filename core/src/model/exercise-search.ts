@@ -1,5 +1,6 @@
 import type { Equipment, ExerciseSummary, Muscle } from './exercise';
 import type { Language } from './language';
+import { splitWords } from './words';
 
 export interface ExerciseFilter {
   query: string;
@@ -24,17 +25,6 @@ interface IndexEntry {
 }
 
 export type SearchIndex = readonly IndexEntry[];
-
-/** Returns the words of `text` in lower case and without accents. Each Chinese character is one word. */
-function splitWords(text: string): string[] {
-  const foldedText = text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/ß/g, 'ss')
-    .replace(/œ/g, 'oe');
-  return foldedText.match(/[\u4e00-\u9fff]|[^\s\u4e00-\u9fff!-/:-@[-`{-~’–]+/g) ?? [];
-}
 
 function transliterateUmlauts(name: string): string {
   return name.toLowerCase().replace(/ä/g, 'ae').replace(/ö/g, 'oe').replace(/ü/g, 'ue');

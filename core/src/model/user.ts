@@ -7,6 +7,7 @@ export const USER_LIMITS = {
   email: { min: 3, max: 254 },
   password: { min: 8, max: 128 },
   displayName: { min: 2, max: 30 },
+  bio: { min: 0, max: 160 },
 };
 
 export const EmailSchema = v.pipe(
@@ -18,12 +19,34 @@ export const EmailSchema = v.pipe(
 export const PasswordSchema = createStringSchema(USER_LIMITS.password);
 export const DisplayNameSchema = createTextSchema(USER_LIMITS.displayName);
 
+export const BioSchema = createTextSchema(USER_LIMITS.bio);
+
+export const CODE_LENGTH = 6;
+export const CodeSchema = v.pipe(
+  v.string(),
+  v.normalize('NFKC'),
+  v.trim(),
+  v.digits('Expected digits'),
+  v.length(CODE_LENGTH),
+);
+
+/** A member as they see themselves. */
 export const UserSchema = v.object({
   id: UuidSchema,
   email: v.string(),
+  isEmailConfirmed: v.boolean(),
+  hasPassword: v.boolean(),
   displayName: v.string(),
+  bio: v.string(),
+  avatarUrl: v.nullable(v.string()),
+  role: v.picklist(['member', 'agent']),
+  isSuspended: v.boolean(),
   language: LanguageSchema,
   units: WeightUnitSchema,
+  autoShareFacebook: v.boolean(),
+  shareLocation: v.boolean(),
+  followerCount: v.number(),
+  followingCount: v.number(),
   createdAt: TimestampSchema,
 });
 export type User = v.InferOutput<typeof UserSchema>;

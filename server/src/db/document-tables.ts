@@ -9,23 +9,20 @@ import {
   type ExtraConfigColumn,
   type PgTableExtraConfigValue,
 } from 'drizzle-orm/pg-core';
-import { users } from './account-tables';
+import { defineUserReference } from './account-tables';
+import { CREATION_COLUMN } from './columns';
 
 /**
  * The latest revision of each member. A write increments it in its own transaction, and the row lock makes
  * revisions commit in order. A timestamp or a sequence would let a pull skip a slow transaction.
  */
 export const revisionCounters = pgTable('revision_counters', {
-  userId: uuid()
-    .primaryKey()
-    .references(() => users.id, { onDelete: 'cascade' }),
+  userId: defineUserReference().primaryKey(),
   revision: bigint({ mode: 'number' }).notNull(),
 });
 
 const documentColumns = {
-  userId: uuid('user_id')
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' }),
+  userId: defineUserReference('user_id'),
   id: text().notNull(),
   revision: bigint({ mode: 'number' }).notNull(),
   /** Null is a tombstone. */
@@ -44,4 +41,10 @@ export const sessions = pgTable('sessions', documentColumns, defineDocumentKeys)
 export const plans = pgTable('plans', documentColumns, defineDocumentKeys);
 export const settings = pgTable('settings', documentColumns, defineDocumentKeys);
 
-export const TABLE_BY_KIND = { workout: workouts, session: sessions, plan: plans, setting: settings };
+/** A link has only the id. It belongs to the first member who synced that id, so that nobody can take it over. */
+export const shares = pgTable('shares', { ...documentColumns, ...CREATION_COLUMN }, (table) => [
+  ...defineDocumentKeys(table),
+  index('shares_by_link').on(table.id, table.createdAt),
+]);
+
+export const TABLE_BY_KIND = { workout: workouts, session: sessions, plan: plans, share: shares, setting: settings };

@@ -1,6 +1,7 @@
-import { ApiError, STATUS_BY_ERROR_CODE, type ErrorCode } from '@workout/core/api/errors';
+import { ApiError, createNotFoundError, STATUS_BY_ERROR_CODE, type ErrorCode } from '@workout/core/api/errors';
 import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { ReportError } from '../outside/monitoring';
 
 /** The part of the request that Fastify or a plugin refuses with each status. */
 const REQUEST_ERRORS: Record<number, { code: ErrorCode; field: string }> = {
@@ -14,29 +15,40 @@ const REQUEST_ERRORS: Record<number, { code: ErrorCode; field: string }> = {
   416: { code: 'range_not_satisfiable', field: 'Range' },
 };
 
-function toApiError(error: FastifyError | ApiError, request: FastifyRequest): ApiError {
+/** Returns undefined for an error that the request did not cause. */
+function toApiError(error: FastifyError | ApiError, request: FastifyRequest): ApiError | undefined {
   if (error instanceof ApiError) return error;
-
   const requestError = REQUEST_ERRORS[error.statusCode ?? 500];
-  if (requestError) {
-    const field = requestError.field === 'body' && request.method === 'GET' ? 'path' : requestError.field;
-    return new ApiError(requestError.code, error.message, { [field]: error.message });
-  }
-
-  // The message of a DrizzleQueryError contains the bind parameters, which are members' data.
-  request.log.error(error instanceof DrizzleQueryError ? error.cause : error);
-  return new ApiError('internal_error', 'Internal server error');
+  if (!requestError) return undefined;
+  const field = requestError.field === 'body' && request.method === 'GET' ? 'path' : requestError.field;
+  return new ApiError(requestError.code, error.message, { [field]: error.message });
 }
 
-export function sendError(error: FastifyError | ApiError, request: FastifyRequest, reply: FastifyReply): void {
-  const { code, message, fields } = toApiError(error, request);
+function sendApiError(reply: FastifyReply, { code, message, fields }: ApiError): void {
   reply.status(STATUS_BY_ERROR_CODE[code]).send({ code, message, fields });
 }
 
-export function sendNotFound(request: FastifyRequest, reply: FastifyReply): void {
-  sendError(
-    new ApiError('not_found', `No resource for ${request.method} at this path`, { path: 'Not found' }),
-    request,
-    reply,
-  );
+/** The message of a DrizzleQueryError contains the bind parameters, which are members' data. */
+export function removeQueryParameters(error: unknown): unknown {
+  return error instanceof DrizzleQueryError ? error.cause : error;
+}
+
+export function createErrorHandler(
+  reportError: ReportError | null,
+): (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => void {
+  return function handleError(error, request, reply) {
+    const apiError = toApiError(error, request);
+    if (!apiError) {
+      request.log.error(removeQueryParameters(error));
+      reportError?.(removeQueryParameters(error), {
+        source: `${request.method} ${request.routeOptions.url}`,
+        userId: request.caller?.userId,
+      });
+    }
+    sendApiError(reply, apiError ?? new ApiError('internal_error', 'Internal server error'));
+  };
+}
+
+export function sendNotFound(_request: FastifyRequest, reply: FastifyReply): void {
+  sendApiError(reply, createNotFoundError('path'));
 }

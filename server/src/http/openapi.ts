@@ -10,20 +10,40 @@ function convertSchema(schema: v.GenericSchema): ReturnType<typeof toJsonSchema>
   return jsonSchema;
 }
 
-function describeContent(schema: v.GenericSchema): object {
-  return { 'application/json': { schema: convertSchema(schema) } };
+function describeContent(schema: object, mediaType = 'application/json'): object {
+  return { [mediaType]: { schema } };
 }
 
-function describeInput(route: Route): object {
-  if (route.method !== 'GET') return { requestBody: { content: describeContent(route.input) } };
-  const { properties = {}, required = [] } = convertSchema(route.input);
+function describeSecurity({ access }: Route): object[] {
+  if (access === 'public') return [];
+  return access === 'optional' ? [{}, { bearerToken: [] }] : [{ bearerToken: [] }];
+}
+
+function describeInput({ input, method, path, requestType }: Route): object {
+  if (requestType === 'multipart/form-data') {
+    return {
+      requestBody: {
+        content: describeContent({ type: 'object', properties: { file: {} }, required: ['file'] }, requestType),
+      },
+    };
+  }
+  const { properties = {}, required = [] } = convertSchema(input);
+  const otherLocation = method === 'GET' ? 'query' : 'body';
+  const fields = Object.entries(properties).map(([name, schema]) => ({
+    name,
+    schema,
+    in: path.split('/').includes(`:${name}`) ? 'path' : otherLocation,
+    required: required.includes(name),
+  }));
+  const bodyFields = fields.filter((field) => field.in === 'body');
+  const bodySchema = {
+    type: 'object',
+    properties: Object.fromEntries(bodyFields.map((field) => [field.name, field.schema])),
+    required: bodyFields.filter((field) => field.required).map((field) => field.name),
+  };
   return {
-    parameters: Object.entries(properties).map(([name, schema]) => ({
-      name,
-      in: 'query',
-      required: required.includes(name),
-      schema,
-    })),
+    parameters: fields.filter((field) => field.in !== 'body'),
+    requestBody: bodyFields.length > 0 ? { content: describeContent(bodySchema, requestType) } : undefined,
   };
 }
 
@@ -33,14 +53,15 @@ export function createOpenApiDocument(): object {
     const operation = {
       operationId,
       summary: route.summary,
-      security: route.access === 'public' ? [] : [{ bearerToken: [] }],
+      security: describeSecurity(route),
       ...describeInput(route),
       responses: {
-        200: { description: 'Success', content: describeContent(route.output) },
-        default: { description: 'Error', content: describeContent(ErrorBodySchema) },
+        200: { description: 'Success', content: describeContent(convertSchema(route.output), route.responseType) },
+        default: { description: 'Error', content: describeContent(convertSchema(ErrorBodySchema)) },
       },
     };
-    paths[route.path] = { ...paths[route.path], [route.method.toLowerCase()]: operation };
+    const path = route.path.replace(/:(\w+)/g, '{$1}');
+    paths[path] = { ...paths[path], [route.method.toLowerCase()]: operation };
   }
   return {
     openapi: '3.1.0',

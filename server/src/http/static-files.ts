@@ -14,19 +14,19 @@ export async function serveMedia(server: FastifyInstance, mediaDirectory: string
   });
 }
 
-/** Serves the built web app. A path without a file extension is one of its routes. */
-export async function serveWebApp(server: FastifyInstance, webAppDirectory: string): Promise<void> {
-  server.get('/', (_request, reply) => reply.redirect('/app/'));
-  server.get('/app', (_request, reply) => reply.redirect('/app/'));
+/** Serves a built single-page app under `prefix`. A path without a file extension is one of its routes. */
+export async function serveSinglePageApp(server: FastifyInstance, prefix: string, directory: string): Promise<void> {
+  server.get(prefix, (_request, reply) => reply.redirect(`${prefix}/`));
   await server.register(
     async (scope) => {
-      await scope.register(fastifyStatic, { root: webAppDirectory });
+      await scope.register(fastifyStatic, { root: directory });
+      scope.addHook('onSend', async (_request, reply) => void reply.header('X-Frame-Options', 'DENY'));
       scope.setNotFoundHandler((request, reply) => {
         const [path = ''] = request.url.split('?');
         if (request.method === 'GET' && extname(path) === '') reply.sendFile('index.html');
         else sendNotFound(request, reply);
       });
     },
-    { prefix: '/app' },
+    { prefix },
   );
 }

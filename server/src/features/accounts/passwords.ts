@@ -1,4 +1,5 @@
 import { createHmac } from 'node:crypto';
+import { ApiError } from '@workout/core/api/errors';
 import { dictionary } from '@zxcvbn-ts/language-common';
 import bcrypt from 'bcrypt';
 import pLimit from 'p-limit';
@@ -14,17 +15,23 @@ function digestPassword(password: string): string {
   return createHmac('sha256', 'workout-exercise').update(password.normalize('NFKC')).digest('base64');
 }
 
-export function isCommonPassword(password: string): boolean {
+function isCommonPassword(password: string): boolean {
   return COMMON_PASSWORDS.has(password.toLowerCase()) || new Set(password).size === 1;
 }
 
-export function hashPassword(password: string): Promise<string> {
+function hashPassword(password: string): Promise<string> {
   return limitConcurrency(() => bcrypt.hash(digestPassword(password), BCRYPT_COST));
 }
 
-/** Takes equally long if `passwordHash` is undefined, so that timing does not reveal whether an account exists. */
-export async function verifyPassword(password: string, passwordHash: string | undefined): Promise<boolean> {
-  if (passwordHash === undefined) {
+export function hashNewPassword(password: string): Promise<string> {
+  if (isCommonPassword(password))
+    throw new ApiError('common_password', 'The password is too common', { password: 'Too common' });
+  return hashPassword(password);
+}
+
+/** Takes equally long if `passwordHash` is missing, so that timing does not reveal whether an account exists. */
+export async function verifyPassword(password: string, passwordHash: string | null | undefined): Promise<boolean> {
+  if (!passwordHash) {
     await hashPassword(password);
     return false;
   }

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@workout/core/api/errors';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { createSigner, createVerifier } from 'fast-jwt';
-import { signIns } from '../../db/account-tables';
+import { signIns, users } from '../../db/account-tables';
 import type { Database } from '../../db/database';
 import type { Caller } from '../../http/routes';
 
@@ -18,9 +18,16 @@ export function createTokens(database: Database, tokenSecret: string): Tokens {
   const signToken = createSigner({ key: tokenSecret, algorithm: 'HS256', expiresIn: TOKEN_LIFETIME });
   const verifyToken = createVerifier({ key: tokenSecret, algorithms: ['HS256'] });
   const selectCaller = database
-    .select({ userId: signIns.userId, signInId: signIns.id })
+    .select({
+      userId: signIns.userId,
+      signInId: signIns.id,
+      isAgent: sql<boolean>`${users.role} = 'agent'`,
+      isSuspended: sql<boolean>`${users.suspendedAt} is not null`,
+      isActivityStale: sql<boolean>`${users.lastActiveAt} < now() - interval '1 hour'`,
+    })
     .from(signIns)
-    .where(eq(signIns.id, sql.placeholder('signInId')))
+    .innerJoin(users, eq(users.id, signIns.userId))
+    .where(and(eq(signIns.id, sql.placeholder('signInId')), isNull(users.deletedAt)))
     .prepare('select_caller');
 
   function readSignInId(authorizationHeader = ''): string | undefined {
@@ -45,6 +52,8 @@ export function createTokens(database: Database, tokenSecret: string): Tokens {
     async authenticate(authorizationHeader) {
       const signInId = readSignInId(authorizationHeader);
       const [caller] = signInId ? await selectCaller.execute({ signInId }) : [];
+      if (caller?.isActivityStale)
+        await database.update(users).set({ lastActiveAt: new Date() }).where(eq(users.id, caller.userId));
       if (caller) return caller;
       const message = 'The bearer token is missing, invalid, expired or revoked';
       throw new ApiError('unauthenticated', message, { Authorization: message });

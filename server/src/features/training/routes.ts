@@ -8,7 +8,6 @@ export function createTrainingHandlers(database: Database): Handlers<keyof typeo
   return {
     async pushChanges({ caller, input }) {
       await pushChanges(database, caller.userId, input.changes);
-      return {};
     },
     pullDocuments: ({ caller, input }) => pullDocuments(database, caller.userId, input.since),
   };

@@ -1,0 +1,100 @@
+import type { ParsedRouteInput, RouteOutput } from '@workout/core/api/contract';
+import type { ReportReason } from '@workout/core/model/report';
+import { and, desc, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { users } from '../../db/account-tables';
+import { agentActions, moderationCases } from '../../db/agent-tables';
+import { comments, photos } from '../../db/community-tables';
+import type { Database } from '../../db/database';
+import { createPage, isPastCursor, PAGE_SIZE } from '../../db/paging';
+import { matchesWords } from '../../db/text-search';
+import type { Caller } from '../../http/routes';
+import { MEMBER_COLUMNS, toMember, type MemberRow } from '../members/members';
+import { selectPhotos } from '../photos/read-photos';
+
+type ModeratedMember = RouteOutput<'listModeratedMembers'>['items'][number];
+
+const MODERATED_MEMBER_COLUMNS = { ...MEMBER_COLUMNS, bio: users.bio, suspendedAt: users.suspendedAt };
+
+function toModeratedMember(row: MemberRow & { bio: string; suspendedAt: Date | null }): ModeratedMember {
+  return { ...toMember(row), bio: row.bio, isSuspended: row.suspendedAt !== null };
+}
+
+export async function listCases(
+  database: Database,
+  agent: Caller,
+  cursor: string | undefined,
+): Promise<RouteOutput<'listCases'>> {
+  const { targetType, targetId, createdAt } = moderationCases;
+  const reasons = sql<{ reason: ReportReason; count: number }[]>`(
+    select coalesce(json_agg(counted order by count desc), '[]') from (
+      select reason, count(*) from reports
+      where target_type = ${targetType} and target_id = ${targetId} and state = 'open'
+      group by reason
+    ) as counted
+  )`;
+  const rows = await database
+    .select({ targetType, id: targetId, time: createdAt, reasons, author: MODERATED_MEMBER_COLUMNS, comment: comments })
+    .from(moderationCases)
+    .innerJoin(users, eq(users.id, moderationCases.authorId))
+    .leftJoin(comments, and(eq(targetType, 'comment'), eq(comments.id, targetId)))
+    .where(isPastCursor(createdAt, targetId, 'asc', cursor))
+    .orderBy(createdAt, targetId)
+    .limit(PAGE_SIZE + 1);
+
+  const getPhotoId = (row: (typeof rows)[number]): string | undefined =>
+    row.targetType === 'photo' ? row.id : row.comment?.photoId;
+  const casePhotos = await selectPhotos(
+    database,
+    agent,
+    inArray(
+      photos.id,
+      rows.flatMap((row) => getPhotoId(row) ?? []),
+    ),
+  );
+
+  return createPage(rows, (row) => {
+    const photo = casePhotos.find(({ id }) => id === getPhotoId(row)) ?? null;
+    return {
+      targetType: row.targetType,
+      targetId: row.id,
+      openedAt: row.time.toISOString(),
+      isHidden: row.comment ? row.comment.state === 'hidden' : (photo?.hidden ?? false),
+      reasons: row.reasons,
+      author: toModeratedMember(row.author),
+      commentText: row.comment?.text ?? null,
+      photo,
+    };
+  });
+}
+
+export async function listModeratedMembers(
+  database: Database,
+  { query, cursor }: ParsedRouteInput<'listModeratedMembers'>,
+): Promise<RouteOutput<'listModeratedMembers'>> {
+  const isListed = query === '' ? isNotNull(users.suspendedAt) : matchesWords(users.nameWords, query);
+  const rows = await database
+    .select({ ...MODERATED_MEMBER_COLUMNS, time: users.createdAt })
+    .from(users)
+    .where(and(isListed, isNull(users.deletedAt), isPastCursor(users.createdAt, users.id, 'desc', cursor)))
+    .orderBy(desc(users.createdAt), desc(users.id))
+    .limit(PAGE_SIZE + 1);
+  return createPage(rows, toModeratedMember);
+}
+
+export async function listAgentActions(
+  database: Database,
+  cursor: string | undefined,
+): Promise<RouteOutput<'listAgentActions'>> {
+  const agents = alias(users, 'agents');
+  const { id, createdAt, action, reason } = agentActions;
+  const rows = await database
+    .select({ id, time: createdAt, action, reason, agentName: agents.displayName, memberName: users.displayName })
+    .from(agentActions)
+    .leftJoin(agents, and(eq(agents.id, agentActions.agentId), isNull(agents.deletedAt)))
+    .leftJoin(users, and(eq(users.id, agentActions.memberId), isNull(users.deletedAt)))
+    .where(isPastCursor(createdAt, id, 'desc', cursor))
+    .orderBy(desc(createdAt), desc(id))
+    .limit(PAGE_SIZE + 1);
+  return createPage(rows, ({ time, ...entry }) => ({ ...entry, createdAt: time.toISOString() }));
+}

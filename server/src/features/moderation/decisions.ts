@@ -1,0 +1,103 @@
+import type { ParsedRouteInput } from '@workout/core/api/contract';
+import { createNotFoundError } from '@workout/core/api/errors';
+import type { ReportReason, ReportTarget } from '@workout/core/model/report';
+import { eq } from 'drizzle-orm';
+import { users } from '../../db/account-tables';
+import { agentActions, moderationCases, notices } from '../../db/agent-tables';
+import type { Queryable } from '../../db/database';
+import type { Caller } from '../../http/routes';
+import { findUserRow, updateProfile } from '../accounts/users';
+import { deleteComment } from '../photos/comments';
+import { deletePhoto } from '../photos/write-photos';
+import { closeCase } from './close-cases';
+import { lockTarget, setTargetState, type LockedTarget } from './targets';
+
+const RESET_PROFILE = { displayName: 'Member', bio: '', avatarKey: null };
+
+interface Decision extends ReportTarget {
+  verb: 'hide' | 'remove' | 'restore' | 'suspend' | 'reinstate';
+  authorId: string;
+  reason?: ReportReason;
+}
+
+async function logDecision(
+  transaction: Queryable,
+  agent: Caller,
+  { verb, targetType, targetId, authorId, reason }: Decision,
+): Promise<void> {
+  await transaction.insert(agentActions).values({
+    action: `${verb} ${targetType}`,
+    agentId: agent.userId,
+    memberId: authorId,
+    photoId: targetType === 'photo' ? targetId : null,
+    commentId: targetType === 'comment' ? targetId : null,
+    reason,
+  });
+}
+
+/** Fails if there is no case, for example because another agent has just decided it. */
+async function takeCase(transaction: Queryable, target: ReportTarget): Promise<LockedTarget> {
+  const lockedTarget = await lockTarget(transaction, undefined, target);
+  if (!(await closeCase(transaction, target))) throw createNotFoundError('targetId');
+  return lockedTarget;
+}
+
+export async function hideItem(transaction: Queryable, agent: Caller, target: ReportTarget): Promise<void> {
+  // Only what a guest sees can be hidden; a case would otherwise reveal a private photo to agents.
+  const { authorId, isPublic } = await lockTarget(transaction, undefined, target);
+  if (!isPublic) throw createNotFoundError('targetId');
+  await setTargetState(transaction, target, 'hidden');
+  await transaction
+    .insert(moderationCases)
+    .values({ ...target, authorId })
+    .onConflictDoNothing();
+  await logDecision(transaction, agent, { ...target, verb: 'hide', authorId });
+}
+
+export async function restoreItem(transaction: Queryable, agent: Caller, target: ReportTarget): Promise<void> {
+  const { authorId } = await takeCase(transaction, target);
+  await setTargetState(transaction, target, 'visible');
+  await logDecision(transaction, agent, { ...target, verb: 'restore', authorId });
+}
+
+export async function removeItem(
+  transaction: Queryable,
+  agent: Caller,
+  input: ParsedRouteInput<'removeItem'>,
+): Promise<void> {
+  const { targetType, targetId, reason } = input;
+  const { authorId, text } = await takeCase(transaction, input);
+  if (targetType === 'photo') await deletePhoto(transaction, authorId, targetId);
+  if (targetType === 'comment') await deleteComment(transaction, authorId, targetId);
+  if (targetType === 'member') await updateProfile(transaction, authorId, RESET_PROFILE);
+  await transaction
+    .insert(notices)
+    .values({ recipientId: authorId, kind: `${targetType}_removed`, removedText: text, reason });
+  await logDecision(transaction, agent, { ...input, verb: 'remove', authorId });
+}
+
+/** Suspends a member for `reason`, or reinstates them if it is undefined. */
+export async function setSuspension(
+  transaction: Queryable,
+  agent: Caller,
+  memberId: string,
+  reason: ReportReason | undefined,
+): Promise<void> {
+  const member = await findUserRow(transaction, eq(users.id, memberId));
+  if (!member) throw createNotFoundError('id');
+  if ((member.suspendedAt !== null) === (reason !== undefined)) return;
+
+  await transaction
+    .update(users)
+    .set({ suspendedAt: reason ? new Date() : null })
+    .where(eq(users.id, memberId));
+  if (reason)
+    await transaction.insert(notices).values({ recipientId: memberId, kind: 'suspended', removedText: '', reason });
+  await logDecision(transaction, agent, {
+    verb: reason ? 'suspend' : 'reinstate',
+    targetType: 'member',
+    targetId: memberId,
+    authorId: memberId,
+    reason,
+  });
+}

@@ -1,0 +1,38 @@
+import type { ParsedRouteInput } from '@workout/core/api/contract';
+import { ApiError, createNotFoundError } from '@workout/core/api/errors';
+import { and, count, eq } from 'drizzle-orm';
+import { moderationCases, reports } from '../../db/agent-tables';
+import type { Queryable } from '../../db/database';
+import type { Caller } from '../../http/routes';
+import { hasTarget } from './close-cases';
+import { lockTarget, setTargetState } from './targets';
+
+const REPORT_COUNT_TO_HIDE = 3;
+
+export async function createReport(
+  transaction: Queryable,
+  caller: Caller,
+  { reason, ...target }: ParsedRouteInput<'createReport'>,
+): Promise<void> {
+  const { authorId, isPublic } = await lockTarget(transaction, caller, target);
+  if (!isPublic) throw createNotFoundError('targetId');
+  if (authorId === caller.userId)
+    throw new ApiError('invalid_input', 'Invalid input: targetId', { targetId: "Expected another member's item" });
+
+  const [report] = await transaction
+    .insert(reports)
+    .values({ ...target, authorId, reporterId: caller.userId, reason })
+    .onConflictDoNothing()
+    .returning();
+  if (!report) return;
+  await transaction
+    .insert(moderationCases)
+    .values({ ...target, authorId })
+    .onConflictDoNothing();
+
+  const [openReports] = await transaction
+    .select({ count: count() })
+    .from(reports)
+    .where(and(hasTarget(reports, target), eq(reports.state, 'open')));
+  if (openReports && openReports.count >= REPORT_COUNT_TO_HIDE) await setTargetState(transaction, target, 'hidden');
+}

@@ -1,0 +1,33 @@
+import type { ParsedRouteInput, RouteOutput } from '@workout/core/api/contract';
+import { and, asc, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { users } from '../../db/account-tables';
+import { supportMessages, supportThreads } from '../../db/agent-tables';
+import type { Database } from '../../db/database';
+import { createPage, isPastCursor, PAGE_SIZE } from '../../db/paging';
+import { matchesWords } from '../../db/text-search';
+
+export async function listThreads(
+  database: Database,
+  filter: ParsedRouteInput<'listThreads'>,
+): Promise<RouteOutput<'listThreads'>> {
+  const { id, status, language, statusChangedAt } = supportThreads;
+  const order = filter.status === 'open' ? 'asc' : 'desc';
+  const lastMessageText = sql<string>`(
+    select left(text, 200) from ${supportMessages} where thread_id = ${id} order by created_at desc limit 1
+  )`;
+  const rows = await database
+    .select({ id, status, language, time: statusChangedAt, displayName: users.displayName, lastMessageText })
+    .from(supportThreads)
+    .innerJoin(users, eq(users.id, id))
+    .where(
+      and(
+        eq(status, filter.status),
+        filter.language && eq(language, filter.language),
+        filter.query === '' ? undefined : matchesWords(supportThreads.words, filter.query),
+        isPastCursor(statusChangedAt, id, order, filter.cursor),
+      ),
+    )
+    .orderBy(...[statusChangedAt, id].map(order === 'asc' ? asc : desc))
+    .limit(PAGE_SIZE + 1);
+  return createPage(rows, ({ time, ...thread }) => ({ ...thread, statusChangedAt: time.toISOString() }));
+}

@@ -1,0 +1,66 @@
+import { ApiError, createNotFoundError } from '@workout/core/api/errors';
+import type { UPLOAD_ROUTES } from '@workout/core/api/uploads';
+import { MAX_UPLOAD_BYTES } from '@workout/core/model/image';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import type { FastifyError, FastifyRequest } from 'fastify';
+import { users } from '../../db/account-tables';
+import { photos, uploads } from '../../db/community-tables';
+import type { Database } from '../../db/database';
+import type { Handlers } from '../../http/routes';
+import type { Services } from '../../services';
+import { canSeeMember, canSeePhoto, isViewer, type Viewer } from '../members/visibility';
+import { createUpload, getFileName, getFileUrl } from './uploads';
+
+const MAX_MULTIPART_OVERHEAD_BYTES = 16_384;
+
+async function readFilePart(request: FastifyRequest): Promise<Buffer> {
+  const sizeCause = `More than ${MAX_UPLOAD_BYTES} bytes`;
+  const sizeError = new ApiError('payload_too_large', `Invalid file: ${sizeCause}`, { file: sizeCause });
+  if (Number(request.headers['content-length']) > MAX_UPLOAD_BYTES + MAX_MULTIPART_OVERHEAD_BYTES) throw sizeError;
+
+  try {
+    const part = await request.file({ limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 10, fieldSize: 1000 } });
+    if (part?.fieldname === 'file') return await part.toBuffer();
+  } catch (error) {
+    // Any other failure of the parser is a malformed body.
+    if ((error as FastifyError).code === 'FST_REQ_FILE_TOO_LARGE') throw sizeError;
+  }
+  throw new ApiError('invalid_input', 'Expected a multipart body with one part named file', { file: 'Required' });
+}
+
+async function canSeeUpload(database: Database, viewer: Viewer, key: string): Promise<boolean> {
+  const isAgent = viewer?.isAgent ?? false;
+  const isAllowed = sql`case ${uploads.usage}
+    when 'unattached' then ${isViewer(viewer)}
+    when 'photo' then ${canSeePhoto(viewer)}
+    when 'avatar' then ${isAgent} or ${canSeeMember(viewer)}
+    when 'support' then ${isAgent} or ${isViewer(viewer)}
+  end`;
+  const rows = await database
+    .select({ key: uploads.key })
+    .from(uploads)
+    .innerJoin(users, eq(users.id, uploads.ownerId))
+    .leftJoin(photos, eq(photos.mediaKey, uploads.key))
+    .where(and(eq(uploads.key, key), isNull(users.deletedAt), isAllowed));
+  return rows.length > 0;
+}
+
+export function createUploadHandlers(services: Services): Handlers<keyof typeof UPLOAD_ROUTES> {
+  return {
+    async uploadImage({ caller, request }) {
+      await services.consumeRateLimit('uploadsPerMember', caller.userId);
+      const key = await createUpload(services, caller.userId, await readFilePart(request));
+      return { key, url: getFileUrl(key) };
+    },
+    async getFile({ caller, input, request, reply }) {
+      if (!(await canSeeUpload(services.database, caller, input.key))) throw createNotFoundError('key');
+      // A file never changes. A browser may keep it, but must be authorized again for each use.
+      const entityTag = `"${input.size}"`;
+      reply.headers({ 'Cache-Control': 'private, no-cache', ETag: entityTag });
+      if (request.headers['if-none-match'] !== entityTag)
+        return services.files.readFile(getFileName(input.key, input.size));
+      reply.status(304);
+      return Buffer.alloc(0);
+    },
+  };
+}

@@ -1,0 +1,153 @@
+import { afterAll, beforeEach, expect, test } from 'vitest';
+import {
+  createPlanDocument,
+  createSessionDocument,
+  createShareDocument,
+  createWorkoutDocument,
+} from '../../test/harness/documents';
+import { createEmail, startTestServer } from '../../test/harness/test-server';
+import { connectDatabase } from '../src/db/database';
+import { deleteAccount } from '../src/features/accounts/deletion';
+import { findWrongCounters } from './counters';
+
+const server = await startTestServer();
+afterAll(server.close);
+
+const MARKER = 'deleted-marker';
+// The keys of rate_limits are hashes.
+const TABLES_WITHOUT_MEMBER_DATA = ['catalog_state', 'exercises', 'rate_limits', 'ready_made_workouts'];
+
+let member;
+beforeEach(async () => {
+  await server.runSql('delete from users');
+  member = await server.createMember({
+    displayName: MARKER,
+    email: createEmail(`${MARKER}.example`),
+    geohash5: 'u33db',
+  });
+});
+
+async function fillEveryTable() {
+  const other = await server.createMember();
+  const agent = await server.createMember({ role: 'agent' });
+  const share = createShareDocument({ workoutTitle: MARKER });
+  await member.pushDocuments(share, createWorkoutDocument(), createSessionDocument(), createPlanDocument(), {
+    kind: 'setting',
+    id: 'units',
+    body: {},
+  });
+  await server.guest.sendRequest('POST', `/s/${share.id}`, {});
+  await member.callApi('updateProfile', { avatarKey: await member.uploadImage() });
+  await member.callApi('requestEmailConfirmation');
+  await agent.replyToMember(member, await member.askSupport(MARKER, await member.uploadImage()), MARKER);
+  await member.postPhoto({ audience: 'only_me' });
+  await member.uploadImage();
+
+  for (const [actor, author] of [
+    [member, other],
+    [other, member],
+  ]) {
+    const photo = await author.postPhoto();
+    await actor.callApi('likePhoto', photo);
+    await actor.callApi('followMember', { id: author.id });
+    await actor.reportItem('photo', photo.id);
+    await author.reportItem('comment', await actor.postComment(photo.id, MARKER));
+  }
+  const removedPhoto = {
+    targetType: 'photo',
+    targetId: (await member.postPhoto({ caption: MARKER })).id,
+    reason: 'spam',
+  };
+  await agent.callApi('hideItem', removedPhoto);
+  await agent.callApi('removeItem', removedPhoto);
+  await member.callApi('blockMember', { id: agent.id });
+  await server.waitForJobs();
+  return { other, agent };
+}
+
+async function listIdentifiers() {
+  const rows = await server.runSql(
+    `select id from photos where author_id = $1 union select key from uploads where owner_id = $1
+     union select id from comments where $1 in (author_id, photo_author_id)`,
+    [member.id],
+  );
+  return [MARKER, member.id, ...rows.map(({ id }) => id)];
+}
+
+/** Reads the tables from the schema, so that a new one cannot be forgotten. */
+async function partitionTables(identifiers) {
+  const tables = { withTrace: [], withoutTrace: [] };
+  for (const { tablename } of await server.runSql(
+    `select tablename from pg_tables where schemaname = 'public' order by 1`,
+  )) {
+    const rows = await server.runSql(`select from ${tablename} as record where record::text ~ $1`, [
+      identifiers.join('|'),
+    ]);
+    tables[rows.length > 0 ? 'withTrace' : 'withoutTrace'].push(tablename);
+  }
+  return tables;
+}
+
+test('a member with something in every table and kind of file leaves no trace', async () => {
+  await fillEveryTable();
+  const identifiers = await listIdentifiers();
+  const listOwnFiles = async () =>
+    (await server.listStoredFiles()).filter((path) => identifiers.some((key) => path.includes(key)));
+  expect((await partitionTables(identifiers)).withoutTrace).toEqual(TABLES_WITHOUT_MEMBER_DATA);
+  expect(await listOwnFiles()).toHaveLength(15);
+
+  await member.callApi('deleteAccount');
+  await server.waitForJobs();
+  expect([(await partitionTables(identifiers)).withTrace, await listOwnFiles()]).toEqual([[], []]);
+});
+
+test("everyone's counts equal their lists after a deletion", async () => {
+  const { other } = await fillEveryTable();
+  await member.callApi('deleteAccount');
+  await server.waitForJobs();
+  expect(await other.listAll('listTopPhotos')).toMatchObject([{ likeCount: 0, commentCount: 0 }]);
+  expect(await findWrongCounters(server)).toEqual([]);
+});
+
+test('the member is signed out and hidden before the purge runs', async () => {
+  const { other, agent } = await fillEveryTable();
+  // The purge starts with this table, so the lock holds it back.
+  const connection = await server.database.$client.connect();
+  await connection.query('begin; lock table uploads in exclusive mode');
+  await member.callApi('deleteAccount');
+
+  const responses = [await member.sendRequest('GET', '/me'), await other.sendRequest('GET', `/members/${member.id}`)];
+  const lists = [
+    await other.listAll('listTopPhotos'),
+    await other.listAll('listActivity'),
+    await other.listAll('listWorldMembers'),
+    await agent.listAll('listThreads'),
+    await agent.listAll('listAgentActions'),
+  ];
+  connection.release(true);
+  await server.waitForJobs();
+  expect(responses.map(({ status }) => status)).toEqual([401, 404]);
+  expect(JSON.stringify(lists)).not.toContain(MARKER);
+});
+
+test('a purge that is pending when the server stops runs after the restart', async () => {
+  await server.stop();
+  const database = connectDatabase(server.databaseUrl);
+  await deleteAccount(database, member.id);
+  await database.$client.end();
+
+  await server.start();
+  await server.waitForJobs();
+  expect(await server.runSql('select id from users')).toEqual([]);
+});
+
+test('the web form deletes an account only with the mailed code', async () => {
+  const submitForm = (fields) =>
+    server.guest.sendRequest('POST', '/delete-account', new URLSearchParams({ email: member.email, ...fields }));
+  await submitForm({});
+  expect((await submitForm({ code: 'wrong' })).status).toBe(400);
+  expect((await submitForm({ code: await server.readMailedCode(member.email) })).body).toContain(
+    'Your account is deleted',
+  );
+  expect((await member.sendRequest('GET', '/me')).status).toBe(401);
+});

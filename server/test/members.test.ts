@@ -1,0 +1,112 @@
+import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { startTestServer } from '../../test/harness/test-server';
+
+const server = await startTestServer();
+afterAll(server.close);
+
+let member;
+let other;
+beforeEach(async () => {
+  await server.runSql('delete from users');
+  [member, other] = await server.createMembers(2);
+});
+
+test.each([
+  ['Zoë Müller', 'MULL zoe'],
+  ['Иван Петров', 'петр'],
+  ['王小明', '小明'],
+  ["D'Arcy", "d'arc"],
+])('%s is found by "%s"', async (displayName, query) => {
+  await other.callApi('updateProfile', { displayName });
+  expect(await member.listIds('searchMembers', { query })).toEqual([other.id]);
+});
+
+describe('Nearby', () => {
+  test('lists sharing members by band, across pages', async () => {
+    for (const geohash5 of ['wtw3s', 'u10hb', 'gcpuz']) await server.createMembers(15, { geohash5 });
+    const members = await member.listAll('listNearbyMembers', { geohash: 'gcpuz' });
+    expect(members.map(({ band }) => band)).toEqual(
+      ['same_cell', 'neighbouring', 'farther'].flatMap((band) => Array(15).fill(band)),
+    );
+    expect(new Set(members.map(({ id }) => id)).size).toBe(45);
+  });
+
+  test('does not store the cell of a member who only looks', async () => {
+    await member.callApi('listNearbyMembers', { geohash: 'u33db' });
+    expect(await other.listIds('listWorldMembers')).toEqual([]);
+  });
+
+  test('erases the cell when sharing is turned off', async () => {
+    await member.callApi('shareLocation', { geohash: 'u33db' });
+    expect(await other.listIds('listWorldMembers')).toEqual([member.id]);
+    await member.callApi('stopSharingLocation');
+    expect(await server.runSql('select id from users where geohash5 is not null')).toEqual([]);
+  });
+});
+
+test('a block hides two members from each other in every list', async () => {
+  const thirdMember = await server.createMember();
+  const photo = await thirdMember.postPhoto();
+  for (const [client, counterpart] of [
+    [member, other],
+    [other, member],
+  ]) {
+    await counterpart.callApi('likePhoto', await client.postPhoto());
+    await client.postComment(photo.id);
+    await client.callApi('shareLocation', { geohash: 'u33db' });
+    for (const { id } of [counterpart, thirdMember]) await client.callApi('followMember', { id });
+  }
+  const lists = {
+    listTopPhotos: {},
+    listFollowingPhotos: {},
+    listComments: { id: photo.id },
+    searchMembers: { query: 'test' },
+    listFollowers: { id: thirdMember.id },
+    listNearbyMembers: { geohash: 'u33db' },
+    listWorldMembers: {},
+    listActivity: {},
+  };
+  async function findListsWith(client, { id }) {
+    const names = [];
+    for (const [name, input] of Object.entries(lists))
+      if (JSON.stringify(await client.listAll(name, input)).includes(id)) names.push(name);
+    return names;
+  }
+
+  expect(await findListsWith(member, other)).toEqual(Object.keys(lists));
+  await member.callApi('blockMember', { id: other.id });
+  expect([await findListsWith(member, other), await findListsWith(other, member)]).toEqual([[], []]);
+});
+
+test('only the member who blocked can unblock', async () => {
+  await member.callApi('blockMember', { id: other.id });
+  await other.callApi('unblockMember', { id: member.id });
+  expect(await member.listIds('listBlockedMembers')).toEqual([other.id]);
+  await member.callApi('unblockMember', { id: other.id });
+  expect(await other.callApi('getMember', { id: member.id })).toMatchObject({ id: member.id });
+});
+
+describe('activity', () => {
+  let photo;
+  beforeEach(async () => {
+    photo = await member.postPhoto();
+    await other.callApi('likePhoto', photo);
+    await other.postComment(photo.id, 'Strong');
+    await other.callApi('followMember', { id: member.id });
+    await member.postComment(photo.id, 'Thanks');
+  });
+
+  test('lists what others did, newest first', async () => {
+    expect(await member.listAll('listActivity')).toMatchObject([
+      { kind: 'follow', actor: { id: other.id } },
+      { kind: 'comment', text: 'Strong' },
+      { kind: 'like', photoId: photo.id },
+    ]);
+  });
+
+  test('stays unread after the time that was marked', async () => {
+    const [, comment] = await member.listAll('listActivity');
+    await member.callApi('markActivityRead', { until: comment.createdAt });
+    expect(await member.callApi('getUnread')).toMatchObject({ activityCount: 1 });
+  });
+});

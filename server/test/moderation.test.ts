@@ -1,0 +1,185 @@
+import { readSnapshot } from '@workout/catalog/snapshot';
+import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { createSessionDocument } from '../../test/harness/documents';
+import { startTestServer } from '../../test/harness/test-server';
+import { containsSlur } from '../src/features/moderation/text-filter';
+
+const server = await startTestServer();
+afterAll(server.close);
+const { guest } = server;
+
+let agent;
+let author;
+let reporters;
+let photo;
+beforeEach(async () => {
+  await server.runSql('delete from agent_actions; delete from users');
+  agent = await server.createMember({ role: 'agent', displayName: 'Agent' });
+  [author, ...reporters] = await server.createMembers(4);
+  photo = await author.postPhoto({ caption: 'Buy now' });
+});
+
+describe.each(['photo', 'comment'])('a reported %s', (targetType) => {
+  let target;
+  beforeEach(
+    async () =>
+      void (target = {
+        targetType,
+        targetId: targetType === 'photo' ? photo.id : await author.postComment(photo.id, 'Buy now'),
+      }),
+  );
+  const reportBy = (members) => Promise.all(members.map((member) => member.reportItem(targetType, target.targetId)));
+  const isListed = async () =>
+    (await guest.listIds(targetType === 'photo' ? 'listTopPhotos' : 'listComments', { id: photo.id })).includes(
+      target.targetId,
+    );
+
+  test('stays after three reports by two members', async () => {
+    await reportBy([reporters[0], reporters[1], reporters[1]]);
+    expect(await isListed()).toBe(true);
+  });
+
+  test('is hidden by three simultaneous reports, and is one case', async () => {
+    await reportBy(reporters);
+    expect(await isListed()).toBe(false);
+    expect(await agent.listAll('listCases')).toMatchObject([
+      { ...target, isHidden: true, reasons: [{ reason: 'spam', count: 3 }], photo: { id: photo.id } },
+    ]);
+  });
+
+  test('cannot be hidden again by the same members after Restore', async () => {
+    await reportBy(reporters);
+    await agent.callApi('restoreItem', target);
+    await reportBy(reporters);
+    expect([await isListed(), await agent.listAll('listCases')]).toEqual([true, []]);
+  });
+
+  test('is deleted by Remove, and its author is told what and why', async () => {
+    await reportBy([reporters[0]]);
+    await agent.callApi('removeItem', { ...target, reason: 'abuse' });
+    expect(await isListed()).toBe(false);
+    expect(await author.listAll('listActivity')).toMatchObject([
+      { kind: `${targetType}_removed`, text: 'Buy now', reason: 'abuse' },
+    ]);
+  });
+
+  test('cannot be decided twice', async () => {
+    await reportBy([reporters[0]]);
+    await agent.callApi('restoreItem', target);
+    await expect(agent.callApi('removeItem', { ...target, reason: 'spam' })).rejects.toMatchObject({
+      code: 'not_found',
+    });
+  });
+
+  test('has no case once the photo is deleted', async () => {
+    await reportBy(reporters);
+    await author.callApi('deletePhoto', photo);
+    expect(await agent.listAll('listCases')).toEqual([]);
+  });
+
+  test('can be hidden by an agent alone', async () => {
+    await agent.callApi('hideItem', target);
+    expect(await isListed()).toBe(false);
+  });
+});
+
+test('an agent cannot open a private photo by hiding it', async () => {
+  const { id } = await author.postPhoto({ audience: 'only_me' });
+  await expect(agent.callApi('hideItem', { targetType: 'photo', targetId: id })).rejects.toMatchObject({
+    code: 'not_found',
+  });
+});
+
+test('a reported photo that became private is closed to agents after Restore', async () => {
+  await reporters[0].reportItem('photo', photo.id);
+  await author.callApi('putPhoto', { ...photo, audience: 'only_me' });
+  await agent.callApi('restoreItem', { targetType: 'photo', targetId: photo.id });
+  expect((await agent.sendRequest('GET', photo.url)).status).toBe(404);
+});
+
+test("removing a reported member's profile resets it", async () => {
+  await author.callApi('updateProfile', { bio: 'Buy now', avatarKey: await author.uploadImage() });
+  await reporters[0].reportItem('member', author.id);
+  await agent.callApi('removeItem', { targetType: 'member', targetId: author.id, reason: 'spam' });
+  expect(await guest.callApi('getMember', { id: author.id })).toMatchObject({
+    displayName: 'Member',
+    bio: '',
+    avatarUrl: null,
+  });
+});
+
+describe('a suspended member', () => {
+  beforeEach(() => agent.callApi('suspendMember', { id: author.id, reason: 'abuse' }));
+
+  test('is hidden until the suspension ends', async () => {
+    expect(await guest.listIds('listTopPhotos')).toEqual([]);
+    await agent.callApi('reinstateMember', { id: author.id });
+    expect(await guest.listIds('listTopPhotos')).toEqual([photo.id]);
+  });
+
+  test('cannot post or comment', async () => {
+    await expect(author.postPhoto()).rejects.toMatchObject({ code: 'suspended' });
+    await expect(author.postComment(photo.id)).rejects.toMatchObject({ code: 'suspended' });
+  });
+
+  test('keeps the training log', async () => {
+    const session = createSessionDocument();
+    await author.pushDocuments(session);
+    expect((await author.pullPage()).documents).toEqual([session]);
+  });
+});
+
+test('every agent action is logged', async () => {
+  const target = { targetType: 'photo', targetId: photo.id, id: author.id, reason: 'spam' };
+  await agent.replyToMember(author, await author.askSupport());
+  for (const name of ['hideItem', 'restoreItem', 'hideItem', 'removeItem', 'suspendMember', 'reinstateMember'])
+    await agent.callApi(name, target);
+  const expectedActions = [
+    'reply',
+    'hide photo',
+    'restore photo',
+    'hide photo',
+    'remove photo',
+    'suspend member',
+    'reinstate member',
+  ];
+  expect((await agent.listAll('listAgentActions')).reverse()).toMatchObject(
+    expectedActions.map((action) => ({ action, agentName: 'Agent', memberName: 'Test member' })),
+  );
+});
+
+describe('the slur filter', () => {
+  const OBFUSCATED_SLUR = 'you n1gg3r';
+
+  test.each([
+    ['caption', () => author.postPhoto({ caption: OBFUSCATED_SLUR })],
+    ['text', () => author.postComment(photo.id, OBFUSCATED_SLUR)],
+    ['displayName', () => author.callApi('updateProfile', { displayName: OBFUSCATED_SLUR })],
+    ['bio', () => author.callApi('updateProfile', { bio: OBFUSCATED_SLUR })],
+  ])('refuses a slur in %s', async (field, sendRequest) => {
+    await expect(sendRequest()).rejects.toMatchObject({
+      code: 'objectionable_text',
+      fields: { [field]: 'Contains a slur' },
+    });
+  });
+
+  test.each([
+    'Snatch, then clean and jerk',
+    'Ass to grass',
+    'Pasta e fagioli',
+    'Cinturón negro',
+    'En retard',
+    'Weniger ist mehr',
+    'Greetings from Nigeria and Niger',
+  ])('accepts "%s"', (text) => {
+    expect(containsSlur(text)).toBe(false);
+  });
+
+  test('accepts the name of every exercise in every language', () => {
+    expect(
+      readSnapshot()
+        .exercises.flatMap(({ names, aliases }) => [...Object.values(names), ...aliases])
+        .filter(containsSlur),
+    ).toEqual([]);
+  });
+});
