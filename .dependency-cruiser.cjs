@@ -2,8 +2,14 @@
 const FEATURE_EDGES = {
   exercises: ['sign-in'],
   workouts: ['sign-in', 'exercises'],
-  player: ['sign-in', 'exercises', 'workouts'],
+  player: ['sign-in', 'exercises', 'workouts', 'sharing'],
   calendar: ['sign-in', 'exercises', 'workouts'],
+  sharing: ['sign-in'],
+  community: ['sign-in', 'images'],
+  members: ['sign-in', 'images', 'community', 'sharing'],
+  support: ['sign-in', 'images'],
+  account: ['sign-in', 'images'],
+  profile: ['sign-in', 'community', 'members'],
   shell: ['player', 'profile'],
 };
 
@@ -26,13 +32,14 @@ module.exports = {
     {
       name: 'no-node-in-portable-code',
       severity: 'error',
-      from: { path: '^(core|app)/src/' },
+      from: { path: '^(core|app|console)/src/' },
       to: { dependencyTypes: ['core'] },
     },
     allowOnly('core', '^core/src/', []),
     allowOnly('catalog', '^catalog/(src|snapshot)/', ['^core/src/']),
     allowOnly('server', '^server/src/', ['^(core|catalog)/src/']),
     allowOnly('animator', '^animator/src/', ['^(core|catalog)/src/']),
+    allowOnly('console', '^console/src/', ['^core/src/']),
     allowOnly('app', '^app/src/', ['^core/src/', '^catalog/snapshot/', '^app/assets/']),
     allowOnly('app-routes', '^app/src/routes/', ['^app/src/(features|ui)/']),
     allowOnly('app-data', '^app/src/data/', ['^core/src/', '^catalog/snapshot/', DEVICE_TYPES]),

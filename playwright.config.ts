@@ -10,5 +10,12 @@ export default defineConfig({
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },
-  use: { ...PHONE_CONTEXT, launchOptions: getChromiumOptions(), actionTimeout: 15_000, screenshot: 'only-on-failure' },
+  use: {
+    ...PHONE_CONTEXT,
+    launchOptions: getChromiumOptions(),
+    actionTimeout: 15_000,
+    // Precaching costs a second per test, so only the tests of offline use allow it.
+    serviceWorkers: 'block',
+    screenshot: 'only-on-failure',
+  },
 });

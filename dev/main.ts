@@ -1,9 +1,12 @@
 import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
-import { spawnExpo } from '../scripts/expo-cli';
+import { join } from 'node:path';
+import { createServer as createViteServer } from 'vite';
+import { ROOT_DIRECTORY, spawnExpo } from '../scripts/expo-cli';
 import { createDatabaseIfMissing, prepareDatabase } from './databases';
 import { loadEnvironment } from './environment';
-import { createSampleAccount, SAMPLE_ACCOUNTS, SAMPLE_PASSWORD } from './sample-accounts';
+import { SAMPLE_PASSWORD } from './sample-accounts';
+import { createSampleCommunity, SAMPLE_SIGN_INS } from './sample-community';
 import { startServer } from './start-server';
 
 function exitWithMessage(message: string): never {
@@ -20,20 +23,39 @@ const { databaseUrl, serverPort, appPort } = loadEnvironment();
 await createDatabaseIfMissing(databaseUrl).catch((error: Error) => exitWithMessage(error.message));
 await prepareDatabase(databaseUrl);
 
-// Listens on every interface, so that a phone on the same network reaches it.
-const server = await startServer({ databaseUrl, host: '0.0.0.0', port: serverPort }).catch((error: Error) =>
-  exitWithMessage(`Cannot start the server: ${error.message}\nSet PORT to a free port.`),
-);
-await Promise.all(SAMPLE_ACCOUNTS.map((account) => createSampleAccount(server.url, account)));
+const lanAddress = findLanAddress();
+const server = await startServer({
+  databaseUrl,
+  filesDirectory: join(ROOT_DIRECTORY, 'data/dev-files'),
+  // Every interface, so that a phone on the same network reaches it.
+  host: '0.0.0.0',
+  port: serverPort,
+  publicUrl: process.env.PUBLIC_URL ?? `http://${lanAddress}:${serverPort}`,
+  webAppUrl: `http://${lanAddress}:${appPort}`,
+}).catch((error: Error) => exitWithMessage(`Cannot start the server: ${error.message}\nSet PORT to a free port.`));
+await createSampleCommunity(server);
+
+// The console calls the API on its own origin, as it does in production.
+const consoleServer = await createViteServer({
+  root: join(ROOT_DIRECTORY, 'console'),
+  base: '/console/',
+  logLevel: 'warn',
+  server: { proxy: { '^/(?!console)': server.url } },
+});
+await consoleServer.listen();
 
 console.log(`
 Workout Exercise
   Browser   http://localhost:${appPort}
-  Expo Go   exp://${findLanAddress()}:${appPort}
+  Expo Go   exp://${lanAddress}:${appPort}
   API       http://localhost:${serverPort}
+  Console   ${consoleServer.resolvedUrls?.local[0]}
+  Inbox     http://localhost:${serverPort}/dev/inbox
 
 Sample accounts (password: ${SAMPLE_PASSWORD})
-${SAMPLE_ACCOUNTS.map(({ email, sessionCount }) => `  ${email}   ${sessionCount} sessions`).join('\n')}
+${Object.entries(SAMPLE_SIGN_INS)
+  .map(([email, description]) => `  ${email.padEnd(20)}${description}`)
+  .join('\n')}
 `);
 
 const expo = spawnExpo('dev/app', ['start', '--go', '--port', String(appPort)], {

@@ -1,37 +1,45 @@
 import { randomUUID } from 'node:crypto';
-import { createApiClient } from '@workout/core/api/client';
-import { hasErrorCode } from '@workout/core/api/errors';
+import { createApiClient, parseResponse, type CallApi } from '@workout/core/api/client';
 import { SYNC_LIMITS } from '@workout/core/api/sync';
+import type { Language } from '@workout/core/model/language';
 import { createSampleTraining } from './sample-training';
 
 export const SAMPLE_PASSWORD = 'one-more-rep';
 
-interface SampleAccount {
-  email: string;
-  displayName: string;
-  sessionCount: number;
+export interface SampleAccount {
+  id: string;
+  callApi: CallApi;
+  /** Returns the key of the upload. */
+  uploadImage: (bytes: Uint8Array) => Promise<string>;
 }
 
-export const SAMPLE_ACCOUNTS: SampleAccount[] = [
-  { email: 'mia@example.com', displayName: 'Mia', sessionCount: 24 },
-  { email: 'leo@example.com', displayName: 'Leo', sessionCount: 0 },
-];
+interface SampleAccountOptions {
+  email: string;
+  displayName: string;
+  language?: Language;
+  sessionCount?: number;
+}
 
-/** Creates the account through the API, unless it exists. */
 export async function createSampleAccount(
   apiUrl: string,
-  { email, displayName, sessionCount }: SampleAccount,
-): Promise<void> {
-  let token: string | null = null;
-  const callApi = createApiClient({ apiUrl, fetch, readToken: () => Promise.resolve(token) });
-  try {
-    ({ token } = await callApi('signUp', { email, displayName, password: SAMPLE_PASSWORD }));
-  } catch (error) {
-    if (hasErrorCode(error, 'email_taken')) return;
-    throw error;
-  }
+  { sessionCount = 0, ...profile }: SampleAccountOptions,
+): Promise<SampleAccount> {
+  const callApi: CallApi = createApiClient({ apiUrl, fetch, readToken: () => Promise.resolve(token) });
+  const { token, user } = await callApi('signUp', { ...profile, password: SAMPLE_PASSWORD });
 
   const documents = sessionCount > 0 ? createSampleTraining(sessionCount) : [];
   const changes = documents.map((document) => ({ document, editIds: [randomUUID()] }));
   while (changes.length > 0) await callApi('pushChanges', { changes: changes.splice(0, SYNC_LIMITS.maxPushCount) });
+
+  async function uploadImage(bytes: Uint8Array): Promise<string> {
+    const body = new FormData();
+    body.append('file', new Blob([new Uint8Array(bytes)]));
+    const response = await fetch(`${apiUrl}/uploads`, {
+      method: 'POST',
+      headers: { Authorization: `Bearer ${token}` },
+      body,
+    });
+    return parseResponse<'uploadImage'>(response.status, await response.text()).key;
+  }
+  return { id: user.id, callApi, uploadImage };
 }

@@ -1,53 +1,85 @@
 import { join } from 'node:path';
 import { MEDIA_DIRECTORY } from '@workout/catalog/media-manifest';
-import { createServer } from '@workout/server/create-server';
+import { createServer, type ServerDependencies } from '@workout/server/create-server';
 import { connectDatabase, type Database } from '@workout/server/db/database';
-import type { HourlyLimits } from '@workout/server/http/rate-limit';
+import { HOURLY_LIMITS, type HourlyLimits } from '@workout/server/http/rate-limit';
+import { createDiskFileStore } from '@workout/server/outside/files';
+import { createGoogleVerifier } from '@workout/server/outside/google';
+import { createSmtpSender } from '@workout/server/outside/mail';
+import { STAND_IN_CLIENT_ID, startGoogleIssuer, type GoogleIssuer } from './stand-ins/google-issuer';
+import { formatInbox, startMailbox, type Mailbox } from './stand-ins/mailbox';
 
 export const DEV_TOKEN_SECRET = 'a-secret-for-development-and-tests-only';
-const DEV_HOURLY_LIMITS: HourlyLimits = { signUpsPerIp: 10_000, signInsPerIp: 10_000, signInsPerEmail: 200 };
+export const DEV_HOURLY_LIMITS = Object.fromEntries(
+  Object.entries(HOURLY_LIMITS).map(([name, limit]) => [name, limit * 100]),
+) as HourlyLimits;
 
-interface ServerOptions {
+interface ServerOptions extends Partial<ServerDependencies> {
   databaseUrl: string;
+  filesDirectory: string;
   host: string;
   /** 0 selects a free port. */
   port: number;
-  hourlyLimits?: HourlyLimits;
+  publicUrl: string;
+  webAppUrl: string;
 }
 
 export interface RunningServer {
   url: string;
   database: Database;
+  mailbox: Mailbox;
+  googleIssuer: GoogleIssuer;
   close: () => Promise<void>;
 }
 
-/** Starts the real server for both development and tests. */
+/** Starts the real server with stand-ins for mail and Google, for both development and tests. */
 export async function startServer({
   databaseUrl,
+  filesDirectory,
   host,
   port,
-  hourlyLimits = DEV_HOURLY_LIMITS,
+  ...overrides
 }: ServerOptions): Promise<RunningServer> {
   const database = connectDatabase(databaseUrl);
+  const mailbox = await startMailbox();
+  const googleIssuer = await startGoogleIssuer();
+  const buildDirectory = join(import.meta.dirname, '../dist');
   const server = await createServer({
     database,
+    files: createDiskFileStore(filesDirectory),
+    google: createGoogleVerifier(googleIssuer.jwksUrl, [STAND_IN_CLIENT_ID]),
+    sendMail: createSmtpSender(mailbox.smtpUrl, 'hello@example.com'),
+    reportError: null,
     tokenSecret: DEV_TOKEN_SECRET,
-    hourlyLimits,
+    operator: { name: 'Example Operator', address: '1 Example Street, Example City', email: 'hello@example.com' },
+    hourlyLimits: DEV_HOURLY_LIMITS,
     trustedProxies: [],
-    mediaDirectory: MEDIA_DIRECTORY,
-    webAppDirectory: join(import.meta.dirname, '../dist/app'),
+    directories: {
+      media: MEDIA_DIRECTORY,
+      webApp: join(buildDirectory, 'app'),
+      console: join(buildDirectory, 'console'),
+    },
     logLevel: 'error',
+    ...overrides,
   });
+  server.get('/dev/inbox', (_request, reply) => reply.header('Refresh', '5').send(formatInbox(mailbox)));
+  server.get<{ Querystring: { email: string } }>('/dev/google-token', ({ query }) =>
+    googleIssuer.signIdToken({ email: query.email }),
+  );
+
   const address = new URL(await server.listen({ host, port }));
   return {
     url: `http://127.0.0.1:${address.port}`,
     database,
+    mailbox,
+    googleIssuer,
     async close() {
       const closing = server.close();
       // A paused video keeps its response open.
       server.server.closeAllConnections();
       await closing;
-      await database.$client.end();
+      googleIssuer.close();
+      await Promise.all([mailbox.close(), database.$client.end()]);
     },
   };
 }

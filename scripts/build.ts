@@ -1,8 +1,9 @@
-// Builds dist/: the server bundle, and beside it the migrations, the exercise media and the web app.
+// Builds dist/: the server bundle, and beside it the migrations, the exercise media, the console and the web app.
 import { cp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MEDIA_DIRECTORY } from '@workout/catalog/media-manifest';
 import { build } from 'esbuild';
+import { build as buildWithVite } from 'vite';
 import { generateSW } from 'workbox-build';
 import serverPackage from '../server/package.json';
 import { exportApp, ROOT_DIRECTORY } from './expo-cli';
@@ -12,8 +13,10 @@ const webAppDirectory = join(outputDirectory, 'app');
 await rm(outputDirectory, { recursive: true, force: true });
 
 await build({
-  entryPoints: [join(ROOT_DIRECTORY, 'server/src/main.ts')],
-  outfile: join(outputDirectory, 'server.mjs'),
+  absWorkingDir: ROOT_DIRECTORY,
+  entryPoints: { server: 'server/src/main.ts', 'agent-role': 'server/src/agent-role.ts' },
+  outdir: outputDirectory,
+  outExtension: { '.js': '.mjs' },
   bundle: true,
   platform: 'node',
   format: 'esm',
@@ -24,6 +27,12 @@ await build({
 });
 await cp(join(ROOT_DIRECTORY, 'server/migrations'), join(outputDirectory, 'migrations'), { recursive: true });
 await cp(MEDIA_DIRECTORY, join(outputDirectory, 'media'), { recursive: true });
+
+await buildWithVite({
+  root: join(ROOT_DIRECTORY, 'console'),
+  base: '/console/',
+  build: { outDir: join(outputDirectory, 'console'), emptyOutDir: true },
+});
 
 await exportApp(['--platform', 'web', '--output-dir', webAppDirectory]);
 await generateSW({

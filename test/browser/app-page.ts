@@ -54,13 +54,17 @@ export class AppPage {
     return credentials;
   }
 
-  /** Signs in, waits for the first sync and opens `path`. */
-  async signIn({ email, password }, path) {
-    await this.openPath('profile');
-    await this.pressButton('Sign in');
+  async submitCredentials({ email, password }) {
     await this.getField('E-mail').fill(email);
     await this.getField('Password').fill(password);
     await this.getField('Password').press('Enter');
+  }
+
+  /** Signs in, waits for the first sync and opens `path`. */
+  async signIn(credentials, path) {
+    await this.openPath('profile');
+    await this.pressButton('Sign in');
+    await this.submitCredentials(credentials);
     await expect(this.getText('Everything is synced')).toBeVisible();
     if (path !== undefined) await this.openPath(path);
   }
@@ -75,6 +79,11 @@ export class AppPage {
     await this.pressButton('Finish');
     await this.pressDialogButton('Finish');
     await expect(this.getByRole('heading', 'Summary')).toBeVisible();
+  }
+
+  async pickFile(buttonName, buffer) {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.pressButton(buttonName)]);
+    await chooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
   }
 
   /** Adds exercises in the editor, which must be open. */

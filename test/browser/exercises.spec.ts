@@ -55,7 +55,8 @@ test('the first launch shows the catalog text while the API is unreachable', asy
   await expect(app.getText(pushUp.instructions.en[0])).toBeVisible();
 });
 
-test("an editor's change reaches the app and stays there offline", async ({ app, server }) => {
+test("an editor's change reaches the app and stays there offline", async ({ openDevice, server }) => {
+  const app = await openDevice({ serviceWorkers: 'allow' });
   await server.runSql(
     `update exercises set common_mistake = common_mistake || '{"en": "Edited advice."}' where id = 'v-up'`,
   );

@@ -20,6 +20,8 @@ export const test = baseTest.extend({
     const pageErrors = [];
     await use((page) => {
       page.on('pageerror', (error) => pageErrors.push(error));
+      // No test may reach an outside host, such as the one that serves Google's sign-in script.
+      void page.route(/^https:/, (route) => route.abort());
       return new AppPage(page, server.url);
     });
     expect(pageErrors).toEqual([]);

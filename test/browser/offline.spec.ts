@@ -2,6 +2,8 @@ import { expect } from '@playwright/test';
 import { createWorkoutDocument } from '../harness/documents';
 import { test } from './fixtures';
 
+test.use({ serviceWorkers: 'allow' });
+
 test('a new member builds, plans and trains offline, and finds the session on a second device', async ({
   app,
   openDevice,
@@ -54,8 +56,8 @@ test('signing out with unsent work warns first', async ({ app, member }) => {
   await app.setOffline(true);
   await app.getByRole('radio', 'lb').click();
   await expect(app.getText('1 change is waiting to sync')).toBeVisible();
-  await app.pressButton('Sign out');
-  await expect(app.getByRole('heading', "Some of your training isn't synced yet")).toBeVisible();
+  await app.pressButton(/^Sign out/);
+  await expect(app.getByRole('heading', "Some of your work isn't sent yet")).toBeVisible();
 });
 
 test('an expired token does not block training, and a new sign-in sends the session', async ({

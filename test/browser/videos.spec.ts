@@ -2,16 +2,16 @@ import { expect } from '@playwright/test';
 import { createPlanDocument } from '../harness/documents';
 import { test } from './fixtures';
 
+test.use({ serviceWorkers: 'allow' });
+
 async function expectPlayback(app, { isMuted }) {
   const readState = () =>
-    app.page
-      .locator('video')
-      .evaluate((video) => ({
-        width: video.videoWidth,
-        isPlaying: !video.paused && video.currentTime > 0,
-        isMuted: video.muted,
-        hasAudio: video.webkitAudioDecodedByteCount > 0,
-      }));
+    app.page.locator('video').evaluate((video) => ({
+      width: video.videoWidth,
+      isPlaying: !video.paused && video.currentTime > 0,
+      isMuted: video.muted,
+      hasAudio: video.webkitAudioDecodedByteCount > 0,
+    }));
   await expect.poll(readState).toEqual({ width: 1280, isPlaying: true, isMuted, hasAudio: true });
 }
 

@@ -33,3 +33,15 @@ export function createPlanDocument(overrides = {}) {
 export function editDocument(document, changes) {
   return { ...document, body: { ...document.body, ...changes } };
 }
+
+export function createShareDocument(overrides = {}) {
+  const body = {
+    sessionId: randomUUID(),
+    workoutTitle: 'Push day',
+    minutes: 45,
+    streakDays: 3,
+    language: 'en',
+    ...overrides,
+  };
+  return { kind: 'share', id: randomUUID(), body };
+}

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { logSet } from '@workout/core/model/active-session';
-import { onTestFinished } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 import { completeSignIn } from '../../app/src/data/accounts';
 import {
   endActiveSession,
@@ -15,6 +15,13 @@ import { openSqliteConnection } from './sqlite';
 
 function failRequest() {
   return Promise.reject(new TypeError('Network request failed'));
+}
+
+async function uploadImage({ url, token, image }) {
+  const body = new FormData();
+  body.append('file', new Blob([Buffer.from(image.base64, 'base64')]));
+  const response = await fetch(url, { method: 'POST', headers: { Authorization: `Bearer ${token}` }, body });
+  return { status: response.status, bodyText: await response.text() };
 }
 
 /** Runs the app's real data layer on the phone's SQL storage. Assign `fetch` to simulate a network fault. */
@@ -32,6 +39,8 @@ async function openTestDevice(server) {
       clear: async () => void (secret = null),
     },
     subscribeToResume: () => () => {},
+    photos: { uploadImage },
+    monitor: { setUserId: vi.fn(), reportError: vi.fn() },
   };
 
   const device = {

@@ -1,55 +1,72 @@
 import { randomUUID } from 'node:crypto';
-import { startServer } from '../../dev/start-server';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { hashNewPassword } from '@workout/server/features/accounts/passwords';
+import { createTokens } from '@workout/server/features/accounts/tokens';
+import { createUser } from '@workout/server/features/accounts/users';
+import { DEV_TOKEN_SECRET, startServer } from '../../dev/start-server';
+import { createTestClient } from './test-client';
 import { cloneTemplateDatabase } from './test-databases';
 
 export const PASSWORD = 'chalk-and-iron';
+let passwordHash;
 
-export function createEmail() {
-  return `${randomUUID()}@example.com`;
+export function createEmail(domain = 'example.com') {
+  return `${randomUUID()}@${domain}`;
 }
 
-/** Starts the real server on a database of its own. */
-export async function startTestServer(options = {}) {
+/** Starts the real server with a database and a file directory of its own. */
+export async function startTestServer(overrides = {}) {
   const testDatabase = await cloneTemplateDatabase();
-  const server = await startServer({ databaseUrl: testDatabase.url, host: '127.0.0.1', port: 0, ...options });
+  const filesDirectory = await mkdtemp(join(tmpdir(), 'workout-exercise-'));
+  const options = {
+    databaseUrl: testDatabase.url,
+    filesDirectory,
+    host: '127.0.0.1',
+    port: 0,
+    publicUrl: 'https://public.example',
+    webAppUrl: '/app',
+    ...overrides,
+  };
 
-  async function sendRequest(method, path, { token, body } = {}) {
-    const response = await fetch(server.url + path, {
-      method,
-      headers: {
-        ...(token && { Authorization: `Bearer ${token}` }),
-        ...(body !== undefined && { 'Content-Type': 'application/json' }),
-      },
-      body: JSON.stringify(body),
-    });
-    return { status: response.status, body: await response.json() };
-  }
-
-  async function createMember(overrides = {}) {
-    const credentials = { email: createEmail(), password: PASSWORD, displayName: 'Test member', ...overrides };
-    const { token, user } = (await sendRequest('POST', '/auth/sign-up', { body: credentials })).body;
-    const pushChanges = (...changes) => sendRequest('POST', '/sync', { token, body: { changes } });
-    return {
-      ...credentials,
-      id: user.id,
-      token,
-      pushChanges,
-      pushDocuments: (...documents) =>
-        pushChanges(...documents.map((document) => ({ document, editIds: [randomUUID()] }))),
-      pullPage: async (since = 0) => (await sendRequest('GET', `/sync?since=${since}`, { token })).body,
-    };
-  }
-
-  return {
-    url: server.url,
-    database: server.database,
+  const server = {
     databaseUrl: testDatabase.url,
     runSql: async (statement, values) => (await server.database.$client.query(statement, values)).rows,
-    sendRequest,
-    createMember,
+    sendRequest: (method, path, { token, body } = {}) =>
+      createTestClient(server, token).sendRequest(method, path, body),
+    listStoredFiles: async () =>
+      (await readdir(filesDirectory, { recursive: true })).filter((path) => path.endsWith('.jpg')),
+
+    /** Bypasses the sign-up route, to hash the password once per process. */
+    async createMember(values = {}) {
+      passwordHash ??= hashNewPassword(PASSWORD);
+      const user = { email: createEmail(), displayName: 'Test member', deviceLanguage: 'en', ...values };
+      const id = await createUser(server.database, { passwordHash: await passwordHash, ...user });
+      const token = await createTokens(server.database, DEV_TOKEN_SECRET).issueToken(id);
+      return { ...user, id, token, password: PASSWORD, ...createTestClient(server, token) };
+    },
+    createMembers: (count, values) => Promise.all(Array.from({ length: count }, () => server.createMember(values))),
+
+    async waitForJobs() {
+      while ((await server.runSql('select from graphile_worker.jobs')).length > 0) await sleep(20);
+    },
+    async listMails(email) {
+      await server.waitForJobs();
+      return server.mailbox.mails.filter(({ recipient }) => recipient === email);
+    },
+    readMailedCode: async (email) => /\d{6}/.exec((await server.listMails(email)).at(-1).text)[0],
+
+    async start() {
+      const { close, ...runningServer } = await startServer(options);
+      Object.assign(server, runningServer, { stop: close, guest: createTestClient(server) });
+    },
     async close() {
-      await server.close();
-      await testDatabase.drop();
+      await server.stop();
+      await Promise.all([testDatabase.drop(), rm(filesDirectory, { recursive: true })]);
     },
   };
+  await server.start();
+  return server;
 }

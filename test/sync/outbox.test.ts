@@ -94,7 +94,7 @@ test('a secret store that cannot be read does not sign the member out', async ()
   device.platform.secretStore.read = () => Promise.reject(new Error('The device is locked'));
   await device.restartApp();
   await device.runSync();
-  expect(device.account.user.id).toBe(member.id);
+  expect(device.account.userId).toBe(member.id);
   expect(isTokenExpired(device.account.sync.status.getState().error)).toBe(false);
 });
 

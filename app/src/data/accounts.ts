@@ -25,8 +25,16 @@ export function connectApi(device: Device, readApiToken: () => Promise<string | 
 
 async function openAccount({ device, storage }: BaseData, user: User): Promise<Account> {
   const store = await openRecordStore(storage, user.id, EMPTY_ACCOUNT_RECORDS);
-  const callApi = connectApi(device, () => readToken(device, user.id));
-  const account = { user, store, createUuid: device.createUuid, sync: createSyncTask(store, callApi) };
+  const readAccountToken = (): Promise<string | null> => readToken(device, user.id);
+  const callApi = connectApi(device, readAccountToken);
+  const account = {
+    userId: user.id,
+    callApi,
+    readToken: readAccountToken,
+    store,
+    createUuid: device.createUuid,
+    sync: createSyncTask(store, callApi),
+  };
   await abandonTimedOutSession(account);
   return account;
 }
@@ -43,7 +51,7 @@ function getStoredUser(data: BaseData): User | undefined {
 /** Makes `data.account` match the stored user, which this tab or another one has changed. */
 export async function openStoredAccount(data: BaseData): Promise<void> {
   const user = getStoredUser(data);
-  const isOpen = (): boolean => data.account.getState()?.user.id === user?.id;
+  const isOpen = (): boolean => data.account.getState()?.userId === user?.id;
   if (isOpen()) return;
 
   const account = user ? await openAccount(data, user) : null;
@@ -64,27 +72,52 @@ export async function completeSignIn(data: BaseData, { token, user }: Authentica
   return account;
 }
 
-export function hasUnsentWork({ outbox, local }: Pick<AccountRecords, 'outbox' | 'local'>): boolean {
-  return Object.keys(outbox).length > 0 || local.activeSession !== undefined;
+export function hasUnsentWork({
+  outbox,
+  local,
+  draft,
+  draftImage,
+}: Pick<AccountRecords, 'outbox' | 'local' | 'draft' | 'draftImage'>): boolean {
+  const hasDraft = Object.keys(draftImage).length > 0 || Object.values(draft).some(({ text }) => text !== '');
+  return hasDraft || Object.keys(outbox).length > 0 || local.activeSession !== undefined;
 }
 
-async function eraseRecordsIfSynced(transaction: AccountTransaction): Promise<void> {
-  if (hasUnsentWork({ outbox: await transaction.getAll('outbox'), local: await transaction.getAll('local') })) return;
+async function eraseRecords(transaction: AccountTransaction): Promise<void> {
   for (const name of Object.keys(EMPTY_ACCOUNT_RECORDS) as (keyof AccountRecords)[]) {
     const keys = Object.keys(await transaction.getAll(name));
     await Promise.all(keys.map((key) => transaction.delete(name, key)));
   }
 }
 
-/** Signs out, also offline. The account's records stay on the device only if some have not reached the server. */
-export async function signOut(data: BaseData, account: Account): Promise<void> {
-  const token = await readToken(data.device, account.user.id);
+async function eraseRecordsIfSynced(transaction: AccountTransaction): Promise<void> {
+  const [outbox, local, draft, draftImage] = await Promise.all([
+    transaction.getAll('outbox'),
+    transaction.getAll('local'),
+    transaction.getAll('draft'),
+    transaction.getAll('draftImage'),
+  ]);
+  if (!hasUnsentWork({ outbox, local, draft, draftImage })) await eraseRecords(transaction);
+}
+
+async function forgetSignIn(data: BaseData): Promise<void> {
   await data.deviceStore.runTransaction((transaction) => transaction.delete('account', 'user'));
   await openStoredAccount(data);
   await data.device.secretStore.clear();
+}
+
+/** Signs out, also offline. The account's records stay on the device only if some have not reached the server. */
+export async function signOut(data: BaseData, account: Account): Promise<void> {
+  const token = await account.readToken();
+  await forgetSignIn(data);
   await account.store.runTransaction(eraseRecordsIfSynced);
 
   // If the server is unreachable, the token stays valid until it expires, but no copy of it remains.
   const callApi = connectApi(data.device, () => Promise.resolve(token));
   callApi('signOut', {}).catch(() => undefined);
+}
+
+export async function deleteAccount(data: BaseData, account: Account): Promise<void> {
+  await account.callApi('deleteAccount', {});
+  await forgetSignIn(data);
+  await account.store.runTransaction(eraseRecords);
 }

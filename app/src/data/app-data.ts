@@ -1,7 +1,6 @@
 import type { CallApi } from '@workout/core/api/client';
 import type { CatalogGuides, CatalogSummary } from '@workout/core/model/catalog';
 import type { ExerciseSummary } from '@workout/core/model/exercise';
-import type { User } from '@workout/core/model/user';
 import { createContext, use, useEffect } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import type { Device } from '../device/device';
@@ -11,7 +10,9 @@ import { EMPTY_ACCOUNT_RECORDS, type AccountRecords, type AccountStore, type Dev
 import type { RetryingTask } from './retrying-task';
 
 export interface Account {
-  user: User;
+  userId: string;
+  callApi: CallApi;
+  readToken: () => Promise<string | null>;
   store: AccountStore;
   createUuid: () => string;
   sync: RetryingTask;

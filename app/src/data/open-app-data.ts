@@ -5,6 +5,7 @@ import { abandonTimedOutSession } from './active-session';
 import type { Account, AppData, BaseData } from './app-data';
 import { loadLocalCatalog, refreshCatalog } from './catalog';
 import { openDownloads } from './downloads';
+import { recoverPickedPhoto } from './drafts';
 import { openRecordStore } from './record-store';
 import { EMPTY_DEVICE_RECORDS, type AccountRecords } from './records';
 import { createRetryingTask } from './retrying-task';
@@ -40,6 +41,7 @@ export async function openAppData(device: Device): Promise<AppData> {
   const updateDownloads = (): void => void downloads.task.requestRun();
 
   function watchAccount(account: Account | null): void {
+    device.monitor?.setUserId(account?.userId);
     account?.store.state.subscribe((records, previous) => affectsDownloads(records, previous) && updateDownloads());
     updateDownloads();
   }
@@ -61,6 +63,7 @@ export async function openAppData(device: Device): Promise<AppData> {
   const unsubscribeFromResume = device.subscribeToResume(resumeTasks);
   watchAccount(data.account.getState());
   void catalogTask.requestRun();
+  void recoverPickedPhoto(data);
 
   return {
     ...data,

@@ -1,8 +1,10 @@
 // The format of everything that is stored on the device. A change here needs a migration of existing records.
 import type { ActiveSession } from '@workout/core/model/active-session';
 import type { DocumentBodies, DocumentKind } from '@workout/core/model/document';
+import type { Audience } from '@workout/core/model/photo';
 import type { Settings } from '@workout/core/model/settings';
 import type { User } from '@workout/core/model/user';
+import type { PreparedImage } from '../device/device';
 import type { RecordStore, RecordTransaction } from './record-store';
 
 /** Marks a document as having edits that the server has not confirmed. */
@@ -15,15 +17,33 @@ export interface OutboxEntry {
   isRejected: boolean;
 }
 
+export type DraftKind = 'post' | 'support';
+
+/** A post or support message that has not been sent. */
+export interface Draft {
+  /** Stays the same between attempts, so that a retry cannot send it twice. */
+  id: string;
+  text: string;
+  audience: Audience;
+  /** Set once the image is uploaded. */
+  uploadKey?: string;
+}
+
 export type AccountRecords = { [Kind in DocumentKind]: Record<string, DocumentBodies[Kind]> } & {
   outbox: Record<string, OutboxEntry>;
+  draft: Partial<Record<DraftKind, Draft>>;
+  /** Separate from `draft`, which is written on every keystroke. */
+  draftImage: Partial<Record<DraftKind, PreparedImage>>;
   local: { activeSession?: ActiveSession; pulledRevision?: number };
 };
 export const EMPTY_ACCOUNT_RECORDS: AccountRecords = {
   workout: {},
   session: {},
   plan: {},
+  share: {},
   setting: {},
+  draft: {},
+  draftImage: {},
   outbox: {},
   local: {},
 };

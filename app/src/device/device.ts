@@ -1,3 +1,4 @@
+import type { Dimensions } from '@workout/core/model/image';
 import type { Language } from '@workout/core/model/language';
 import type { WeightUnit } from '@workout/core/model/weight';
 import type { Day } from 'date-fns';
@@ -76,6 +77,40 @@ export interface TimeFieldProps {
   onChange: (value: string) => void;
 }
 
+/** An upright JPEG without metadata, within the upload limits. */
+export interface PreparedImage extends Dimensions {
+  base64: string;
+}
+
+export type PhotoSource = 'library' | 'camera';
+
+export interface UploadRequest {
+  url: string;
+  token: string | null;
+  image: PreparedImage;
+  onProgress?: (fraction: number) => void;
+}
+
+export interface Photos {
+  /** Rejects if the file is not an image that the platform decodes. */
+  pickPhoto: (source: PhotoSource) => Promise<PreparedImage | 'cancelled' | 'denied'>;
+  /** Returns a photo that was picked while the system had terminated the app. */
+  recoverPhoto?: () => Promise<PreparedImage | undefined>;
+  uploadImage: (request: UploadRequest) => Promise<{ status: number; bodyText: string }>;
+}
+
+export interface GoogleButtonProps {
+  clientId: string;
+  language: Language;
+  onIdToken: (idToken: string) => void;
+  onError: (error: unknown) => void;
+}
+
+export interface Monitor {
+  setUserId: (userId: string | undefined) => void;
+  reportError: (error: unknown, source: 'render' | 'upload') => void;
+}
+
 /** Everything that the app needs from its platform. A capability that a platform lacks is absent. */
 export interface Device {
   apiUrl: string;
@@ -95,6 +130,16 @@ export interface Device {
   confirmBeforeClose?: () => () => void;
   /** Tells screen readers and font selection which language the app shows. */
   declareLanguage?: (language: Language) => void;
+  photos: Photos;
+  /** Asks for permission and returns the geohash of the position, or null if it is denied. Coordinates stay inside. */
+  readLocationCell: () => Promise<string | null>;
+  openAppSettings?: () => void;
+  /** Resolves to false if the platform cannot show its share sheet now. Cancelling the sheet is not a failure. */
+  openShareSheet: (message: string) => Promise<boolean>;
+  copyText?: (text: string) => Promise<void>;
+  GoogleButton: ComponentType<GoogleButtonProps>;
+  /** Absent without a DSN. */
+  monitor?: Monitor;
   alerts?: Alerts;
   speech?: Speech;
   fileCache?: FileCache;
@@ -102,3 +147,6 @@ export interface Device {
   VideoSurface: ComponentType<VideoSurfaceProps>;
   TimeField: ComponentType<TimeFieldProps>;
 }
+
+/** The entry point adds the parts that reach outside services. */
+export type PlatformDevice = Omit<Device, 'GoogleButton' | 'monitor'>;

@@ -1,2 +1,2 @@
-export { ErrorScreen as ErrorBoundary } from '../features/shell/error-screen';
+export { RouteErrorBoundary as ErrorBoundary } from '../features/shell/error-screen';
 export { RootLayout as default, ROUTER_SETTINGS as unstable_settings } from '../features/shell/root-layout';

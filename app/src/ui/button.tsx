@@ -50,12 +50,13 @@ interface IconButtonProps {
   icon: IconName;
   onPress: () => void;
   color?: ColorName;
+  style?: StyleProp<ViewStyle>;
   isDisabled?: boolean;
 }
 
-export function IconButton({ label, icon, onPress, color, isDisabled }: IconButtonProps): ReactNode {
+export function IconButton({ label, icon, onPress, color, isDisabled, style }: IconButtonProps): ReactNode {
   return (
-    <Touchable aria-label={label} disabled={isDisabled} onPress={onPress} style={useStyles().iconButton}>
+    <Touchable aria-label={label} disabled={isDisabled} onPress={onPress} style={[useStyles().iconButton, style]}>
       <Icon name={icon} color={color} />
     </Touchable>
   );

@@ -9,7 +9,9 @@ import { layout } from './theme';
 interface Dialog {
   title: string;
   message?: string;
-  /** The first is the primary action. Each closes the dialog. */
+  /** In a menu all actions are equal; otherwise the first is the primary one. */
+  isMenu?: boolean;
+  /** Each closes the dialog. */
   actions: { label: string; onPress?: () => void }[];
 }
 
@@ -36,7 +38,7 @@ export function DialogHost(): ReactNode {
           <Button
             key={label}
             label={label}
-            variant={index === 0 ? 'primary' : 'secondary'}
+            variant={index === 0 && !dialog.isMenu ? 'primary' : 'secondary'}
             onPress={() => {
               closeDialog();
               onPress?.();

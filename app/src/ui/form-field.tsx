@@ -1,18 +1,19 @@
 import type { ReactNode } from 'react';
-import { Controller, type Control, type FieldError, type FieldPath, type FieldValues } from 'react-hook-form';
+import { Controller, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { TextField, type TextFieldProps } from './text-field';
 
 interface FormFieldProps<Values extends FieldValues, Output> extends Omit<TextFieldProps, 'error'> {
-  control: Control<Values, unknown, Output>;
+  /** Defaults to the form of the enclosing `FormScreen`. */
+  control?: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
-  /** Translates the error; the messages of the schemas are for API clients. */
-  formatError: (error: FieldError) => string;
+  /** Shown when the schema refuses the value; the schema's own messages are for API clients. */
+  invalidText: string;
 }
 
 export function FormField<Values extends FieldValues, Output>({
   control,
   name,
-  formatError,
+  invalidText,
   ...props
 }: FormFieldProps<Values, Output>): ReactNode {
   return (
@@ -26,7 +27,7 @@ export function FormField<Values extends FieldValues, Output>({
           value={field.value}
           onChangeText={field.onChange}
           onBlur={field.onBlur}
-          error={error && formatError(error)}
+          error={error && (error.type === 'server' ? error.message : invalidText)}
         />
       )}
     />

@@ -5,24 +5,30 @@ import { StyleSheet } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import type { IconShapeProps, PictureProps } from './graphics-props';
 
-export function IconShape({ icon, color, size }: IconShapeProps): ReactNode {
+export function IconShape({ icon, color, size, isFilled }: IconShapeProps): ReactNode {
   return (
     <SvgXml
       aria-hidden
-      xml={buildLucideSvg(icon, { color, includeDefaultClasses: false, hasA11yProp: true })}
+      xml={buildLucideSvg(icon, {
+        color,
+        includeDefaultClasses: false,
+        hasA11yProp: true,
+        attributes: { fill: isFilled ? color : 'none' },
+      })}
       width={size}
       height={size}
     />
   );
 }
 
-export function Picture({ uri, onError }: PictureProps): ReactNode {
+export function Picture({ uri, token, fit, onError }: PictureProps): ReactNode {
   return (
     <Image
       alt=""
-      source={uri}
+      source={uri ? { uri, headers: token ? { Authorization: `Bearer ${token}` } : undefined } : null}
+      contentFit={fit}
       recyclingKey={uri}
-      cachePolicy="memory-disk"
+      cachePolicy={token ? 'memory' : 'memory-disk'}
       onError={onError}
       style={StyleSheet.absoluteFill}
     />

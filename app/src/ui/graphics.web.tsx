@@ -1,18 +1,18 @@
 // Plain elements, because the browser builds of react-native-svg and expo-image are too slow for list rows.
-import { createElement, type ReactNode } from 'react';
+import { createElement, useEffect, useState, type ReactNode } from 'react';
 import type { IconShapeProps, PictureProps } from './graphics-props';
 
 const ICON_STYLE = { flexShrink: 0 };
-const PICTURE_STYLE = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' } as const;
+const PICTURE_STYLE = { position: 'absolute', width: '100%', height: '100%' } as const;
 
-export function IconShape({ icon, color, size }: IconShapeProps): ReactNode {
+export function IconShape({ icon, color, size, isFilled }: IconShapeProps): ReactNode {
   return (
     <svg
       aria-hidden
       viewBox="0 0 24 24"
       width={size}
       height={size}
-      fill="none"
+      fill={isFilled ? color : 'none'}
       stroke={color}
       strokeWidth={2}
       strokeLinecap="round"
@@ -24,7 +24,30 @@ export function IconShape({ icon, color, size }: IconShapeProps): ReactNode {
   );
 }
 
-export function Picture({ uri, onError }: PictureProps): ReactNode {
+/** An <img> cannot send a header, and a token must never be in a URL. */
+function PrivatePicture({ uri = '', token, ...props }: PictureProps): ReactNode {
+  const [loaded, setLoaded] = useState<{ uri: string; objectUrl: string }>();
+  useEffect(() => {
+    const controller = new AbortController();
+    const loading = fetch(uri, {
+      headers: { Authorization: `Bearer ${token}` },
+      cache: 'no-store',
+      signal: controller.signal,
+    })
+      .then(async (response) => URL.createObjectURL(await response.blob()))
+      // The placeholder stays.
+      .catch(() => undefined);
+    void loading.then((objectUrl) => objectUrl && setLoaded({ uri, objectUrl }));
+    return () => {
+      controller.abort();
+      void loading.then((objectUrl) => objectUrl && URL.revokeObjectURL(objectUrl));
+    };
+  }, [uri, token]);
+  return loaded?.uri === uri && <Picture {...props} uri={loaded.objectUrl} />;
+}
+
+export function Picture({ uri, token, fit = 'cover', onError }: PictureProps): ReactNode {
+  if (token) return <PrivatePicture uri={uri} token={token} fit={fit} onError={onError} />;
   // The key stops a recycled row from showing its previous image while the next one loads.
   return (
     <img
@@ -35,7 +58,7 @@ export function Picture({ uri, onError }: PictureProps): ReactNode {
       decoding="async"
       draggable={false}
       onError={onError}
-      style={PICTURE_STYLE}
+      style={{ ...PICTURE_STYLE, objectFit: fit }}
     />
   );
 }

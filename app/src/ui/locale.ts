@@ -13,6 +13,8 @@ export interface Locale {
   formatDate: (date: LocalDate, options: Intl.DateTimeFormatOptions) => string;
   /** @param time `HH:mm`. */
   formatTime: (time: string) => string;
+  /** Formats an ISO timestamp in the time zone of the device. */
+  formatTimestamp: (timestamp: string) => string;
 }
 
 export function createLocale(language: Language, deviceLocale: DeviceLocale): Locale {
@@ -27,6 +29,20 @@ export function createLocale(language: Language, deviceLocale: DeviceLocale): Lo
     // Formatters are cached, and would keep the time zone in which they were created; UTC avoids that.
     formatDate: (date, options) => intl.formatDate(new Date(`${date}T00:00Z`), { ...options, timeZone: 'UTC' }),
     formatTime: (time) => intl.formatTime(new Date(`2000-01-01T${time}Z`), { hourCycle, timeZone: 'UTC' }),
+    formatTimestamp(timestamp) {
+      const instant = new Date(timestamp);
+      const year = instant.getFullYear() === new Date().getFullYear() ? undefined : 'numeric';
+      const wallClockTime = instant.getTime() - instant.getTimezoneOffset() * 60_000;
+      return intl.formatDate(wallClockTime, {
+        year,
+        month: 'short',
+        day: 'numeric',
+        hour: 'numeric',
+        minute: 'numeric',
+        hourCycle,
+        timeZone: 'UTC',
+      });
+    },
   };
 }
 

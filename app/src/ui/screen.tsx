@@ -7,16 +7,25 @@ import { goBack } from './navigation';
 import { Text } from './text';
 import { createThemedStyles, GUTTER, layout, MAX_COLUMN_WIDTH, MIN_TARGET_SIZE } from './theme';
 
+interface TabScreenProps {
+  title: string;
+  headerAction?: ReactNode;
+  children: ReactNode;
+}
+
 /** The root of a tab. The tab bar covers the bottom inset. */
-export function TabScreen({ title, children }: { title: string; children: ReactNode }): ReactNode {
+export function TabScreen({ title, headerAction, children }: TabScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.background, { paddingTop: insets.top }]}>
       <View style={styles.column}>
-        <Text role="heading" variant="largeTitle" style={styles.largeTitle}>
-          {title}
-        </Text>
+        <View style={styles.tabHeader}>
+          <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1.2} style={layout.fill}>
+            {title}
+          </Text>
+          {headerAction}
+        </View>
         {children}
       </View>
     </View>
@@ -97,7 +106,14 @@ const useStyles = createThemedStyles((colors) => ({
   background: { flex: 1, backgroundColor: colors.background },
   card: { flex: 1, backgroundColor: colors.card },
   column: { flex: 1, width: '100%', maxWidth: MAX_COLUMN_WIDTH, alignSelf: 'center' },
-  largeTitle: { paddingHorizontal: GUTTER, paddingTop: 20, paddingBottom: 8 },
+  tabHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 68,
+    paddingLeft: GUTTER,
+    paddingRight: 6,
+    paddingTop: 12,
+  },
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: 6 },
   headerAction: { flexDirection: 'row', minWidth: MIN_TARGET_SIZE },
   footer: { paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: GUTTER, gap: 10 },

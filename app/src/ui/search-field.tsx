@@ -9,10 +9,11 @@ import { createThemedStyles, GUTTER, MIN_TARGET_SIZE } from './theme';
 interface SearchFieldProps {
   label: string;
   value: string;
+  autoFocus?: boolean;
   onChange: (value: string) => void;
 }
 
-export function SearchField({ label, value, onChange }: SearchFieldProps): ReactNode {
+export function SearchField({ label, value, autoFocus, onChange }: SearchFieldProps): ReactNode {
   const styles = useStyles();
   const { formatMessage } = useLocale();
   return (
@@ -22,6 +23,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         label={label}
         placeholder={label}
         value={value}
+        autoFocus={autoFocus}
         onChangeText={onChange}
         maxLength={200}
         autoCapitalize="none"

@@ -40,7 +40,7 @@ export function SegmentedControl<Value extends string>({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  track: { flexDirection: 'row', borderRadius: RADIUS.control, backgroundColor: colors.fill },
+  track: { flexDirection: 'row', borderRadius: RADIUS.control, backgroundColor: colors.strongFill },
   // The border insets the selected segment without shrinking its touch target.
   segment: {
     flexGrow: 1,
@@ -51,7 +51,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: RADIUS.control,
     borderWidth: 3,
-    borderColor: colors.fill,
+    borderColor: colors.strongFill,
   },
-  selectedSegment: { backgroundColor: colors.card },
+  selectedSegment: { backgroundColor: colors.raised },
 }));

@@ -5,20 +5,28 @@ import { layout, MIN_TARGET_SIZE, useColors } from './theme';
 
 interface SwitchRowProps {
   label: string;
+  hint?: string;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
   /** Shown between the label and the switch. */
   children?: ReactNode;
 }
 
-export function SwitchRow({ label, isOn, onChange, children }: SwitchRowProps): ReactNode {
+export function SwitchRow({ label, hint, isOn, onChange, children }: SwitchRowProps): ReactNode {
   const colors = useColors();
   const browserProps = Platform.select({ web: { activeThumbColor: colors.onStrong, style: styles.browserSwitch } });
   return (
     <View style={[layout.row, styles.row]}>
-      <Text aria-hidden variant="strong" style={layout.fill}>
-        {label}
-      </Text>
+      <View style={layout.fill}>
+        <Text aria-hidden variant="strong">
+          {label}
+        </Text>
+        {hint !== undefined && (
+          <Text variant="caption" color="mutedText">
+            {hint}
+          </Text>
+        )}
+      </View>
       {children}
       <Switch
         {...browserProps}

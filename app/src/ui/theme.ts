@@ -8,6 +8,8 @@ const LIGHT_COLORS = {
   fill: '#F1F2F5',
   /** A control on the background. */
   strongFill: '#E7E9ED',
+  /** The selected segment of a control. */
+  raised: '#FFFFFF',
   border: '#E3E5E9',
   text: '#15171A',
   mutedText: '#636973',
@@ -25,6 +27,7 @@ const LIGHT_COLORS = {
   onStrong: '#FFFFFF',
   /** Videos and thumbnails are rendered on white. */
   media: '#FFFFFF',
+  mediaOverlay: 'rgba(255, 255, 255, 0.7)',
   onMedia: '#15171A',
   backdrop: 'rgba(0, 0, 0, 0.45)',
 };
@@ -36,7 +39,8 @@ const DARK_COLORS: Colors = {
   background: '#0C0D0F',
   card: '#1A1C20',
   fill: '#292C32',
-  strongFill: '#24272C',
+  strongFill: '#2A2D33',
+  raised: '#41464F',
   border: '#30343A',
   text: '#F4F5F7',
   mutedText: '#A3A9B3',
@@ -82,5 +86,6 @@ export const layout = StyleSheet.create({
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   stack: { gap: 12 },
   page: { padding: GUTTER, paddingTop: 4, gap: 12 },
+  textArea: { height: 96, verticalAlign: 'top' },
   centeredText: { textAlign: 'center' },
 });

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { Card } from './card';
 import { useLocale } from './locale';
+import { getRequestErrorId } from './request-errors';
 import { Text } from './text';
 import { GUTTER, MAX_COLUMN_WIDTH } from './theme';
 
@@ -46,6 +47,12 @@ export function useRunWrite(): (write: () => Promise<unknown>) => void {
       showToast(formatMessage('common.saveFailed'));
     });
   };
+}
+
+/** Returns a function that tells the member why a request to the server failed. */
+export function useRequestErrorToast(): (error: unknown) => void {
+  const { formatMessage } = useLocale();
+  return (error) => showToast(formatMessage(getRequestErrorId(error)));
 }
 
 const styles = StyleSheet.create({

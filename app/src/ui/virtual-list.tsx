@@ -8,7 +8,7 @@ export function VirtualList<Item>(props: FlashListProps<Item> & { ref?: Ref<Flas
   const isSuspended = !useIsFocused() && Platform.OS === 'web';
   return (
     <Activity mode={isSuspended ? 'hidden' : 'visible'}>
-      <FlashList keyboardShouldPersistTaps="handled" {...props} />
+      <FlashList keyboardShouldPersistTaps="handled" maintainVisibleContentPosition={{ disabled: true }} {...props} />
     </Activity>
   );
 }

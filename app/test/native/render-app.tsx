@@ -14,7 +14,7 @@ const nodeFetch = runInThisContext('fetch');
 /** Renders the real routes on the real phone device, against the real server. */
 export async function renderApp(languageTag = 'en-GB') {
   getLocales.mockReturnValue([{ languageTag, measurementSystem: 'metric' }]);
-  const device = { ...createDevice(process.env.TEST_API_URL), fetch: nodeFetch };
+  const device = { ...createDevice(process.env.TEST_API_URL), fetch: nodeFetch, GoogleButton: () => null };
   render(<App device={device} routes={getMockContext(join(__dirname, '../../src/routes'))} />);
   await screen.findAllByRole('tab');
 }
@@ -23,14 +23,20 @@ export function openRoute(path) {
   return act(async () => router.navigate(path));
 }
 
+/** Presses the last match, which is the one in a dialog if there are several. */
 export async function pressControl(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
+  const control = (await screen.findAllByRole(role, { name })).at(-1);
   await act(async () => fireEvent.press(control));
 }
 
 export async function typeText(label, text) {
   const input = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(input, text));
+}
+
+export async function setSwitch(label, isOn) {
+  const control = await screen.findByLabelText(label);
+  await act(async () => fireEvent(control, 'valueChange', isOn));
 }
 
 /** Fills in the sign-up form, which must be open. */

@@ -1,10 +1,12 @@
 import type { Day } from 'date-fns';
 import { v4 as createUuid } from 'uuid';
-import type { Device, DeviceLocale, SecretStore } from '../device';
+import type { DeviceLocale, PlatformDevice, SecretStore } from '../device';
 import { createSpeech } from '../voices';
 import { createBrowserAlerts } from './alerts';
 import { createBrowserFileCache } from './file-cache';
 import { openIndexedDbStorage } from './indexed-db-storage';
+import { readLocationCell } from './location';
+import { browserPhotos } from './photos';
 import { browserSpeechEngine } from './speech';
 import { BrowserTimeField } from './time-field';
 import { createBrowserTimerCue } from './timer-cue';
@@ -47,8 +49,17 @@ function confirmBeforeClose(): () => void {
   return () => controller.abort();
 }
 
+async function openShareSheet(text: string): Promise<boolean> {
+  if (!('share' in navigator)) return false;
+  // Web Share also rejects when no tap has just happened.
+  return navigator.share({ text }).then(
+    () => true,
+    (error: DOMException) => error.name === 'AbortError',
+  );
+}
+
 /** `apiUrl` defaults to the origin that serves the web app. Several capabilities exist only on HTTPS and localhost. */
-export function createBrowserDevice(apiUrl: string | undefined): Device {
+export function createBrowserDevice(apiUrl: string | undefined): PlatformDevice {
   return {
     apiUrl: new URL(apiUrl ?? location.href).origin,
     fetch: (url, init) => fetch(url, init),
@@ -59,6 +70,10 @@ export function createBrowserDevice(apiUrl: string | undefined): Device {
     subscribeToResume,
     confirmBeforeClose,
     declareLanguage: (language) => document.documentElement.setAttribute('lang', language),
+    photos: browserPhotos,
+    readLocationCell,
+    openShareSheet,
+    copyText: navigator.clipboard?.writeText.bind(navigator.clipboard),
     playTimerCue: createBrowserTimerCue(),
     keepScreenAwake: 'wakeLock' in navigator ? keepScreenAwake : undefined,
     alerts: 'Notification' in window && 'serviceWorker' in navigator ? createBrowserAlerts() : undefined,

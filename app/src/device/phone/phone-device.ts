@@ -7,11 +7,13 @@ import { getCalendars, getLocales } from 'expo-localization';
 import { addNetworkStateListener } from 'expo-network';
 import * as SecureStore from 'expo-secure-store';
 import { openDatabaseAsync } from 'expo-sqlite';
-import { AppState } from 'react-native';
-import type { Device, DeviceLocale, SecretStore } from '../device';
+import { AppState, Linking, Share } from 'react-native';
+import type { DeviceLocale, PlatformDevice, SecretStore } from '../device';
 import { createSpeech } from '../voices';
 import { createPhoneAlerts } from './alerts';
 import { createPhoneFileCache } from './file-cache';
+import { readLocationCell } from './location';
+import { phonePhotos } from './photos';
 import { phoneSpeechEngine } from './speech';
 import { openSqlStorage } from './sql-storage';
 import { PhoneTimeField } from './time-field';
@@ -53,7 +55,7 @@ function keepScreenAwake(): () => void {
   return () => void deactivateKeepAwake(KEEP_AWAKE_TAG);
 }
 
-export function createPhoneDevice(apiUrl: string | undefined): Device {
+export function createPhoneDevice(apiUrl: string | undefined): PlatformDevice {
   if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when a phone app is built');
   return {
     apiUrl: new URL(apiUrl).origin,
@@ -66,6 +68,11 @@ export function createPhoneDevice(apiUrl: string | undefined): Device {
     playTimerCue: createPhoneTimerCue(),
     playTapFeedback: () => void impactAsync(),
     keepScreenAwake,
+    photos: phonePhotos,
+    readLocationCell,
+    openAppSettings: () => void Linking.openSettings(),
+    // Android discards a separate `url`, so the link is part of the message.
+    openShareSheet: (message) => Share.share({ message }).then(() => true),
     alerts: createPhoneAlerts(),
     speech: createSpeech(phoneSpeechEngine),
     fileCache: createPhoneFileCache(),

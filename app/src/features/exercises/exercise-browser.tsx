@@ -3,14 +3,14 @@ import { EQUIPMENT, MUSCLES, type Equipment, type ExerciseSummary, type Muscle }
 import { createSearchIndex, searchExercises } from '@workout/core/model/exercise-search';
 import memoizeOne from 'memoize-one';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useCatalog } from '../../data/catalog';
-import { Separator } from '../../ui/card';
+import { ListCardRow } from '../../ui/card';
 import { ChipRow } from '../../ui/chip-row';
 import { useLocale } from '../../ui/locale';
 import { SearchField } from '../../ui/search-field';
 import { EmptyState } from '../../ui/states';
-import { createThemedStyles, GUTTER, RADIUS } from '../../ui/theme';
+import { GUTTER } from '../../ui/theme';
 import { VirtualList } from '../../ui/virtual-list';
 import { describeExercise, ExerciseRow } from './exercise-row';
 
@@ -22,7 +22,6 @@ interface ExerciseBrowserProps {
 }
 
 export function ExerciseBrowser({ picker }: ExerciseBrowserProps): ReactNode {
-  const styles = useStyles();
   const locale = useLocale();
   const { formatMessage } = locale;
   const [query, setQuery] = useState('');
@@ -68,7 +67,6 @@ export function ExerciseBrowser({ picker }: ExerciseBrowserProps): ReactNode {
           keyExtractor={(exercise) => exercise.id}
           drawDistance={120}
 
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.content}
           ListEmptyComponent={
             <EmptyState
@@ -78,17 +76,14 @@ export function ExerciseBrowser({ picker }: ExerciseBrowserProps): ReactNode {
             />
           }
           renderItem={({ item: exercise, index }) => (
-            <View
-              style={[styles.row, index === 0 && styles.firstRow, index === exercises.length - 1 && styles.lastRow]}
-            >
-              {index > 0 && <Separator />}
+            <ListCardRow isFirst={index === 0} isLast={index === exercises.length - 1}>
               <ExerciseRow
                 exerciseId={exercise.id}
                 subtitle={describeExercise(exercise, locale)}
                 selection={picker && { role: 'checkbox', isSelected: picker.selectedIds.includes(exercise.id) }}
                 onPress={picker && (() => picker.onToggle(exercise.id))}
               />
-            </View>
+            </ListCardRow>
           )}
         />
       </View>
@@ -96,10 +91,7 @@ export function ExerciseBrowser({ picker }: ExerciseBrowserProps): ReactNode {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   list: { flex: 1, marginTop: 6 },
   content: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
-  row: { backgroundColor: colors.card },
-  firstRow: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-}));
+});

@@ -47,6 +47,7 @@ function Playback({
         <IconButton
           icon={isPaused ? 'play' : 'pause'}
           color="onMedia"
+          style={styles.control}
           label={formatMessage(isPaused ? 'video.play' : 'video.pause')}
           onPress={() => setIsPaused(!isPaused)}
         />
@@ -54,6 +55,7 @@ function Playback({
         <IconButton
           icon={isMuted ? 'soundOff' : 'soundOn'}
           color="onMedia"
+          style={styles.control}
           label={formatMessage(isMuted ? 'video.unmute' : 'video.mute')}
           onPress={() => onMutedChange(!isMuted)}
         />
@@ -62,6 +64,7 @@ function Playback({
         <IconButton
           icon="fullscreen"
           color="onMedia"
+          style={styles.control}
           label={formatMessage('video.fullscreen')}
           onPress={() => videoRef.current?.enterFullscreen()}
         />
@@ -105,6 +108,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.media,
   },
+  control: { borderRadius: 22, backgroundColor: colors.mediaOverlay },
   controls: { position: 'absolute', left: 0, right: 0, bottom: 0, flexDirection: 'row' },
   fullscreenButton: { position: 'absolute', right: 0, top: 0 },
   offlineNotice: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 4, backgroundColor: colors.fill },

@@ -12,6 +12,7 @@ import { StatCards } from '../../ui/stat-cards';
 import { NotFoundScreen } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { ExerciseRow } from '../exercises/exercise-row';
+import { SessionSharing } from '../sharing/session-sharing';
 import { formatSet } from './set-format';
 
 function openCalendar(): void {
@@ -25,6 +26,7 @@ export function SummaryScreen(): ReactNode {
   const sessions = useCompletedSessions();
   const session = sessions.find(({ id }) => id === params.id);
   if (!session) return <NotFoundScreen />;
+  const streakDays = countStreakDays(sessions, session.localDate);
 
   return (
     <StackScreen
@@ -63,10 +65,11 @@ export function SummaryScreen(): ReactNode {
             {
               label: formatMessage('summary.streak'),
               icon: 'streak',
-              value: formatMessage('unit.days', { count: countStreakDays(sessions, session.localDate) }),
+              value: formatMessage('unit.days', { count: streakDays }),
             },
           ]}
         />
+        <SessionSharing session={session} streakDays={streakDays} isNew={params.isNew !== undefined} />
         <ListCard>
           {session.items.map((item, index) => (
             <ExerciseRow

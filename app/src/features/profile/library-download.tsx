@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useAppData } from '../../data/app-data';
 import { useLibraryProgress } from '../../data/downloads';
 import { savePreference, usePreference } from '../../data/settings';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { useLocale } from '../../ui/locale';
+import { ProgressBar } from '../../ui/progress-bar';
 import { SectionHeader } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { createThemedStyles } from '../../ui/theme';
 import { useRunWrite } from '../../ui/toast';
 
 function toMegabytes(byteCount: number): number {
@@ -16,7 +15,6 @@ function toMegabytes(byteCount: number): number {
 }
 
 export function LibraryDownload(): ReactNode {
-  const styles = useStyles();
   const data = useAppData();
   const runWrite = useRunWrite();
   const { formatMessage } = useLocale();
@@ -24,8 +22,7 @@ export function LibraryDownload(): ReactNode {
   const { downloadedBytes, totalBytes, hasFailed } = useLibraryProgress();
 
   const sizes = { downloaded: toMegabytes(downloadedBytes), total: toMegabytes(totalBytes) };
-  const percent = Math.floor((100 * downloadedBytes) / totalBytes);
-  const isComplete = percent === 100;
+  const isComplete = downloadedBytes === totalBytes;
   const progressMessageId = hasFailed ? 'downloads.waiting' : 'downloads.progress';
   const toggleDownload = (): void => runWrite(() => savePreference(data, 'isLibraryDownloaded', !isRequested));
 
@@ -35,16 +32,7 @@ export function LibraryDownload(): ReactNode {
       {isRequested ? (
         <Card>
           <Text>{formatMessage(isComplete ? 'downloads.complete' : progressMessageId, sizes)}</Text>
-          <View
-            role="progressbar"
-            aria-label={formatMessage('downloads.title')}
-            aria-valuemin={0}
-            aria-valuemax={100}
-            aria-valuenow={percent}
-            style={styles.track}
-          >
-            <View style={[styles.bar, { width: `${percent}%` }]} />
-          </View>
+          <ProgressBar label={formatMessage('downloads.title')} fraction={downloadedBytes / totalBytes} />
           <Button
             variant="secondary"
             label={formatMessage(isComplete ? 'downloads.remove' : 'common.cancel')}
@@ -65,8 +53,3 @@ export function LibraryDownload(): ReactNode {
     </>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  track: { height: 6, overflow: 'hidden', borderRadius: 3, backgroundColor: colors.border },
-  bar: { height: 6, backgroundColor: colors.accent },
-}));

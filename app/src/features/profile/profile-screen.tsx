@@ -1,22 +1,24 @@
-import { truncateCodePoints } from '@workout/core/model/fields';
-import { WEIGHT_UNITS } from '@workout/core/model/weight';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { hasUnsentWork, signOut } from '../../data/accounts';
+import type { User } from '@workout/core/model/user';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useAccount, useAppData, type Account } from '../../data/app-data';
-import { saveSetting, useWeightUnit } from '../../data/settings';
+import { useUnread } from '../../data/unread';
+import { saveUser, useUser } from '../../data/user';
 import { Button } from '../../ui/button';
 import { Card, ListCard, Separator } from '../../ui/card';
-import { showDialog } from '../../ui/dialog';
+import { ListRow } from '../../ui/list-row';
 import { useLocale } from '../../ui/locale';
-import { ScrollPage, SectionHeader, TabScreen } from '../../ui/screen';
-import { SegmentedControl } from '../../ui/segmented-control';
+import { ScrollPage, TabScreen } from '../../ui/screen';
+import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
-import { createThemedStyles, GUTTER, layout } from '../../ui/theme';
-import { useRunWrite } from '../../ui/toast';
-import { LanguageSetting } from './language-setting';
+import { layout } from '../../ui/theme';
+import { MemberSummary } from '../members/member-screen';
+import { useRunAsMember } from '../sign-in/member-action';
+import { PublicPageLinks } from '../sign-in/public-pages';
+import { AccountSection } from './account-section';
 import { LibraryDownload } from './library-download';
+import { SettingsSection } from './settings-section';
 import { SyncStatus } from './sync-status';
 
 function GuestCard(): ReactNode {
@@ -41,95 +43,81 @@ function GuestCard(): ReactNode {
   );
 }
 
-function MemberCard({ account }: { account: Account }): ReactNode {
-  const styles = useStyles();
-  const { displayName, email } = account.user;
+function MemberCard({ account, user }: { account: Account; user: User }): ReactNode {
+  const data = useAppData();
+  useFocusEffect(
+    useCallback(() => {
+      // Offline, the stored profile stays on screen.
+      account.callApi('getCurrentUser', {}).then(
+        (currentUser) => saveUser(data, currentUser),
+        () => undefined,
+      );
+    }, [account, data]),
+  );
   return (
     <Card style={styles.memberCard}>
-      <View style={styles.identity}>
-        <View aria-hidden style={styles.avatar}>
-          <Text variant="heading" color="accentText">
-            {truncateCodePoints(displayName, 1).toUpperCase()}
-          </Text>
-        </View>
-        <View style={layout.fill}>
-          <Text variant="heading">{displayName}</Text>
-          <Text variant="caption" color="mutedText">
-            {email}
-          </Text>
-        </View>
+      <MemberSummary member={{ ...user, isFollowed: false }} />
+      <View>
+        <Separator />
+        <SyncStatus account={account} />
       </View>
-      <Separator />
-      <SyncStatus account={account} />
     </Card>
   );
 }
 
-function SignOutButton({ account }: { account: Account }): ReactNode {
-  const data = useAppData();
-  const runWrite = useRunWrite();
-  const { formatMessage } = useLocale();
-  const runSignOut = (): void => runWrite(() => signOut(data, account));
-
-  function requestSignOut(): void {
-    if (!hasUnsentWork(account.store.state.getState())) return runSignOut();
-    showDialog({
-      title: formatMessage('settings.unsentTitle'),
-      message: formatMessage('settings.unsentMessage'),
-      actions: [
-        { label: formatMessage('settings.signOut'), onPress: runSignOut },
-        { label: formatMessage('common.cancel') },
-      ],
-    });
-  }
-
-  return <Button variant="secondary" label={formatMessage('settings.signOut')} onPress={requestSignOut} />;
-}
-
 export function ProfileScreen(): ReactNode {
-  const styles = useStyles();
-  const data = useAppData();
+  const { device } = useAppData();
   const account = useAccount();
-  const runWrite = useRunWrite();
-  const unit = useWeightUnit();
+  const user = useUser();
+  const runAsMember = useRunAsMember();
+  const { hasSupportReply } = useUnread();
   const { formatMessage } = useLocale();
   return (
-    <TabScreen title={formatMessage('profile.title')}>
+    <TabScreen
+      title={formatMessage('profile.title')}
+      headerAction={
+        user && (
+          <Button
+            variant="link"
+            label={formatMessage('common.edit')}
+            onPress={() => router.navigate('/edit-profile')}
+            style={styles.editButton}
+          />
+        )
+      }
+    >
       <ScrollPage>
-        {account ? <MemberCard account={account} /> : <GuestCard />}
-        <SectionHeader title={formatMessage('settings.title')} />
+        {account && user ? <MemberCard account={account} user={user} /> : <GuestCard />}
         <ListCard>
-          <LanguageSetting />
-          <View style={[layout.row, styles.unitsRow]}>
-            <Text variant="strong" style={layout.fill}>
-              {formatMessage('settings.units')}
-            </Text>
-            <SegmentedControl
-              label={formatMessage('settings.units')}
-              values={WEIGHT_UNITS}
-              getLabel={(value) => formatMessage(`unit.${value}`)}
-              selectedValue={unit}
-              onChange={(value) => runWrite(() => saveSetting(data, 'units', value))}
+          {user?.isEmailConfirmed === false && (
+            <ListRow
+              title={formatMessage('email.confirmTitle')}
+              subtitle={user.email}
+              onPress={() => router.navigate('/confirm-email')}
             />
-          </View>
+          )}
+          {user && (
+            <ListRow title={formatMessage('profile.myPhotos')} onPress={() => router.navigate(`/member/${user.id}`)} />
+          )}
+          {user && (
+            <ListRow
+              title={formatMessage('progressPhotos.title')}
+              onPress={() => router.navigate('/progress-photos')}
+            />
+          )}
+          <ListRow
+            title={formatMessage('support.title')}
+            trailing={hasSupportReply && <Tag isAccented label={formatMessage('support.newReply')} />}
+            onPress={() => runAsMember(() => router.navigate('/support'))}
+          />
         </ListCard>
-        {data.device.fileCache && <LibraryDownload />}
-        {account && <SignOutButton account={account} />}
+        <SettingsSection />
+        {device.fileCache && <LibraryDownload />}
+        {account && user && <AccountSection account={account} user={user} />}
+        <PublicPageLinks pages={['terms', 'privacy', 'contact']} />
       </ScrollPage>
     </TabScreen>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  memberCard: { gap: 6, paddingBottom: 8 },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: 12, marginBottom: 8 },
-  avatar: {
-    width: 52,
-    height: 52,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 26,
-    backgroundColor: colors.accentFill,
-  },
-  unitsRow: { paddingLeft: GUTTER, paddingRight: 8, paddingVertical: 6 },
-}));
+const styles = StyleSheet.create({ memberCard: { paddingBottom: 2 }, editButton: { paddingHorizontal: 10 } });

@@ -7,11 +7,12 @@ import { useAccount, type Account } from '../../data/app-data';
 import type { AccountRecords, OutboxEntry } from '../../data/records';
 import type { TaskStatus } from '../../data/retrying-task';
 import { isTokenExpired, retryRejectedDocuments } from '../../data/sync';
+import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { useLocale } from '../../ui/locale';
 import { Text } from '../../ui/text';
 import { FieldError } from '../../ui/text-field';
-import { createThemedStyles, layout } from '../../ui/theme';
+import { layout } from '../../ui/theme';
 import { useRunWrite } from '../../ui/toast';
 
 function getDocumentTitle(records: AccountRecords, { id }: OutboxEntry): string | undefined {
@@ -61,34 +62,12 @@ export function SyncStatus({ account }: { account: Account }): ReactNode {
   );
 }
 
-function AccountBadge({ account }: { account: Account }): ReactNode {
-  const styles = useStyles();
+/** Appears when sync cannot continue without the member. */
+export function SyncProblemBadge({ account }: { account: Account }): ReactNode {
   const { formatMessage } = useLocale();
   const isExpired = useStore(account.sync.status, ({ error }) => isTokenExpired(error));
   const hasRejected = useStore(account.store.state, ({ outbox }) =>
     Object.values(outbox).some((entry) => entry.isRejected),
   );
-  return (
-    (isExpired || hasRejected) && (
-      <View role="img" aria-label={formatMessage('sync.needsAttention')} style={styles.badge} />
-    )
-  );
+  return (isExpired || hasRejected) && <Badge label={formatMessage('sync.needsAttention')} />;
 }
-
-/** Appears when sync cannot continue without the member. */
-export function SyncProblemBadge(): ReactNode {
-  const account = useAccount();
-  return account && <AccountBadge account={account} />;
-}
-
-const useStyles = createThemedStyles((colors) => ({
-  badge: {
-    position: 'absolute',
-    top: -1,
-    right: -3,
-    width: 10,
-    height: 10,
-    borderRadius: 5,
-    backgroundColor: colors.accent,
-  },
-}));

@@ -1,5 +1,7 @@
-import type { ReactNode } from 'react';
+import type { ErrorBoundaryProps } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useDevice } from '../../data/app-data';
 import { useLocale } from '../../ui/locale';
 import { EmptyState } from '../../ui/states';
 import { createThemedStyles } from '../../ui/theme';
@@ -16,6 +18,12 @@ export function ErrorScreen({ retry }: { retry: () => unknown }): ReactNode {
       />
     </View>
   );
+}
+
+export function RouteErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactNode {
+  const { monitor } = useDevice();
+  useEffect(() => monitor?.reportError(error, 'render'), [monitor, error]);
+  return <ErrorScreen retry={retry} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -1,7 +1,9 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { useDevice } from '../../data/app-data';
+import { useAppQueryClient } from '../../data/query-client';
 import { useSelectedLanguage } from '../../data/settings';
 import { DialogHost } from '../../ui/dialog';
 import { createLocale, LocaleContext } from '../../ui/locale';
@@ -15,16 +17,19 @@ export const ROUTER_SETTINGS = { anchor: '(tabs)' };
 export function RootLayout(): ReactNode {
   const colors = useColors();
   const device = useDevice();
+  const queryClient = useAppQueryClient();
   const language = useSelectedLanguage();
   useEffect(() => device.declareLanguage?.(language), [device, language]);
 
   return (
     <LocaleContext value={createLocale(language, device.locale)}>
-      <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
-      <SessionTimers />
-      <DialogHost />
-      <ToastHost />
+      <QueryClientProvider client={queryClient}>
+        <StatusBar style="auto" />
+        <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+        <SessionTimers />
+        <DialogHost />
+        <ToastHost />
+      </QueryClientProvider>
     </LocaleContext>
   );
 }

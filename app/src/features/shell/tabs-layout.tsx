@@ -1,6 +1,9 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAccount } from '../../data/app-data';
+import { useUnread } from '../../data/unread';
+import { Badge } from '../../ui/badge';
 import { Icon } from '../../ui/icon';
 import { useLocale } from '../../ui/locale';
 import { Text } from '../../ui/text';
@@ -13,12 +16,15 @@ const TABS = [
   { routeName: 'index', section: 'exercises' },
   { routeName: 'workouts', section: 'workouts' },
   { routeName: 'calendar', section: 'calendar' },
+  { routeName: 'community', section: 'community' },
   { routeName: 'profile', section: 'profile' },
 ] as const;
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const { formatMessage } = useLocale();
+  const account = useAccount();
+  const { activityCount, hasSupportReply } = useUnread();
   return (
     <View style={styles.container}>
       <View style={styles.column}>
@@ -39,7 +45,11 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
               >
                 <View>
                   <Icon name={section} color={color} size={23} />
-                  {section === 'profile' && <SyncProblemBadge />}
+                  {section === 'community' && activityCount > 0 && (
+                    <Badge label={formatMessage('activity.unread', { count: activityCount })} />
+                  )}
+                  {section === 'profile' && hasSupportReply && <Badge label={formatMessage('support.newReply')} />}
+                  {section === 'profile' && account && <SyncProblemBadge account={account} />}
                 </View>
                 <Text variant="tag" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.label}>
                   {formatMessage(`${section}.title`)}

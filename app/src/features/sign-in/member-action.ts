@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { createStore } from 'zustand/vanilla';
 import { useAppData, type Account } from '../../data/app-data';
-import { useRunWrite } from '../../ui/toast';
+import { useRequestErrorToast, useRunWrite } from '../../ui/toast';
 
 /** The action that sent a guest to the sign-in screen. */
 export const pendingAction = createStore<{ resume?: (account: Account) => void }>(() => ({}));
@@ -17,4 +17,11 @@ export function useRunAsMember(): (action: (account: Account) => unknown) => voi
     pendingAction.setState({ resume });
     router.navigate('/sign-in');
   };
+}
+
+/** Like `useRunAsMember`, for a request to the server. */
+export function useRequestAsMember(): (sendRequest: (account: Account) => Promise<unknown>) => void {
+  const runAsMember = useRunAsMember();
+  const showRequestError = useRequestErrorToast();
+  return (sendRequest) => runAsMember((account) => sendRequest(account).catch(showRequestError));
 }

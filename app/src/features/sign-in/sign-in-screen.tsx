@@ -1,129 +1,130 @@
-import { USER_LIMITS } from '@workout/core/model/user';
-import { useLocalSearchParams } from 'expo-router';
+import { ACCOUNT_ROUTES, type Authentication } from '@workout/core/api/accounts';
+import { hasErrorCode } from '@workout/core/api/errors';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { useAccount } from '../../data/app-data';
-import { Button, IconButton } from '../../ui/button';
-import { FormField } from '../../ui/form-field';
+import * as v from 'valibot';
+import { completeSignIn } from '../../data/accounts';
+import { useAppData } from '../../data/app-data';
+import { useRouteQuery } from '../../data/server-queries';
+import { saveSetting, useWeightUnit } from '../../data/settings';
+import { useUser } from '../../data/user';
+import { Button } from '../../ui/button';
 import { useLocale } from '../../ui/locale';
 import { goBack } from '../../ui/navigation';
-import { ScrollPage, StackScreen } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
-import { Sheet } from '../../ui/sheet';
-import { Text } from '../../ui/text';
-import { FieldError } from '../../ui/text-field';
-import { layout } from '../../ui/theme';
+import { FormScreen, useServerForm } from '../../ui/server-form';
+import { DisplayNameField, EmailField, PasswordField } from './account-fields';
+import { GoogleStep, type GoogleRequest } from './google-step';
 import { pendingAction } from './member-action';
-import { SIGN_IN_MODES, useSignInForm, type SignInMode } from './use-sign-in-form';
+import { TermsNotice } from './public-pages';
+import { ResetPassword } from './reset-password';
 
-function TermsNotice(): ReactNode {
-  const { formatMessage } = useLocale();
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <View>
-      <Text variant="caption" color="mutedText" style={layout.centeredText}>
-        {formatMessage('terms.notice')}
-      </Text>
-      <Button variant="link" label={formatMessage('terms.title')} onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <Sheet title={formatMessage('terms.title')} onClose={() => setIsOpen(false)}>
-          <Text style={layout.page}>{formatMessage('terms.text')}</Text>
-        </Sheet>
-      )}
-    </View>
-  );
-}
+const MODES = ['signUp', 'signIn'] as const;
+const FORM_SCHEMAS = {
+  signUp: v.omit(ACCOUNT_ROUTES.signUp.input, ['language']),
+  signIn: v.object({ ...ACCOUNT_ROUTES.signIn.input.entries, displayName: v.string() }),
+};
 
 export function SignInScreen(): ReactNode {
-  const { formatMessage } = useLocale();
-  const params = useLocalSearchParams<{ mode?: SignInMode }>();
-  const [mode, setMode] = useState<SignInMode>(params.mode === 'signIn' ? 'signIn' : 'signUp');
-  const [isPasswordVisible, setIsPasswordVisible] = useState(false);
-  const { control, focusField, submitForm, clearErrors, isSubmitting, requestError } = useSignInForm(
-    mode,
-    useAccount()?.user.email ?? '',
-  );
+  const data = useAppData();
+  const { GoogleButton } = data.device;
+  const navigation = useNavigation();
+  const units = useWeightUnit();
+  const { language, formatMessage } = useLocale();
+  const params = useLocalSearchParams<{ mode?: string }>();
+  const [mode, setMode] = useState(MODES.find((value) => value === params.mode) ?? 'signUp');
+  const [isResetting, setIsResetting] = useState(false);
+  const [googleRequest, setGoogleRequest] = useState<GoogleRequest>();
+  const googleClientId = useRouteQuery('getSignInOptions', {}).data?.googleClientId;
   useEffect(() => () => pendingAction.setState({ resume: undefined }), []);
 
+  async function finishSignIn(authentication: Authentication, isNewAccount = false): Promise<void> {
+    const account = await completeSignIn(data, authentication);
+    if (isNewAccount) await saveSetting(data, 'units', units);
+    // The member can close the screen during the request.
+    if (!navigation.isFocused()) return;
+    const { resume } = pendingAction.getState();
+    goBack();
+    resume?.(account);
+  }
+
+  const form = useServerForm({
+    schema: FORM_SCHEMAS[mode],
+    defaultValues: { email: useUser()?.email ?? '', password: '', displayName: '' },
+    sendValues: async (values) =>
+      finishSignIn(await data.callPublicApi(mode, { ...values, language }), mode === 'signUp'),
+    failureMessageId: 'signIn.unreachable',
+  });
+
+  function signInWithGoogle(idToken: string): void {
+    data
+      .callPublicApi('signInWithGoogle', { idToken, language })
+      .then(finishSignIn)
+      .catch((error: unknown) => {
+        if (hasErrorCode(error, 'display_name_required')) setGoogleRequest({ idToken, missingField: 'displayName' });
+        else if (hasErrorCode(error, 'code_required')) setGoogleRequest({ idToken, missingField: 'code' });
+        else form.showError(error);
+      });
+  }
+
+  if (isResetting)
+    return (
+      <ResetPassword
+        initialEmail={form.methods.getValues('email')}
+        onAuthenticated={finishSignIn}
+        onClose={() => setIsResetting(false)}
+      />
+    );
+  if (googleRequest) {
+    return (
+      <GoogleStep
+        {...googleRequest}
+        onAuthenticated={(authentication) => finishSignIn(authentication, googleRequest.missingField === 'displayName')}
+        onClose={() => setGoogleRequest(undefined)}
+      />
+    );
+  }
   return (
-    <StackScreen
-      surface="card"
+    <FormScreen
+      form={form}
+      title={formatMessage(`signIn.title.${mode}`)}
+      message={formatMessage('signIn.reason')}
+      submitLabel={formatMessage(`signIn.submit.${mode}`)}
       onClose={goBack}
-      footer={
-        <>
-          <FieldError message={requestError && formatMessage(requestError)} />
-          <Button label={formatMessage(`signIn.submit.${mode}`)} isBusy={isSubmitting} onPress={submitForm} />
-        </>
-      }
     >
-      <ScrollPage>
-        <Text role="heading" variant="title">
-          {formatMessage(`signIn.title.${mode}`)}
-        </Text>
-        <Text color="mutedText">{formatMessage('signIn.reason')}</Text>
-        <SegmentedControl
-          label={formatMessage('signIn.modeLabel')}
-          values={SIGN_IN_MODES}
-          getLabel={(value) => formatMessage(`signIn.mode.${value}`)}
-          selectedValue={mode}
-          onChange={(value) => {
-            clearErrors();
-            setMode(value);
-          }}
+      {googleClientId && (
+        <GoogleButton
+          clientId={googleClientId}
+          language={language}
+          onIdToken={signInWithGoogle}
+          onError={form.showError}
         />
-        <FormField
-          control={control}
-          name="email"
-          label={formatMessage('signIn.email')}
-          formatError={({ type }) =>
-            formatMessage(type === 'email_taken' ? 'signIn.emailTaken' : 'signIn.emailInvalid')
-          }
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="next"
-          onSubmitEditing={() => focusField('password')}
-        />
-        <FormField
-          control={control}
-          name="password"
-          label={formatMessage('signIn.password')}
-          formatError={({ type }) =>
-            type === 'common_password'
-              ? formatMessage('signIn.passwordCommon')
-              : formatMessage('common.lengthRange', USER_LIMITS.password)
-          }
-          secureTextEntry={!isPasswordVisible}
-          autoComplete={mode === 'signUp' ? 'new-password' : 'current-password'}
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint={mode === 'signUp' ? 'next' : 'done'}
-          onSubmitEditing={mode === 'signUp' ? () => focusField('displayName') : submitForm}
-          trailing={
-            <IconButton
-              icon={isPasswordVisible ? 'hide' : 'show'}
-              color="mutedText"
-              label={formatMessage(isPasswordVisible ? 'signIn.hideCharacters' : 'signIn.showCharacters')}
-              onPress={() => setIsPasswordVisible(!isPasswordVisible)}
-            />
-          }
-        />
-        {mode === 'signUp' && (
-          <>
-            <FormField
-              control={control}
-              name="displayName"
-              label={formatMessage('signIn.displayName')}
-              formatError={() => formatMessage('common.lengthRange', USER_LIMITS.displayName)}
-              autoComplete="nickname"
-              enterKeyHint="done"
-              onSubmitEditing={submitForm}
-            />
-            <TermsNotice />
-          </>
-        )}
-      </ScrollPage>
-    </StackScreen>
+      )}
+      <SegmentedControl
+        label={formatMessage('signIn.modeLabel')}
+        values={MODES}
+        getLabel={(value) => formatMessage(`signIn.mode.${value}`)}
+        selectedValue={mode}
+        onChange={(value) => {
+          form.methods.clearErrors();
+          form.showError(undefined);
+          setMode(value);
+        }}
+      />
+      <EmailField onSubmitEditing={() => form.methods.setFocus('password')} />
+      <PasswordField
+        label={formatMessage('signIn.password')}
+        isNew={mode === 'signUp'}
+        onSubmitEditing={mode === 'signUp' ? () => form.methods.setFocus('displayName') : form.submitForm}
+      />
+      {mode === 'signUp' ? (
+        <>
+          <DisplayNameField onSubmitEditing={form.submitForm} />
+          <TermsNotice />
+        </>
+      ) : (
+        <Button variant="link" label={formatMessage('password.forgot')} onPress={() => setIsResetting(true)} />
+      )}
+    </FormScreen>
   );
 }

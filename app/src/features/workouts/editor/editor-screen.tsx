@@ -86,7 +86,7 @@ export default function EditorScreen(): ReactNode {
               name="title"
               label={formatMessage('editor.name')}
               placeholder={formatMessage('editor.namePlaceholder')}
-              formatError={() => formatMessage('common.lengthRange', WORKOUT_LIMITS.title)}
+              invalidText={formatMessage('common.lengthRange', WORKOUT_LIMITS.title)}
               enterKeyHint="done"
             />
           </Card>

@@ -57,7 +57,7 @@ export function ItemCard({
                 control={control}
                 name={`items.${index}.${fieldName}`}
                 label={formatMessage(`editor.${fieldName}`)}
-                formatError={() => formatRange(WORKOUT_LIMITS[fieldName])}
+                invalidText={formatRange(WORKOUT_LIMITS[fieldName])}
                 inputMode="numeric"
                 selectTextOnFocus
                 style={styles.input}

@@ -1,0 +1,109 @@
+import { buildPath, parseResponse } from '@workout/core/api/client';
+import { hasErrorCode } from '@workout/core/api/errors';
+import type { Device, PreparedImage } from '../device/device';
+import type { Account, BaseData } from './app-data';
+import type { AccountTransaction, Draft, DraftKind } from './records';
+
+type ProgressListener = (fraction: number) => void;
+
+/** Returns the key of the upload. */
+export async function uploadImage(
+  device: Device,
+  account: Account,
+  image: PreparedImage,
+  onProgress?: ProgressListener,
+): Promise<string> {
+  try {
+    const url = device.apiUrl + buildPath('uploadImage', {});
+    const { status, bodyText } = await device.photos.uploadImage({
+      url,
+      token: await account.readToken(),
+      image,
+      onProgress,
+    });
+    return parseResponse<'uploadImage'>(status, bodyText).key;
+  } catch (error) {
+    device.monitor?.reportError(error, 'upload');
+    throw error;
+  }
+}
+
+export function toDataUri(image: PreparedImage): string {
+  return `data:image/jpeg;base64,${image.base64}`;
+}
+
+async function mergeDraft(
+  account: Account,
+  transaction: AccountTransaction,
+  kind: DraftKind,
+  changes: Partial<Draft>,
+): Promise<Draft> {
+  const storedDraft = await transaction.get('draft', kind);
+  const draft: Draft = { id: account.createUuid(), text: '', audience: 'everyone', ...storedDraft, ...changes };
+  await transaction.put('draft', kind, draft);
+  return draft;
+}
+
+export function updateDraft(account: Account, kind: DraftKind, changes: Partial<Draft>): Promise<Draft> {
+  return account.store.runTransaction((transaction) => mergeDraft(account, transaction, kind, changes));
+}
+
+export function setDraftImage(account: Account, kind: DraftKind, image: PreparedImage | undefined): Promise<void> {
+  return account.store.runTransaction(async (transaction) => {
+    // The old id may already be published with the old image, which a repeated request never replaces.
+    await mergeDraft(account, transaction, kind, { id: account.createUuid(), uploadKey: undefined });
+    await (image ? transaction.put('draftImage', kind, image) : transaction.delete('draftImage', kind));
+  });
+}
+
+export function deleteDraft(account: Account, kind: DraftKind): Promise<void> {
+  return account.store.runTransaction(async (transaction) => {
+    await transaction.delete('draft', kind);
+    await transaction.delete('draftImage', kind);
+  });
+}
+
+function submitDraft(
+  { callApi }: Account,
+  kind: DraftKind,
+  { id, text, audience, uploadKey }: Draft,
+): Promise<unknown> {
+  return kind === 'post'
+    ? callApi('putPhoto', { id, mediaKey: uploadKey ?? '', caption: text, audience })
+    : callApi('putSupportMessage', { id, text, attachmentKey: uploadKey });
+}
+
+/** Sends the draft and returns its id. After a failure the draft stays, and calling this again sends it once. */
+export async function sendDraft(
+  device: Device,
+  account: Account,
+  kind: DraftKind,
+  onProgress?: ProgressListener,
+): Promise<string> {
+  let draft = await updateDraft(account, kind, {});
+  const image = account.store.state.getState().draftImage[kind];
+  if (image && !draft.uploadKey) {
+    draft = await updateDraft(account, kind, { uploadKey: await uploadImage(device, account, image, onProgress) });
+  }
+  try {
+    await submitDraft(account, kind, draft);
+  } catch (error) {
+    // The server deletes an upload that stays unattached for a day, so the next attempt starts afresh.
+    if (hasErrorCode(error, 'not_found')) await setDraftImage(account, kind, image);
+    throw error;
+  }
+  await deleteDraft(account, kind);
+  return draft.id;
+}
+
+export function setDraftText(account: Account, kind: DraftKind, text: string): Promise<Draft> {
+  // Repeating a post updates its caption, but repeating a message does nothing, so an edited message is a new one.
+  return updateDraft(account, kind, kind === 'post' ? { text } : { text, id: account.createUuid() });
+}
+
+/** Android can terminate the app while its camera is open. The photo then becomes the draft of a post. */
+export async function recoverPickedPhoto(data: BaseData): Promise<void> {
+  const image = await data.device.photos.recoverPhoto?.();
+  const account = data.account.getState();
+  if (image && account) await setDraftImage(account, 'post', image);
+}

@@ -1,0 +1,25 @@
+import type { User } from '@workout/core/model/user';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { useAccount, useAppData, type BaseData } from './app-data';
+
+/** Returns the signed-in member as last received, so that it is available offline. */
+export function useUser(): User | undefined {
+  return useStore(useAppData().deviceStore.state, (records) => records.account.user);
+}
+
+export function saveUser(data: BaseData, user: User): Promise<void> {
+  return data.deviceStore.runTransaction(async (transaction) => {
+    const storedUser = await transaction.get('account', 'user');
+    // A response can arrive after sign-out.
+    if (storedUser?.id === user.id) await transaction.put('account', 'user', user);
+  });
+}
+
+/** Returns null until the token is read. */
+export function useToken(): string | null {
+  const account = useAccount();
+  const [token, setToken] = useState<string | null>(null);
+  useEffect(() => void account?.readToken().then(setToken, () => setToken(null)), [account]);
+  return token;
+}

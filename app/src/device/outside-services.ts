@@ -1,0 +1,2 @@
+export { PhoneGoogleButton as GoogleButton } from './phone/google-button';
+export { startPhoneMonitor as startMonitor } from './phone/monitor';

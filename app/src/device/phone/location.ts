@@ -1,0 +1,15 @@
+import { encodeGeohash } from '@workout/core/model/geohash';
+import * as Location from 'expo-location';
+
+export async function readLocationCell(): Promise<string | null> {
+  // Checked first, because on Android even an answered request pauses and resumes the app.
+  const permission = await Location.getForegroundPermissionsAsync();
+  const isUndetermined = permission.status === Location.PermissionStatus.UNDETERMINED;
+  const { granted } = isUndetermined ? await Location.requestForegroundPermissionsAsync() : permission;
+  if (!granted || !(await Location.hasServicesEnabledAsync())) return null;
+
+  const position =
+    (await Location.getLastKnownPositionAsync({ maxAge: 600_000 })) ??
+    (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Low }));
+  return encodeGeohash(position.coords);
+}

@@ -1,0 +1,140 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { countCodePoints } from '@workout/core/model/fields';
+import { AUDIENCES, PHOTO_LIMITS } from '@workout/core/model/photo';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useAccountRecords, useDevice, type Account } from '../../data/app-data';
+import { deleteDraft, sendDraft, setDraftImage, toDataUri, updateDraft } from '../../data/drafts';
+import { refetchPhotoLists } from '../../data/photos';
+import { Button, IconButton } from '../../ui/button';
+import { showDialog } from '../../ui/dialog';
+import { Picture } from '../../ui/graphics';
+import { useLocale } from '../../ui/locale';
+import { goBack } from '../../ui/navigation';
+import { ProgressBar } from '../../ui/progress-bar';
+import { getRequestErrorId } from '../../ui/request-errors';
+import { ScrollPage, StackScreen } from '../../ui/screen';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { Text } from '../../ui/text';
+import { FieldError, TextField } from '../../ui/text-field';
+import { createThemedStyles, layout, RADIUS } from '../../ui/theme';
+import { useDraftText } from '../images/use-draft-text';
+import { usePickPhoto } from '../images/use-pick-photo';
+import { useRunAsMember } from '../sign-in/member-action';
+
+export function NewPostScreen(): ReactNode {
+  const styles = useStyles();
+  const device = useDevice();
+  const queryClient = useQueryClient();
+  const runAsMember = useRunAsMember();
+  const { formatMessage } = useLocale();
+  const image = useAccountRecords((records) => records.draftImage.post);
+  const audience = useAccountRecords((records) => records.draft.post?.audience ?? 'everyone');
+  const [caption, setCaption] = useDraftText('post');
+  const [progress, setProgress] = useState(0);
+  const pickPhoto = usePickPhoto((pickedImage) =>
+    runAsMember((account) => setDraftImage(account, 'post', pickedImage)),
+  );
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: (account: Account) => sendDraft(device, account, 'post', setProgress),
+    onSuccess: () => void refetchPhotoLists(queryClient),
+  });
+
+  const captionLength = { length: countCodePoints(caption.trim()), max: PHOTO_LIMITS.caption.max };
+  const isTooLong = captionLength.length > captionLength.max;
+  const publishPost = (): void =>
+    runAsMember((account) => mutate(account, { onSuccess: (id) => router.replace(`/photo/${id}`) }));
+  const confirmDiscard = (): void =>
+    showDialog({
+      title: formatMessage('post.confirmDiscard'),
+      actions: [
+        {
+          label: formatMessage('common.discard'),
+          onPress: () => runAsMember((account) => deleteDraft(account, 'post').then(goBack)),
+        },
+        { label: formatMessage('common.cancel') },
+      ],
+    });
+
+  return (
+    <StackScreen
+      surface="card"
+      title={formatMessage('post.title')}
+      headerAction={
+        image && (
+          <IconButton
+            icon="delete"
+            label={formatMessage('common.discard')}
+            isDisabled={isPending}
+            onPress={confirmDiscard}
+          />
+        )
+      }
+      footer={
+        <>
+          {isPending && <ProgressBar label={formatMessage('post.uploading')} fraction={progress} />}
+          {error && (
+            <FieldError message={`${formatMessage(getRequestErrorId(error))}\n${formatMessage('post.draftKept')}`} />
+          )}
+          <Button
+            label={formatMessage(error ? 'common.retry' : `post.submit.${audience}`)}
+            isBusy={isPending}
+            isDisabled={!image || isTooLong}
+            onPress={publishPost}
+          />
+        </>
+      }
+    >
+      <ScrollPage>
+        <View style={[layout.stack, isPending && styles.locked]}>
+          {image && (
+            <View role="img" aria-label={formatMessage('image.selected')} style={styles.preview}>
+              <Picture uri={toDataUri(image)} fit="contain" />
+            </View>
+          )}
+          <View style={layout.wrappingRow}>
+            <Button
+              variant="secondary"
+              icon="image"
+              label={formatMessage('image.choose')}
+              style={layout.grow}
+              onPress={() => pickPhoto('library')}
+            />
+            <Button
+              variant="secondary"
+              icon="camera"
+              label={formatMessage('image.take')}
+              style={layout.grow}
+              onPress={() => pickPhoto('camera')}
+            />
+          </View>
+          <TextField
+            multiline
+            label={formatMessage('post.caption')}
+            value={caption}
+            readOnly={isPending}
+            onChangeText={setCaption}
+            error={isTooLong ? formatMessage('common.tooLong', captionLength) : undefined}
+            style={layout.textArea}
+          />
+          <SegmentedControl
+            label={formatMessage('audience.label')}
+            values={AUDIENCES}
+            getLabel={(value) => formatMessage(`audience.${value}`)}
+            selectedValue={audience}
+            onChange={(value) => runAsMember((account) => updateDraft(account, 'post', { audience: value }))}
+          />
+          <Text variant="caption" color="mutedText">
+            {formatMessage(`audience.${audience}.hint`)}
+          </Text>
+        </View>
+      </ScrollPage>
+    </StackScreen>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  preview: { aspectRatio: 5 / 4, overflow: 'hidden', borderRadius: RADIUS.card, backgroundColor: colors.fill },
+  locked: { pointerEvents: 'none', opacity: 0.6 },
+}));

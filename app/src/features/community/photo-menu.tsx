@@ -1,0 +1,70 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { Photo } from '@workout/core/model/photo';
+import type { ReactNode } from 'react';
+import { useAccount } from '../../data/app-data';
+import { refetchPhotoLists, updateCachedPhotos } from '../../data/photos';
+import { IconButton } from '../../ui/button';
+import { showDialog } from '../../ui/dialog';
+import { useLocale } from '../../ui/locale';
+import { goBack } from '../../ui/navigation';
+import { useRequestAsMember } from '../sign-in/member-action';
+import { useReport } from './use-report';
+
+export function PhotoMenu({ photo }: { photo: Photo }): ReactNode {
+  const { formatMessage } = useLocale();
+  const queryClient = useQueryClient();
+  const requestAsMember = useRequestAsMember();
+  const reportItem = useReport();
+  const isOwn = useAccount()?.userId === photo.authorId;
+  const { id, mediaKey, caption } = photo;
+  const otherAudience = photo.audience === 'everyone' ? 'only_me' : 'everyone';
+  const cancelAction = { label: formatMessage('common.cancel') };
+
+  function removeAndLeave(): void {
+    updateCachedPhotos(queryClient, (cachedPhoto) => (cachedPhoto.id === id ? undefined : cachedPhoto));
+    goBack();
+  }
+
+  function changeAudience(): void {
+    requestAsMember(async (account) => {
+      const changedPhoto = await account.callApi('putPhoto', { id, mediaKey, caption, audience: otherAudience });
+      updateCachedPhotos(queryClient, (cachedPhoto) => (cachedPhoto.id === id ? changedPhoto : cachedPhoto));
+      await refetchPhotoLists(queryClient);
+    });
+  }
+
+  const deleteAction = {
+    label: formatMessage('common.delete'),
+    onPress: () => requestAsMember((account) => account.callApi('deletePhoto', { id }).then(removeAndLeave)),
+  };
+  const audienceLabel = formatMessage(`photo.changeAudience.${otherAudience}`);
+  const ownActions = [
+    {
+      label: audienceLabel,
+      onPress: () =>
+        showDialog({
+          title: audienceLabel,
+          message: formatMessage(`audience.${otherAudience}.hint`),
+          actions: [{ label: audienceLabel, onPress: changeAudience }, cancelAction],
+        }),
+    },
+    {
+      label: deleteAction.label,
+      onPress: () => showDialog({ title: formatMessage('photo.confirmDelete'), actions: [deleteAction, cancelAction] }),
+    },
+  ];
+  const reportAction = {
+    label: formatMessage('report.action'),
+    onPress: () => reportItem({ targetType: 'photo', targetId: id }, removeAndLeave),
+  };
+
+  return (
+    <IconButton
+      icon="more"
+      label={formatMessage('common.more')}
+      onPress={() =>
+        showDialog({ title: formatMessage('photo.title'), isMenu: true, actions: isOwn ? ownActions : [reportAction] })
+      }
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { hasErrorCode } from '@workout/core/api/errors';
+import type { Comment } from '@workout/core/model/photo';
+import { useLocalSearchParams } from 'expo-router';
+import { useRef, type ReactNode } from 'react';
+import { usePhoto } from '../../data/photos';
+import { usePagedQuery } from '../../data/server-queries';
+import { useLocale } from '../../ui/locale';
+import { PagedList, PendingState } from '../../ui/query-states';
+import { StackScreen } from '../../ui/screen';
+import { EmptyState, NotFoundScreen } from '../../ui/states';
+import { CommentComposer, CommentRow } from './comments';
+import { PhotoCard } from './photo-card';
+import { PhotoMenu } from './photo-menu';
+
+export function PhotoScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { formatMessage } = useLocale();
+  const listRef = useRef<FlashListRef<Comment>>(null);
+  const { data: photo, error, refetch } = usePhoto(id);
+  const comments = usePagedQuery('listComments', { id }, { isPolling: true });
+  if (hasErrorCode(error, 'not_found')) return <NotFoundScreen />;
+
+  return (
+    <StackScreen
+      title={formatMessage('photo.title')}
+      headerAction={photo && <PhotoMenu photo={photo} />}
+      footer={<CommentComposer photoId={id} onSent={() => listRef.current?.scrollToEnd()} />}
+    >
+      {photo ? (
+        <PagedList
+          ref={listRef}
+          query={comments}
+          ListHeaderComponent={<PhotoCard photo={photo} variant="detail" />}
+          renderItem={({ item }) => <CommentRow comment={item} photo={photo} />}
+          emptyState={<EmptyState icon="comment" title={formatMessage('comment.empty')} />}
+        />
+      ) : (
+        <PendingState error={error} onRetry={refetch} />
+      )}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,68 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { Member } from '@workout/core/model/member';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { setBlock } from '../../data/members';
+import { usePagedQuery } from '../../data/server-queries';
+import { showDialog } from '../../ui/dialog';
+import { useLocale } from '../../ui/locale';
+import { StackScreen } from '../../ui/screen';
+import { SearchField } from '../../ui/search-field';
+import { MemberList } from '../community/member-list';
+import { useRequestAsMember } from '../sign-in/member-action';
+
+export function FollowsScreen(): ReactNode {
+  const params = useLocalSearchParams<{ id: string; relation?: string }>();
+  const { formatMessage } = useLocale();
+  const relation = params.relation === 'following' ? 'following' : 'followers';
+  const query = usePagedQuery(relation === 'following' ? 'listFollowing' : 'listFollowers', { id: params.id });
+  return (
+    <StackScreen title={formatMessage(`member.${relation}.title`)}>
+      <MemberList query={query} emptyTitle={formatMessage('members.nobody')} />
+    </StackScreen>
+  );
+}
+
+export function MemberSearchScreen(): ReactNode {
+  const { formatMessage } = useLocale();
+  const [text, setText] = useState('');
+  const isEnabled = text.trim() !== '';
+  const query = usePagedQuery('searchMembers', { query: text.trim() }, { isEnabled });
+  return (
+    <StackScreen title={formatMessage('members.find')}>
+      <View style={styles.search}>
+        <SearchField autoFocus label={formatMessage('members.searchByName')} value={text} onChange={setText} />
+      </View>
+      {isEnabled && <MemberList query={query} emptyTitle={formatMessage('members.noMatches')} />}
+    </StackScreen>
+  );
+}
+
+export function BlockedMembersScreen(): ReactNode {
+  const { formatMessage } = useLocale();
+  const queryClient = useQueryClient();
+  const requestAsMember = useRequestAsMember();
+  const query = usePagedQuery('listBlockedMembers', {});
+
+  function confirmUnblock(member: Member): void {
+    showDialog({
+      title: member.displayName,
+      actions: [
+        {
+          label: formatMessage('block.undo'),
+          onPress: () => requestAsMember((account) => setBlock(queryClient, account, member.id, false)),
+        },
+        { label: formatMessage('common.cancel') },
+      ],
+    });
+  }
+
+  return (
+    <StackScreen title={formatMessage('block.title')}>
+      <MemberList query={query} emptyTitle={formatMessage('block.empty')} onPress={confirmUnblock} />
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({ search: { marginBottom: 8 } });

@@ -1,0 +1,59 @@
+import type { Photo } from '@workout/core/model/photo';
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { usePagedQuery } from '../../data/server-queries';
+import { Icon } from '../../ui/icon';
+import { useLocale } from '../../ui/locale';
+import { PagedList } from '../../ui/query-states';
+import { EmptyState } from '../../ui/states';
+import { Tag } from '../../ui/tag';
+import { createThemedStyles, RADIUS } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { PhotoFrame } from '../community/photo-frame';
+
+interface PhotoGridProps {
+  memberId: string;
+  header?: ReactElement;
+  /** If set, pressing a photo selects it instead of opening it. */
+  picker?: { selectedIds: string[]; onToggle: (photo: Photo) => void };
+}
+
+export function PhotoGrid({ memberId, header, picker }: PhotoGridProps): ReactNode {
+  const styles = useStyles();
+  const { formatMessage } = useLocale();
+  return (
+    <PagedList
+      query={usePagedQuery('listMemberPhotos', { id: memberId })}
+      numColumns={3}
+      ListHeaderComponent={header}
+      emptyState={<EmptyState icon="image" title={formatMessage('member.noPhotos')} />}
+      renderItem={({ item: photo }) => (
+        <Touchable
+          role={picker ? 'checkbox' : 'link'}
+          aria-checked={picker?.selectedIds.includes(photo.id)}
+          onPress={() => (picker ? picker.onToggle(photo) : router.push(`/photo/${photo.id}`))}
+          style={styles.cell}
+        >
+          <PhotoFrame photo={photo} size="small" aspectRatio={1} />
+          {photo.audience === 'only_me' && (
+            <View style={styles.tag}>
+              <Tag label={formatMessage('audience.only_me')} />
+            </View>
+          )}
+          {picker?.selectedIds.includes(photo.id) && (
+            <View style={styles.check}>
+              <Icon name="check" color="onStrong" size={18} />
+            </View>
+          )}
+        </Touchable>
+      )}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  cell: { margin: 2, overflow: 'hidden', borderRadius: RADIUS.tag },
+  tag: { position: 'absolute', left: 4, bottom: 4 },
+  check: { position: 'absolute', top: 6, right: 6, padding: 4, borderRadius: 13, backgroundColor: colors.accent },
+}));

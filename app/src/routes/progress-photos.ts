@@ -1,0 +1,1 @@
+export { ProgressPhotosScreen as default } from '../features/members/progress-photos-screen';

@@ -1,0 +1,70 @@
+import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { hasErrorCode } from '@workout/core/api/errors';
+import { Activity, useState, type ReactNode } from 'react';
+import { ActionLog } from './action-log';
+import { callApi, readToken, storeToken } from './api';
+import { Members } from './members';
+import { Reports } from './reports';
+import { SignIn } from './sign-in';
+import { Threads } from './threads';
+
+const SECTIONS = { Threads, Reports, Members, Log: ActionLog };
+
+function Workspace({ onSignOut }: { onSignOut: () => void }): ReactNode {
+  const [currentName, setCurrentName] = useState('Threads');
+  return (
+    <div className="workspace">
+      <header className="row">
+        <h1>Workout Exercise</h1>
+        <nav className="row">
+          {Object.keys(SECTIONS).map((name) => (
+            <button key={name} aria-current={name === currentName} onClick={() => setCurrentName(name)}>
+              {name}
+            </button>
+          ))}
+        </nav>
+        <button onClick={onSignOut}>Sign out</button>
+      </header>
+      {Object.entries(SECTIONS).map(([name, Section]) => (
+        <Activity key={name} mode={name === currentName ? 'visible' : 'hidden'}>
+          <Section />
+        </Activity>
+      ))}
+    </div>
+  );
+}
+
+export function Console(): ReactNode {
+  const [token, setToken] = useState(readToken);
+  function changeToken(newToken: string | null): void {
+    storeToken(newToken);
+    setToken(newToken);
+  }
+
+  const [queryClient] = useState(() => {
+    const queryCache = new QueryCache({
+      onError: (error) =>
+        (hasErrorCode(error, 'unauthenticated') || hasErrorCode(error, 'forbidden')) && changeToken(null),
+    });
+    return new QueryClient({
+      queryCache,
+      defaultOptions: {
+        queries: { retry: false, networkMode: 'always', gcTime: 0 },
+        mutations: { networkMode: 'always' },
+      },
+    });
+  });
+
+  function signOut(): void {
+    // The tab forgets the token and the drafts even if the server is unreachable.
+    callApi('signOut', {}).catch(() => undefined);
+    sessionStorage.clear();
+    setToken(null);
+  }
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      {token ? <Workspace onSignOut={signOut} /> : <SignIn onSignedIn={changeToken} />}
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,89 @@
+import type { RouteInput, RouteOutput } from '@workout/core/api/contract';
+import type { Photo } from '@workout/core/model/photo';
+import { useState, type ReactNode } from 'react';
+import { useAgentAction, usePolledPages } from './api';
+import { AuthorizedImage, ErrorNotice, PagedItems, ReasonAction, Timestamp } from './controls';
+
+export type ModeratedMember = RouteOutput<'listModeratedMembers'>['items'][number];
+
+export function SuspensionControl({
+  member: { id, displayName, isSuspended },
+}: {
+  member: ModeratedMember;
+}): ReactNode {
+  const suspension = useAgentAction('suspendMember');
+  const reinstatement = useAgentAction('reinstateMember');
+  return (
+    <>
+      {isSuspended ? (
+        <button onClick={() => reinstatement.mutate({ id })}>End suspension</button>
+      ) : (
+        <ReasonAction
+          label="Suspend member"
+          question={`Suspend ${displayName} from the community for`}
+          onConfirm={(reason) => suspension.mutate({ id, reason })}
+        />
+      )}
+      <ErrorNotice error={suspension.error ?? reinstatement.error} />
+    </>
+  );
+}
+
+export function HideButton({ target }: { target: RouteInput<'hideItem'> }): ReactNode {
+  const { mutate, error } = useAgentAction('hideItem');
+  return (
+    <>
+      <button onClick={() => mutate(target)}>{`Hide ${target.targetType}`}</button>
+      <ErrorNotice error={error} />
+    </>
+  );
+}
+
+function Comments({ photoId }: { photoId: string }): ReactNode {
+  return (
+    <PagedItems
+      query={usePolledPages('listComments', { id: photoId })}
+      emptyText="No visible comments"
+      renderItem={({ id, author, text }) => (
+        <div key={id} className="row comment">
+          <p>
+            <strong>{author.displayName}</strong> {text}
+          </p>
+          <HideButton target={{ targetType: 'comment', targetId: id }} />
+        </div>
+      )}
+    />
+  );
+}
+
+export function PhotoContext({ photo }: { photo: Photo }): ReactNode {
+  const [areCommentsOpen, setAreCommentsOpen] = useState(false);
+  return (
+    <div className="photo">
+      <AuthorizedImage url={photo.url} size="medium" alt={`Photo by ${photo.author.displayName}`} />
+      <div>
+        <small>
+          {photo.author.displayName} · <Timestamp value={photo.createdAt} />
+          {photo.audience === 'only_me' && ' · now private'}
+        </small>
+        <p>{photo.caption}</p>
+        {!photo.hidden && photo.audience === 'everyone' && (
+          <HideButton target={{ targetType: 'photo', targetId: photo.id }} />
+        )}
+        <details onToggle={(event) => setAreCommentsOpen(event.currentTarget.open)}>
+          <summary>{`Comments (${photo.commentCount})`}</summary>
+          {areCommentsOpen && <Comments photoId={photo.id} />}
+        </details>
+      </div>
+    </div>
+  );
+}
+
+export function ProfileContext({ member }: { member: ModeratedMember }): ReactNode {
+  return (
+    <div className="row">
+      {member.avatarUrl && <AuthorizedImage url={member.avatarUrl} size="small" alt="Avatar" />}
+      <p>{member.bio || 'No bio'}</p>
+    </div>
+  );
+}

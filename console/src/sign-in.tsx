@@ -1,0 +1,42 @@
+import { useMutation } from '@tanstack/react-query';
+import { ApiError } from '@workout/core/api/errors';
+import { useState, type ReactNode } from 'react';
+import { callApi } from './api';
+import { ErrorNotice } from './controls';
+
+export function SignIn({ onSignedIn }: { onSignedIn: (token: string) => void }): ReactNode {
+  const [email, setEmail] = useState('');
+  const { mutate, error, isPending } = useMutation({
+    async mutationFn(form: FormData) {
+      const { token, user } = await callApi('signIn', { email, password: form.get('password') as string });
+      if (user.role !== 'agent') throw new ApiError('forbidden', 'The account does not have the agent role');
+      onSignedIn(token);
+    },
+  });
+  return (
+    <main>
+      <form className="card sign-in" action={mutate}>
+        <h1>Agent console</h1>
+        <label>
+          E-mail
+          <input
+            type="email"
+            autoComplete="username"
+            value={email}
+            onChange={(event) => setEmail(event.target.value)}
+            required
+            autoFocus
+          />
+        </label>
+        <label>
+          Password
+          <input type="password" name="password" autoComplete="current-password" required />
+        </label>
+        <ErrorNotice error={error} />
+        <button className="primary" disabled={isPending}>
+          Sign in
+        </button>
+      </form>
+    </main>
+  );
+}

@@ -1,0 +1,98 @@
+import type { RouteInput, RouteOutput } from '@workout/core/api/contract';
+import { LANGUAGES } from '@workout/core/model/language';
+import { THREAD_STATUSES } from '@workout/core/model/support';
+import { useState, type KeyboardEvent, type ReactNode } from 'react';
+import { usePolledPages } from './api';
+import { PagedItems } from './controls';
+import { Conversation } from './conversation';
+
+type Thread = RouteOutput<'listThreads'>['items'][number];
+
+const languageNames = new Intl.DisplayNames('en', { type: 'language' });
+
+function formatAge(timestamp: string, now: number): string {
+  const minutes = Math.max(0, Math.floor((now - Date.parse(timestamp)) / 60_000));
+  if (minutes < 60) return `${minutes} min`;
+  return minutes < 48 * 60 ? `${Math.floor(minutes / 60)} h` : `${Math.floor(minutes / (24 * 60))} d`;
+}
+
+export function Threads(): ReactNode {
+  const [filter, setFilter] = useState<RouteInput<'listThreads'>>({ status: 'open', query: '' });
+  const [selectedThread, setSelectedThread] = useState<Thread>();
+  const query = usePolledPages('listThreads', filter);
+  const threads = query.data?.pages.flatMap((page) => page.items) ?? [];
+
+  function moveSelection(event: KeyboardEvent): void {
+    const step = { ArrowDown: 1, ArrowUp: -1 }[event.key];
+    if (!event.altKey || !step) return;
+    event.preventDefault();
+    // An answered thread has left the list, so the next one is the longest waiting.
+    const index = threads.findIndex(({ id }) => id === selectedThread?.id);
+    setSelectedThread(threads[index + step] ?? selectedThread);
+  }
+
+  return (
+    <main className="split" onKeyDown={moveSelection}>
+      <section className="sidebar" aria-label="Threads">
+        <div className="row filters">
+          <input
+            type="search"
+            className="wide"
+            aria-label="Search"
+            placeholder="Search names and messages"
+            maxLength={200}
+            value={filter.query}
+            onChange={(event) => setFilter({ ...filter, query: event.target.value })}
+            autoFocus
+          />
+          <select
+            aria-label="Status"
+            onChange={(event) => setFilter({ ...filter, status: THREAD_STATUSES[event.target.selectedIndex] })}
+          >
+            {THREAD_STATUSES.map((status) => (
+              <option key={status}>{status}</option>
+            ))}
+          </select>
+          <select
+            aria-label="Language"
+            onChange={(event) =>
+              setFilter({ ...filter, language: LANGUAGES.find((tag) => tag === event.target.value) })
+            }
+          >
+            <option value="">All languages</option>
+            {LANGUAGES.map((tag) => (
+              <option key={tag} value={tag}>
+                {languageNames.of(tag)}
+              </option>
+            ))}
+          </select>
+        </div>
+        <PagedItems
+          query={query}
+          emptyText="No threads"
+          renderItem={(thread) => (
+            <button
+              key={thread.id}
+              className="list-row"
+              aria-current={thread.id === selectedThread?.id}
+              onClick={() => setSelectedThread(thread)}
+            >
+              <strong>{thread.displayName}</strong>
+              <small>{`${thread.language} · ${formatAge(thread.statusChangedAt, query.dataUpdatedAt)}`}</small>
+              <span>{thread.lastMessageText}</span>
+            </button>
+          )}
+        />
+      </section>
+      {selectedThread ? (
+        <Conversation
+          key={selectedThread.id}
+          threadId={selectedThread.id}
+          title={`${selectedThread.displayName} · ${languageNames.of(selectedThread.language)}`}
+        />
+      ) : (
+        <p className="placeholder">Select a thread, or press Alt+↓.</p>
+      )}
+    </main>
+  );
+}

@@ -1,0 +1,129 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+import { expect } from '@playwright/test';
+import { createImage } from '../harness/images';
+import { test as baseTest } from './fixtures';
+
+const MARKUP = '<img src=x onerror=alert(1)>';
+
+function runRoleCommand(server, action, { email }) {
+  return promisify(execFile)(process.execPath, ['dist/agent-role.mjs', action, email], {
+    env: { ...process.env, DATABASE_URL: server.databaseUrl },
+  });
+}
+
+const test = baseTest.extend({
+  agent: async ({ server }, use) => {
+    await server.runSql('delete from photos; delete from moderation_cases; delete from support_threads');
+    await use(await server.createMember({ role: 'agent' }));
+  },
+  agentConsole: async ({ openDevice, server }, use) => {
+    const agentConsole = await openDevice({ viewport: { width: 1280, height: 800 }, isMobile: false });
+    await agentConsole.page.goto(`${server.url}/console/`);
+    await use(agentConsole);
+  },
+});
+
+test('acceptance 12: a support thread goes from open to answered', async ({ app, member, agent, agentConsole }) => {
+  await app.signIn(member);
+  await app.pressButton('Support');
+  await expect(app.getText('Ask our coaches anything')).toBeVisible();
+  await app.pickFile('Attach a screenshot', await createImage().png().toBuffer());
+  await expect(app.getByRole('img', 'Selected photo')).toBeVisible();
+  await app.getField('Message').fill('How deep should I squat?');
+  await app.pressButton('Send');
+  await expect(app.getByRole('status')).toHaveText('Open');
+
+  await agentConsole.submitCredentials(agent);
+  await expect(agentConsole.getText('How deep should I squat?')).toBeVisible();
+  await agentConsole.page.keyboard.press('Alt+ArrowDown');
+  await expect(agentConsole.getByRole('img', 'Screenshot')).toHaveJSProperty('naturalWidth', 40);
+  await agentConsole.page.keyboard.type('To parallel.');
+  await agentConsole.page.keyboard.press('Control+Enter');
+
+  await expect(app.getByRole('status')).toHaveText('Answered');
+  await expect(app.getText('To parallel.')).toBeVisible();
+});
+
+for (const [decision, buttonNames, expectedCount] of [
+  ['Restore', ['Restore'], 1],
+  ['Remove', ['Remove', 'Confirm'], 0],
+]) {
+  test(`acceptance 11: a third report hides a photo, and an agent chooses ${decision}`, async ({
+    app,
+    member,
+    server,
+    agent,
+    agentConsole,
+  }) => {
+    const [author, ...reporters] = await server.createMembers(3);
+    const { id } = await author.postPhoto({ caption: 'Reported' });
+    await author.postPhoto({ caption: 'Harmless' });
+    for (const reporter of reporters) await reporter.reportItem('photo', id);
+    async function expectCountInFeed(count) {
+      await app.openPath('community');
+      await expect(app.getText('Harmless')).toBeVisible();
+      await expect(app.getText('Reported')).toHaveCount(count);
+    }
+
+    await expectCountInFeed(1);
+    await app.signIn(member, `photo/${id}`);
+    await app.pressButton('More');
+    await app.pressDialogButton('Report');
+    await app.pressDialogButton('Nudity');
+    await expect(app.getText(/^Thanks/)).toBeVisible();
+    await expectCountInFeed(0);
+
+    await agentConsole.submitCredentials(agent);
+    await agentConsole.pressButton('Reports');
+    await expect(agentConsole.getByRole('article')).toContainText('spam × 2nudity × 1');
+    for (const name of buttonNames) await agentConsole.pressButton(name);
+    await expect(agentConsole.getText('No open reports')).toBeVisible();
+    await expectCountInFeed(expectedCount);
+  });
+}
+
+test('an unsent support message survives a restart', async ({ app, member }) => {
+  await app.signIn(member, 'support');
+  await app.getField('Message').fill('Unsent question');
+  await app.setOffline(true);
+  await app.pressButton('Send');
+  await expect(app.getByRole('alert')).toContainText("You're offline");
+  await app.setOffline(false);
+  await app.page.reload();
+  await expect(app.getField('Message')).toHaveValue('Unsent question');
+});
+
+test('a reply shows a badge', async ({ app, member, agent }) => {
+  await agent.replyToMember(member, await member.askSupport());
+  await app.signIn(member);
+  await expect(app.getByRole('tab', 'New reply Profile')).toBeVisible();
+});
+
+test('an agent is warned when another has answered meanwhile', async ({ member, agent, agentConsole }) => {
+  const messageId = await member.askSupport();
+  await agentConsole.submitCredentials(agent);
+  await agentConsole.pressButton(/^Test member/);
+  await agentConsole.getField('Reply').fill('Second answer');
+  await agent.replyToMember(member, messageId);
+  await agentConsole.page.keyboard.press('Control+Enter');
+  await expect(agentConsole.getByRole('alert')).toContainText('Another agent has answered');
+  expect((await member.callApi('getSupportConversation')).messages).toHaveLength(2);
+});
+
+test('markup in a name, message or caption stays text', async ({ server, agent, agentConsole }) => {
+  const member = await server.createMember({ displayName: MARKUP });
+  await member.askSupport(MARKUP);
+  await agent.reportItem('photo', (await member.postPhoto({ caption: MARKUP })).id);
+  await agentConsole.submitCredentials(agent);
+  await expect(agentConsole.getText(MARKUP)).toHaveCount(2);
+  await agentConsole.pressButton('Reports');
+  await expect(agentConsole.getByRole('article').getByText(MARKUP)).toHaveCount(3);
+});
+
+test('the server command grants and revokes the agent role', async ({ server, member }) => {
+  await runRoleCommand(server, 'grant', member);
+  expect((await member.sendRequest('GET', '/agent/threads')).status).toBe(200);
+  await runRoleCommand(server, 'revoke', member);
+  expect((await member.sendRequest('GET', '/agent/threads')).status).toBe(403);
+});
