@@ -10,12 +10,14 @@ import {
   keepWithin,
   placeLandmark,
   STANDING,
+  type Gear,
   type Motion,
   type Pose,
   type PoseChanges,
 } from '../src/authoring';
 import { createSignature, findDuplicates } from '../src/checks/duplicates';
 import { FAMILY_RULES, type Family } from '../src/checks/family-rules';
+import { createNordicBench } from '../src/gear/nordic-bench';
 import { animateMotion } from '../src/motion/animate';
 import { loadMotion } from '../src/motion/load-motions';
 import { createStillMotion, findViolations } from './fixtures/violations';
@@ -110,6 +112,24 @@ describe('a fault in a scene', () => {
   test('a ball between distant hands fails "floating load"', () => {
     const pose = derivePose(STANDING, { arms: { flexion: 90, abduction: 20 } });
     expect(listFailedChecks(createStillMotion(pose, { gear: [createMedicineBall()] }))).toContain('floating load');
+  });
+
+  test('a Nordic curl under a roller that is not an anchor fails "balance in motion"', async () => {
+    const benchWithoutAnchor: Gear = (setup) => ({
+      fixedParts: createNordicBench()(setup).fixedParts?.map((part) => ({ ...part, isAnchor: false })),
+    });
+    const motion = { ...(await loadMotion('nordic-curl')), gear: [benchWithoutAnchor] };
+    expect(listFailedChecks(motion)).toContain('balance in motion');
+  });
+
+  test('a sideways lean with anchored ankles fails "balance at rest"', async () => {
+    const { timeline, gear } = await loadMotion('nordic-curl');
+    const pose = derivePose(timeline.start, {
+      pelvis: { roll: 45 },
+      spine: { sideBend: 40 },
+      leftLeg: { abduction: -25 },
+    });
+    expect(listFailedChecks(createStillMotion(pose, { gear }))).toContain('balance at rest');
   });
 
   test('a muscle that faces away from both cameras fails "muscle visibility"', () => {

@@ -16,6 +16,8 @@ const MAX_SLIDE = 0.025;
 const LIFT_OFF_SLOPE = 0.03;
 /** How far the centre of mass may be outside the base of support. */
 const MAX_OVERHANG = { resting: 0.02, leaningOnCable: 0.14, moving: 0.22, ballistic: 0.4 };
+/** An anchor prevents tipping over an edge of the supports that is at least this far from it. */
+const MIN_ANCHOR_LEVER = 0.25;
 
 const SLIDING_PARTS: PartName[] = ['foot', 'knee', 'hand', 'elbow'];
 const COMPASS_DIRECTIONS = Array.from({ length: 24 }, (_, index) =>
@@ -124,15 +126,14 @@ function measureOverhang({ frame, spheres, proximities }: Snapshot): number {
       .filter(({ sphere, gap }) => sphere.part === 'hand' && gap < MAX_CONTACT_GAP && sphere.center.y < 0.32)
       .map(({ sphere }) => sphere),
   );
+  const anchors = bearingGear.filter(({ part, sphere }) => part.isAnchor && part.position.y > sphere.center.y);
   return Math.max(
-    ...COMPASS_DIRECTIONS.map(
-      (direction) =>
-        centerOfMass.dot(direction) -
-        supports.reduce(
-          (extent, { center, radius }) => Math.max(extent, center.dot(direction) + 0.7 * radius),
-          -Infinity,
-        ),
-    ),
+    ...COMPASS_DIRECTIONS.flatMap((direction) => {
+      const supportExtent = Math.max(...supports.map(({ center, radius }) => center.dot(direction) + 0.7 * radius));
+      // Tipping over this edge of the supports would lift the anchored limb.
+      const isAnchored = anchors.some(({ part }) => supportExtent - part.position.dot(direction) > MIN_ANCHOR_LEVER);
+      return isAnchored ? [] : centerOfMass.dot(direction) - supportExtent;
+    }),
   );
 }
 

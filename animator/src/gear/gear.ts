@@ -21,6 +21,8 @@ export interface Part extends Transform {
   isHandle?: boolean;
   /** Kilograms that the figure carries and must balance. */
   mass?: number;
+  /** Holds down the limb beneath it, so that the body can lean beyond its supports. */
+  isAnchor?: boolean;
   isFixed?: boolean;
 }
 
