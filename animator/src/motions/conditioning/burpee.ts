@@ -4,6 +4,7 @@ import {
   defineMotion,
   derivePose,
   HIGH_PLANK,
+  keepWithin,
   PALMS_DOWN,
   placeLandmark,
   reachRange,
@@ -16,23 +17,23 @@ import { QUARTER_SQUAT, TAKEOFF } from './shared/jumping';
 const standing = derivePose(STANDING, { legs: { target: [0.2, 0, 0.075], toeOut: 14 } });
 
 const reaching = derivePose(standing, {
-  pelvis: { y: 0.7, z: -0.2, pitch: 52 },
-  spine: { flexion: 14 },
+  pelvis: { y: 0.7, z: -0.2, pitch: 56 },
+  spine: { flexion: 4 },
   neck: { flexion: -14 },
   arms: { flexion: 84, abduction: 8, rotation: -20, elbow: 16, supination: -60, wrist: -25, hand: 'flat' },
 });
 
 const crouched = derivePose(standing, {
-  pelvis: { y: 0.58, z: -0.18, pitch: 70 },
-  spine: { flexion: 34 },
+  pelvis: { y: 0.62, z: -0.143, pitch: 70 },
+  spine: { flexion: 24 },
   neck: { flexion: -25 },
-  arms: { ...PALMS_DOWN, target: [0.25, 0, 0.42], retraction: -14, elbowDirection: [0.6, -0.8, -0.6] },
+  arms: { ...PALMS_DOWN, target: [0.25, 0, 0.42], retraction: -20, elbowDirection: [0.6, -0.8, -0.6] },
   goals: { 'pelvis.pitch': straightenElbows() },
 });
 
 const feetInAir = derivePose(crouched, {
   pelvis: { y: 0.74, z: -0.08, pitch: 100 },
-  spine: { flexion: 14 },
+  spine: { flexion: 8 },
   legs: { target: [0.16, 0.2, -0.42], toeOut: 5, heelRaise: 70 },
   goals: { 'pelvis.pitch': straightenElbows() },
 });
@@ -77,6 +78,7 @@ export default defineMotion({
   contacts: [],
   isBallistic: true,
   rules: [
+    keepWithin('spineFlexion', [-16, 25]),
     reachRange('elbowFlexion', [100, 150]),
     reachRange('trunkLean', [85, 95]),
     reachRange('armElevation', [155, 180]),

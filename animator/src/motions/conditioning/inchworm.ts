@@ -38,17 +38,17 @@ const standing = createPose(leanLegs(2, 5, 0), {
 });
 
 const halfFolded = derivePose(standing, leanLegs(-7, 24, 0), {
-  pelvis: { pitch: 52 },
-  spine: { flexion: 28 },
+  pelvis: { pitch: 62 },
+  spine: { flexion: 12 },
   neck: { flexion: 18 },
   arms: { flexion: 14, abduction: 5, supination: -60, wrist: -20 },
 });
 
-const folded = derivePose(standing, leanLegs(-5, 46, 0), {
+const folded = derivePose(standing, leanLegs(-3, 44, 0), {
   pelvis: { pitch: 108 },
-  spine: { flexion: 36 },
+  spine: { flexion: 24 },
   neck: { flexion: -8 },
-  arms: { ...PALMS_DOWN, target: [0.21, 0, 0.22], retraction: -8, elbowDirection: [0.6, -1, 0.2] },
+  arms: { ...PALMS_DOWN, target: [0.21, 0, 0.22], retraction: -14, elbowDirection: [0.6, -1, 0.2] },
   goals: { 'pelvis.pitch': bendElbows(21) },
 });
 
@@ -56,12 +56,12 @@ const folded = derivePose(standing, leanLegs(-5, 46, 0), {
 const walking = derivePose(folded, { goals: { 'pelvis.pitch': bendElbows(27) } });
 
 const handSteps = [
-  derivePose(walking, placeHands(0.42, 0.22), leanLegs(8, 30, 0), { spine: { flexion: 32 } }),
-  derivePose(walking, placeHands(0.42, 0.62), leanLegs(22, 14, 6), { spine: { flexion: 24 } }),
-  derivePose(walking, placeHands(0.81, 0.62), leanLegs(32, 8, 13), { spine: { flexion: 16 } }),
-  derivePose(walking, placeHands(0.81, 0.98), leanLegs(41, 5, 22), { spine: { flexion: 10 } }),
-  derivePose(walking, placeHands(1.16, 0.98), leanLegs(50, 4, 35), { spine: { flexion: 6 } }),
-  derivePose(walking, placeHands(1.16, 1.33), leanLegs(62, 3, 52), { spine: { flexion: 3 } }),
+  derivePose(walking, placeHands(0.42, 0.22), leanLegs(8, 30, 0), { spine: { flexion: 19 } }),
+  derivePose(walking, placeHands(0.42, 0.62), leanLegs(22, 14, 6), { spine: { flexion: 12 } }),
+  derivePose(walking, placeHands(0.81, 0.62), leanLegs(32, 8, 13), { spine: { flexion: 7 } }),
+  derivePose(walking, placeHands(0.81, 0.98), leanLegs(41, 5, 22), { spine: { flexion: 4 } }),
+  derivePose(walking, placeHands(1.16, 0.98), leanLegs(50, 4, 35), { spine: { flexion: 2 } }),
+  derivePose(walking, placeHands(1.16, 1.33), leanLegs(62, 3, 52), { spine: { flexion: 1 } }),
 ];
 
 const lastStep = derivePose(folded, placeHands(1.33, 1.33), leanLegs(72, 2, 68), { spine: { flexion: 0 } });
@@ -88,6 +88,10 @@ export default defineMotion({
     { azimuth: 95, elevation: 4 },
   ],
   contacts: ['foot'],
-  rules: [reachRange('hipFlexion', [110, 140]), keepWithin('kneeFlexion', [0, 50])],
+  rules: [
+    reachRange('hipFlexion', [110, 140]),
+    keepWithin('kneeFlexion', [0, 50]),
+    keepWithin('spineFlexion', [-16, 25]),
+  ],
   thumbnail: { pose: 'middle', cameraIndex: 1 },
 });

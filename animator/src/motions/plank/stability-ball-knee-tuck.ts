@@ -3,19 +3,19 @@ import { createRollingBall, PLANK_WITH_LEGS_ON_BALL } from './shared/rolling-bal
 import { REACHES_STRAIGHT_BODY, SHOULDERS_OVER_WRISTS } from './shared/rules';
 
 const tucked = derivePose(PLANK_WITH_LEGS_ON_BALL, {
-  pelvis: { y: 0.78, pitch: 107 },
+  pelvis: { y: 0.78, pitch: 102 },
   spine: { flexion: 11 },
   neck: { flexion: -14 },
-  legs: { flexion: 12, knee: 135, ankle: -35 },
-  goals: { 'pelvis.y': straightenElbows(), 'legs.flexion': placeLandmark('ankle', 'y', 0.575) },
+  legs: { flexion: 12, knee: 141, ankle: -45 },
+  goals: { 'pelvis.y': straightenElbows(), 'legs.flexion': placeLandmark('ankle', 'y', 0.545) },
 });
 
 // The hips rise early, so that the knees clear the front of the ball.
 const halfway = derivePose(tucked, {
-  pelvis: { pitch: 106 },
+  pelvis: { pitch: 103 },
   spine: { flexion: 6 },
   legs: { flexion: -40, knee: 76, ankle: -42 },
-  goals: { 'legs.flexion': placeLandmark('ankle', 'y', 0.65) },
+  goals: { 'legs.flexion': placeLandmark('ankle', 'y', 0.66) },
 });
 
 export default defineMotion({
@@ -24,7 +24,7 @@ export default defineMotion({
     via: [halfway],
     concentricSeconds: 1.15,
   }),
-  gear: [createRollingBall('ankle', 0.135)],
+  gear: [createRollingBall('ankle', 0.12)],
   primaryMuscles: ['obliques', 'abs'],
   secondaryMuscles: ['frontDelts', 'hipFlexors', 'quads'],
   cameras: [

@@ -3,13 +3,13 @@ import { HAND_SPACING } from '../press/shared/measures';
 import { createPushUpRep, PUSH_UP, PUSH_UP_TOP, STRAIGHT_HIPS } from './shared/push-up-form';
 
 const top = derivePose(PUSH_UP_TOP, {
-  arms: { target: [0.094, 0, 0.365], palm: 'down', fingers: [-0.45, 0, 1], elbowDirection: [0.32, -1, -0.5] },
+  arms: { target: [0.09, 0, 0.32], palm: 'down', fingers: [-0.29, 0, 1], elbowDirection: [0.36, -1, -0.5] },
   legs: { abduction: 2 },
 });
 
 export default defineMotion({
   ...PUSH_UP,
-  timeline: createPushUpRep(top, restPart('chest', 0.11)),
+  timeline: createPushUpRep(top, restPart('chest', 0.12)),
   primaryMuscles: ['triceps'],
   secondaryMuscles: ['chest', 'frontDelts', 'abs'],
   cameras: [

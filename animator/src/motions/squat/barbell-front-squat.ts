@@ -1,6 +1,6 @@
 import { createBarbell, defineMotion, derivePose, keepWithin } from '../../authoring';
 import { createSquatRack } from '../../gear/squat-rack';
-import { BARBELL_ON_SHOULDERS } from './shared/arm-poses';
+import { HIGH_ELBOW_RACK } from './shared/arm-poses';
 import {
   BARBELL_CAMERAS,
   createFrontLoadedBottom,
@@ -15,15 +15,17 @@ const top = derivePose(SQUAT_STANCE, {
   neck: { flexion: -4 },
   // An open hand is placed by its palm, so this target puts the fingers under the bar.
   arms: {
-    ...BARBELL_ON_SHOULDERS,
-    target: [0.28, 0, 0.033],
-    fingers: [0, -0.3, -1],
+    ...HIGH_ELBOW_RACK,
+    target: [0.29, 0.022, 0.024],
     hand: 'relaxed',
-    elbowDirection: [0.1, 0, 1],
   },
 });
 
-const bottom = derivePose(createFrontLoadedBottom(top), { arms: { elbowDirection: [0.1, 0.08, 1] } });
+const bottom = derivePose(createFrontLoadedBottom(top), {
+  spine: { flexion: -10 },
+  neck: { flexion: -6 },
+  arms: { elbowDirection: [0, 0.11, 1] },
+});
 
 export default defineMotion({
   ...SQUAT_DEFAULTS,

@@ -9,7 +9,7 @@ import {
   type PoseChanges,
   STANDING,
 } from '../../../authoring';
-import { BARBELL_ON_SHOULDERS } from '../../squat/shared/arm-poses';
+import { BARBELL_ON_SHOULDERS, HIGH_ELBOW_RACK } from '../../squat/shared/arm-poses';
 import { BARBELL_LOCKOUT, GRIP_HALF_WIDTH } from './barbell-pull';
 import { createFullExtension } from './explosive-lift';
 import { createPullPosition } from './pull';
@@ -49,7 +49,7 @@ const elbowsLowered = derivePose(
 );
 
 const racked = derivePose(elbowsLowered, {
-  arms: { thumb: 'inward', fingers: [0, -0.55, -1], elbowDirection: [0.2, -0.1, 1] },
+  arms: { ...HIGH_ELBOW_RACK, target: [GRIP_HALF_WIDTH, 0, 0] },
 });
 
 const unracking = derivePose(CLEAN_LOCKOUT, {
@@ -66,25 +66,29 @@ interface CleanOptions {
 
 /** The pull, the catch, the stand, and the return of the bar to mid-thigh. */
 export function createCleanPhases({ firstPull, pullSeconds, catchKneeFlexion }: CleanOptions): Phase[] {
+  const receiving = derivePose(elbowsLowered, {
+    pelvis: { y: 0.8, pitch: 9 },
+    goals: { 'pelvis.y': bendKnees(35 + catchKneeFlexion / 3) },
+  });
   const caught = derivePose(racked, {
-    pelvis: { y: 0.7, pitch: catchKneeFlexion / 4.5 },
-    spine: { flexion: -8 },
-    arms: { elbowDirection: [0.2, 0.07, 1] },
+    pelvis: { y: 0.7, pitch: catchKneeFlexion / 4.2 },
+    spine: { flexion: -14 },
+    arms: { elbowDirection: [0, 0, 1] },
     goals: { 'pelvis.y': bendKnees(catchKneeFlexion) },
   });
-  const catchSeconds = 0.5 + catchKneeFlexion / 450;
+  const catchSeconds = 0.66 + catchKneeFlexion / 450;
   return [
     { to: extension, via: [...firstPull, barAtThighs], seconds: pullSeconds, easing: 'accelerate' },
     {
       to: caught,
-      via: [highPull, turnover],
+      via: [highPull, turnover, receiving],
       seconds: catchSeconds,
       pauseSeconds: 0.15,
       easing: 'decelerate',
       isPeak: true,
     },
     { to: racked, seconds: catchSeconds + 0.15, pauseSeconds: 0.25, breath: 'exhale' },
-    { to: elbowsLowered, seconds: 0.2 },
+    { to: elbowsLowered, seconds: 0.3 },
     { to: unracking, seconds: 0.45, easing: 'accelerate' },
     { to: barAtThighs, via: [CLEAN_LOCKOUT], seconds: 0.75, pauseSeconds: 0.1, easing: 'decelerate' },
   ];

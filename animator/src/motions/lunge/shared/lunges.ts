@@ -12,11 +12,14 @@ import {
   type MotionDefinition,
   type Pose,
   type Timeline,
+  type Triple,
 } from '../../../authoring';
 
 const STRIDE = 0.9;
+/** A forward step is shorter than `STRIDE`, so that the heel lands before the hips have dropped. */
+const FRONT_FOOT: Triple = [0.135, 0, 0.005];
 
-export const BACK_KNEE_NEAR_FLOOR = reachRange('kneeHeight', [0.06, 0.14]);
+const BACK_KNEE_NEAR_FLOOR = reachRange('kneeHeight', [0.06, 0.14]);
 
 export const ONE_LEG_STRAIGHT = keepWithin(
   { name: 'straighterKneeFlexion', unit: '°', evaluate: ({ legs }) => Math.min(legs.left.flexion, legs.right.flexion) },
@@ -78,12 +81,25 @@ export function createReverseLunge(arms: ArmChanges): Timeline {
 }
 
 export function createForwardLunge(arms: ArmChanges): Timeline {
-  const standing = derivePose(STANDING, { arms, legs: { target: [0.135, 0, 0.075 - STRIDE], toeOut: 0 } });
-  const heelStrike = derivePose(createLungeStance(arms), {
-    pelvis: { z: -0.595, pitch: 1 },
-    leftLeg: { heelRaise: -16 },
-    rightLeg: { heelRaise: 30 },
-    goals: { 'pelvis.y': bendKnees(10, 'left') },
+  const standing = derivePose(STANDING, {
+    arms,
+    legs: { target: [0.135, 0, 0.075 - STRIDE], toeOut: 0 },
+    goals: { 'pelvis.y': bendKnees(9) },
   });
-  return createAlternatingLunge(standing, heelStrike, derivePose(createLungeBottom(arms), { pelvis: { pitch: 4 } }));
+  const heelStrike = derivePose(createLungeStance(arms), {
+    pelvis: { z: -0.572, pitch: 5 },
+    leftLeg: { target: FRONT_FOOT, heelRaise: -16 },
+    rightLeg: { heelRaise: 26 },
+    goals: { 'pelvis.y': bendKnees(29, 'left') },
+  });
+  const bottom = derivePose(createLungeBottom(arms), {
+    pelvis: { z: -0.41, pitch: 6 },
+    leftLeg: { target: FRONT_FOOT },
+  });
+  return alternateSides(
+    createSequence(standing, [
+      { to: bottom, via: [heelStrike], seconds: 1.6, pauseSeconds: 0.1, breath: 'inhale' },
+      { to: standing, via: [heelStrike], seconds: 1.6, pauseSeconds: 0.13, breath: 'exhale' },
+    ]),
+  );
 }

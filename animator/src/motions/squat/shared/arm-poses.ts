@@ -53,3 +53,12 @@ export const BARBELL_ON_SHOULDERS = {
   elbowDirection: [0, -0.35, 1],
   retraction: -16,
 } satisfies ArmChanges;
+
+/** The shoulders reach forward and the wrists extend, which lifts the elbows to shoulder height. */
+export const HIGH_ELBOW_RACK = {
+  ...BARBELL_ON_SHOULDERS,
+  thumb: [-1, 0.25, 0.2],
+  fingers: [0, -1.5, -1],
+  elbowDirection: [0, -0.2, 1],
+  retraction: -26,
+} satisfies ArmChanges;
