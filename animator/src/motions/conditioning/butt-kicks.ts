@@ -9,7 +9,7 @@ export default defineMotion({
     pitch: 7,
   }),
   primaryMuscles: ['hamstrings'],
-  secondaryMuscles: ['calves', 'quads', 'glutes'],
+  secondaryMuscles: ['calves', 'quads'],
   cameras: [
     { azimuth: -100, elevation: 5 },
     { azimuth: 140, elevation: 8 },

@@ -33,7 +33,7 @@ export default defineMotion({
   timeline: createCarry(squatting, standing),
   gear: [createDumbbells(), createWalkingLane()],
   primaryMuscles: ['forearms', 'traps'],
-  secondaryMuscles: ['abs', 'obliques', 'sideDelts', 'glutes'],
+  secondaryMuscles: ['abs', 'obliques', 'sideDelts'],
   cameras: [
     { azimuth: 42, elevation: 10 },
     { azimuth: 112, elevation: 10 },

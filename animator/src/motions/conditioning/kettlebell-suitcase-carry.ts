@@ -27,7 +27,7 @@ export default defineMotion({
   timeline: createCarry(squatting, standing, 'left'),
   gear: [createKettlebells('right'), createWalkingLane()],
   primaryMuscles: ['obliques', 'abs'],
-  secondaryMuscles: ['rightForearms', 'traps', 'rightSideDelts', 'lowerBack', 'glutes'],
+  secondaryMuscles: ['rightForearms', 'traps', 'rightSideDelts', 'lowerBack'],
   cameras: [
     { azimuth: 14, elevation: 10 },
     { azimuth: -58, elevation: 10 },

@@ -35,7 +35,7 @@ export default defineMotion({
   timeline: createRep(upright, folded, { firstPhase: 'eccentric', concentricSeconds: 1.4 }),
   gear: [createKettlebells('right')],
   primaryMuscles: ['obliques'],
-  secondaryMuscles: ['abs', 'rightSideDelts', 'rightFrontDelts', 'hamstrings', 'glutes'],
+  secondaryMuscles: ['abs', 'rightSideDelts', 'rightFrontDelts', 'hamstrings'],
   cameras: [
     { azimuth: -8, elevation: 8 },
     { azimuth: -62, elevation: 10 },

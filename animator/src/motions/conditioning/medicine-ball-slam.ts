@@ -103,7 +103,7 @@ export default defineMotion({
   ]),
   gear: [createMovingGear(buildBall)],
   primaryMuscles: ['abs', 'lats'],
-  secondaryMuscles: ['frontDelts', 'glutes', 'quads'],
+  secondaryMuscles: ['frontDelts', 'quads'],
   cameras: [
     { azimuth: 30, elevation: 8 },
     { azimuth: 96, elevation: 6 },

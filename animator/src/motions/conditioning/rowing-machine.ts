@@ -66,8 +66,8 @@ export default defineMotion({
     { to: catchPose, via: [bodySwing, legDrive], seconds: 2.2, breath: 'inhale' },
   ]),
   gear: [createRowingErgometer()],
-  primaryMuscles: ['quads', 'lats', 'midBack'],
-  secondaryMuscles: ['glutes', 'hamstrings', 'biceps'],
+  primaryMuscles: ['quads', 'lats', 'midBack', 'glutes'],
+  secondaryMuscles: ['hamstrings', 'biceps'],
   cameras: [
     { azimuth: 138, elevation: 18 },
     { azimuth: 84, elevation: 8 },

@@ -45,7 +45,7 @@ export default defineMotion({
   timeline: createCrankCycle(createPedalingPose, 1),
   gear: [createUprightBike()],
   primaryMuscles: ['quads'],
-  secondaryMuscles: ['glutes', 'hamstrings', 'calves'],
+  secondaryMuscles: ['hamstrings', 'calves'],
   cameras: [
     { azimuth: -42, elevation: 12 },
     { azimuth: 86, elevation: 6 },

@@ -41,8 +41,7 @@ const step = createSequence(touchdown, [
 export default defineMotion({
   timeline: repeatInOneBreath(alternateSides(step), 2),
   gear: [createTreadmill()],
-  primaryMuscles: ['quads', 'hamstrings', 'calves'],
-  secondaryMuscles: ['glutes'],
+  primaryMuscles: ['quads', 'hamstrings', 'calves', 'glutes'],
   cameras: [
     { azimuth: 78, elevation: 7 },
     { azimuth: -140, elevation: 12 },

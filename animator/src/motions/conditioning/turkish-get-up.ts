@@ -130,7 +130,7 @@ export default defineMotion({
   ]),
   gear: [createKettlebells('right')],
   primaryMuscles: ['abs', 'obliques', 'rightFrontDelts', 'rightSideDelts'],
-  secondaryMuscles: ['glutes', 'quads', 'triceps'],
+  secondaryMuscles: ['quads', 'triceps'],
   cameras: [
     { azimuth: 32, elevation: 16 },
     { azimuth: 88, elevation: 14 },

@@ -14,8 +14,8 @@ const bottom = createPullPosition(lockout, { grip: [0.25, 0.34, 0.07], hipZ: -0.
 export default defineMotion({
   timeline: createRep(bottom, lockout, { firstPhase: 'concentric', via: [midway], concentricSeconds: 1.1 }),
   gear: [createBand(['leftGrip', [0.19, 0.01, 0], [-0.19, 0.01, 0], 'rightGrip'])],
-  primaryMuscles: ['hamstrings'],
-  secondaryMuscles: ['glutes', 'lowerBack'],
+  primaryMuscles: ['hamstrings', 'glutes'],
+  secondaryMuscles: ['lowerBack'],
   cameras: [
     { azimuth: 50, elevation: 10 },
     { azimuth: 122, elevation: 8 },

@@ -9,8 +9,8 @@ const bottom = createPullPosition(top, { grip: [GRIP_HALF_WIDTH, 0.43, 0.025], h
 export default defineMotion({
   timeline: createRep(top, bottom, { firstPhase: 'eccentric', via: [barAtThighs], concentricSeconds: 1.2 }),
   gear: [createBarbell()],
-  primaryMuscles: ['hamstrings'],
-  secondaryMuscles: ['glutes', 'lowerBack'],
+  primaryMuscles: ['hamstrings', 'glutes'],
+  secondaryMuscles: ['lowerBack'],
   cameras: [
     { azimuth: 55, elevation: 8 },
     { azimuth: 125, elevation: 10 },

@@ -11,8 +11,8 @@ const bottom = createPullPosition(top, { grip: [0.18, 0.42, 0.075], hipZ: -0.26,
 export default defineMotion({
   timeline: createRep(top, bottom, { firstPhase: 'eccentric', via: [midway], concentricSeconds: 1.2 }),
   gear: [createDumbbells()],
-  primaryMuscles: ['hamstrings'],
-  secondaryMuscles: ['glutes', 'lowerBack'],
+  primaryMuscles: ['hamstrings', 'glutes'],
+  secondaryMuscles: ['lowerBack'],
   cameras: [
     { azimuth: 72, elevation: 6 },
     { azimuth: 132, elevation: 10 },

@@ -23,8 +23,8 @@ const bellOnFloor = createPullPosition(lockout, {
 export default defineMotion({
   timeline: createRep(bellOnFloor, lockout, { firstPhase: 'concentric', via: [midway], concentricSeconds: 1.2 }),
   gear: [HANGING_KETTLEBELL],
-  primaryMuscles: ['hamstrings'],
-  secondaryMuscles: ['glutes', 'lowerBack', 'quads'],
+  primaryMuscles: ['hamstrings', 'glutes'],
+  secondaryMuscles: ['lowerBack', 'quads'],
   cameras: [
     { azimuth: 36, elevation: 10 },
     { azimuth: 125, elevation: 6 },

@@ -20,8 +20,8 @@ const barAtThighs = createPullPosition(BARBELL_LOCKOUT, {
 export default defineMotion({
   timeline: createRep(barOnPins, BARBELL_LOCKOUT, { firstPhase: 'concentric', via: [barAtThighs] }),
   gear: [createBarbell('heavy'), createRack({ z: -0.22, pinHeight: BAR_HEIGHT - BAR_ABOVE_PINS })],
-  primaryMuscles: ['lowerBack', 'traps', 'midBack'],
-  secondaryMuscles: ['lats', 'glutes', 'hamstrings'],
+  primaryMuscles: ['lowerBack', 'traps', 'midBack', 'glutes'],
+  secondaryMuscles: ['lats', 'hamstrings'],
   cameras: [
     { azimuth: 42, elevation: 12 },
     { azimuth: 152, elevation: 18 },

@@ -20,8 +20,8 @@ const barOnFloor = createPullPosition(lockout, { grip: [halfWidth, floorHeight, 
 export default defineMotion({
   timeline: createRep(barOnFloor, lockout, { firstPhase: 'concentric', via: [midway], concentricSeconds: 1.2 }),
   gear: [createTrapBar()],
-  primaryMuscles: ['quads'],
-  secondaryMuscles: ['glutes', 'hamstrings', 'lowerBack', 'traps'],
+  primaryMuscles: ['quads', 'glutes'],
+  secondaryMuscles: ['hamstrings', 'lowerBack', 'traps'],
   cameras: [
     { azimuth: 25, elevation: 16 },
     { azimuth: -62, elevation: 22 },

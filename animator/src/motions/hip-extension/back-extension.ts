@@ -27,8 +27,8 @@ const bottom = derivePose(top, { pelvis: { pitch: 118 } });
 export default defineMotion({
   timeline: createRep(top, bottom, { firstPhase: 'eccentric', concentricSeconds: 1.15 }),
   gear: [createBackExtensionBench()],
-  primaryMuscles: ['lowerBack'],
-  secondaryMuscles: ['glutes', 'hamstrings'],
+  primaryMuscles: ['lowerBack', 'glutes'],
+  secondaryMuscles: ['hamstrings'],
   cameras: [
     { azimuth: 82, elevation: 10 },
     { azimuth: -128, elevation: 26 },

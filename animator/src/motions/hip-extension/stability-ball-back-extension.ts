@@ -24,8 +24,8 @@ const draped = derivePose(top, { pelvis: { pitch: 78 }, spine: { flexion: 24 }, 
 export default defineMotion({
   timeline: createRep(draped, top, { firstPhase: 'concentric', concentricSeconds: 1.1 }),
   gear: [createStabilityBall(), createWall({ z: -0.925 })],
-  primaryMuscles: ['lowerBack'],
-  secondaryMuscles: ['glutes', 'hamstrings'],
+  primaryMuscles: ['lowerBack', 'glutes'],
+  secondaryMuscles: ['hamstrings'],
   cameras: [
     { azimuth: 86, elevation: 12 },
     { azimuth: -78, elevation: 32 },

@@ -37,7 +37,7 @@ export default defineMotion({
   // The top of a rolling ball travels twice as far as its centre.
   gear: [createMovingGear((skeleton) => [buildBall((BALL_Z + getLandmark(skeleton, 'heel').z) / 2)])],
   primaryMuscles: ['hamstrings'],
-  secondaryMuscles: ['glutes', 'calves', 'abs'],
+  secondaryMuscles: ['calves', 'abs'],
   cameras: [
     { azimuth: 92, elevation: 5 },
     { azimuth: -64, elevation: 10 },

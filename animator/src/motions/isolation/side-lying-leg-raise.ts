@@ -29,7 +29,7 @@ export default defineMotion({
   timeline: createRep(lowered, raised, { firstPhase: 'concentric', concentricSeconds: 1.1 }),
   gear: [createMat()],
   primaryMuscles: ['leftAbductors'],
-  secondaryMuscles: ['leftGlutes', 'leftObliques'],
+  secondaryMuscles: ['leftObliques'],
   cameras: [
     { azimuth: 6, elevation: 20 },
     { azimuth: -155, elevation: 22 },

@@ -32,7 +32,7 @@ export default defineMotion({
   ]),
   gear: [createBarbell()],
   primaryMuscles: ['frontDelts', 'sideDelts'],
-  secondaryMuscles: ['triceps', 'quads', 'glutes', 'abs'],
+  secondaryMuscles: ['triceps', 'quads', 'abs'],
   cameras: [
     { azimuth: 30, elevation: 5 },
     { azimuth: -56, elevation: 5 },

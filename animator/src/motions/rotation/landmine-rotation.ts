@@ -73,7 +73,7 @@ export default defineMotion({
   timeline: createSequence(createArcPose(0), SIDES.flatMap(createSweep)),
   gear: [createLandmine(PIVOT, 'grip')],
   primaryMuscles: ['obliques'],
-  secondaryMuscles: ['abs', 'frontDelts', 'glutes'],
+  secondaryMuscles: ['abs', 'frontDelts'],
   cameras: [
     { azimuth: -18, elevation: 8 },
     { azimuth: 58, elevation: 10 },

@@ -31,7 +31,7 @@ export default defineMotion({
     ]),
   ),
   primaryMuscles: ['obliques', 'abs'],
-  secondaryMuscles: ['hipFlexors', 'quads', 'glutes'],
+  secondaryMuscles: ['hipFlexors', 'quads'],
   cameras: [
     { azimuth: 8, elevation: 6 },
     { azimuth: -55, elevation: 6 },

@@ -33,8 +33,8 @@ export default defineMotion({
     concentricSeconds: 1.2,
   }),
   gear: [createHackSquatMachine()],
-  primaryMuscles: ['quads'],
-  secondaryMuscles: ['glutes', 'hamstrings'],
+  primaryMuscles: ['quads', 'glutes'],
+  secondaryMuscles: ['hamstrings'],
   cameras: [
     { azimuth: -30, elevation: 16 },
     { azimuth: 78, elevation: 8 },

@@ -19,8 +19,8 @@ export default defineMotion({
     concentricSeconds: 1.1,
   }),
   gear: [createLegPressMachine()],
-  primaryMuscles: ['quads'],
-  secondaryMuscles: ['glutes', 'hamstrings'],
+  primaryMuscles: ['quads', 'glutes'],
+  secondaryMuscles: ['hamstrings'],
   cameras: [
     { azimuth: 138, elevation: 26 },
     { azimuth: 96, elevation: 8 },

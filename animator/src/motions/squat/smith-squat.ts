@@ -20,8 +20,8 @@ const bottom = derivePose(top, {
 export default defineMotion({
   timeline: createSquatRep(top, bottom),
   gear: [createSmithMachine()],
-  primaryMuscles: ['quads'],
-  secondaryMuscles: ['glutes', 'hamstrings'],
+  primaryMuscles: ['quads', 'glutes'],
+  secondaryMuscles: ['hamstrings'],
   cameras: [
     { azimuth: -18, elevation: 8 },
     { azimuth: 52, elevation: 8 },

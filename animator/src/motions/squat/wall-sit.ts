@@ -13,7 +13,6 @@ export default defineMotion({
   timeline: createHold(leaning, seated),
   gear: [createWall({ z: -0.605 })],
   primaryMuscles: ['quads'],
-  secondaryMuscles: ['glutes'],
   cameras: [
     { azimuth: 40, elevation: 12 },
     { azimuth: 86, elevation: 6 },

@@ -43,13 +43,12 @@ export default defineMotion({
   timeline: createSequence(backward, [...createSwingPhases(55, false), ...createSwingPhases(72, true)]),
   gear: [createWall({ x: WALL_X, yaw: 90 })],
   primaryMuscles: ['leftHamstrings'],
-  secondaryMuscles: ['leftGlutes', 'leftQuads', 'leftHipFlexors'],
+  secondaryMuscles: ['leftQuads', 'leftHipFlexors'],
   cameras: [
     { azimuth: 42, elevation: 6 },
     { azimuth: 112, elevation: 4 },
   ],
   contacts: ['rightFoot', 'rightHand'],
-  isBallistic: true,
   rules: [
     limitTravel('hipFlexion', [80, 120], 'left'),
     keepWithin('kneeFlexion', [0, 30]),

@@ -29,8 +29,8 @@ export function createGoodMorning(arms: ArmChanges, pitch: number, balanceOffset
 }
 
 export const GOOD_MORNING = {
-  primaryMuscles: ['hamstrings'],
-  secondaryMuscles: ['glutes', 'lowerBack'],
+  primaryMuscles: ['hamstrings', 'glutes'],
+  secondaryMuscles: ['lowerBack'],
   contacts: ['foot'],
   rules: [SOFT_KNEES_RULE, reachRange('trunkLean', [60, 85]), keepWithin('trunkLean', [0, 85])],
 } satisfies Partial<MotionDefinition>;

@@ -37,8 +37,8 @@ export function createSingleLegDeadlift(
   });
   return {
     timeline: createRep(top, bottom, { firstPhase: 'eccentric', concentricSeconds: 1.2 }),
-    primaryMuscles: ['leftHamstrings'],
-    secondaryMuscles: ['leftGlutes', 'lowerBack', 'abs'],
+    primaryMuscles: ['leftHamstrings', 'leftGlutes'],
+    secondaryMuscles: ['lowerBack', 'abs'],
     contacts: ['leftFoot'],
     rules: [
       keepWithin('hipFlexion', [-8, 10], 'right'),
