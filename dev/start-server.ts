@@ -10,7 +10,7 @@ import { STAND_IN_CLIENT_ID, startGoogleIssuer, type GoogleIssuer } from './stan
 import { formatInbox, startMailbox, type Mailbox } from './stand-ins/mailbox';
 
 export const DEV_TOKEN_SECRET = 'a-secret-for-development-and-tests-only';
-export const DEV_HOURLY_LIMITS = Object.fromEntries(
+const DEV_HOURLY_LIMITS = Object.fromEntries(
   Object.entries(HOURLY_LIMITS).map(([name, limit]) => [name, limit * 100]),
 ) as HourlyLimits;
 

@@ -1,6 +1,6 @@
 import 'fake-indexeddb/auto';
 import { randomUUID } from 'node:crypto';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, test, vi } from 'vitest';
 import { openSqliteConnection } from '../../test/harness/sqlite';
 import { openRecordStore } from '../src/data/record-store';

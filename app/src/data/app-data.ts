@@ -1,7 +1,7 @@
 import type { CallApi } from '@workout/core/api/client';
 import type { CatalogGuides, CatalogSummary } from '@workout/core/model/catalog';
 import type { ExerciseSummary } from '@workout/core/model/exercise';
-import { createContext, use, useEffect } from 'react';
+import { createContext, use, useEffect, useEffectEvent } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import type { Device } from '../device/device';
 import type { Storage } from '../device/storage';
@@ -60,7 +60,8 @@ export function useDevice(): Device {
 /** Calls `listener` when the app returns to the foreground or to a network. */
 export function useResumeListener(listener: () => void): void {
   const { subscribeToResume } = useDevice();
-  useEffect(() => subscribeToResume(listener), [subscribeToResume, listener]);
+  const handleResume = useEffectEvent(listener);
+  useEffect(() => subscribeToResume(() => handleResume()), [subscribeToResume]);
 }
 
 export function useAccount(): Account | null {

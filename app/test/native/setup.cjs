@@ -8,10 +8,14 @@ for (const name of ['PluralRules', 'Locale', 'RelativeTimeFormat', 'ListFormat',
 delete globalThis.crypto;
 delete Array.prototype.toSorted;
 
+// Without a layout, FlashList would mount every row.
+require('react-native').View.prototype.measureLayout = (_relativeView, reportLayout) => reportLayout(0, 0, 390, 400);
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 
 // jest-expo has no native side for these modules.
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: require('../../../test/harness/sqlite').openSqliteConnection }));
+jest.mock('@react-native-community/datetimepicker', () => require('react-native').View);
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(),

@@ -1,11 +1,11 @@
 import type { Language } from '../model/language';
-import de from './de.json';
-import en from './en.json';
-import es from './es.json';
-import fr from './fr.json';
-import it from './it.json';
-import ru from './ru.json';
-import zhHans from './zh-Hans.json';
+import de from './de.json' with { type: 'json' };
+import en from './en.json' with { type: 'json' };
+import es from './es.json' with { type: 'json' };
+import fr from './fr.json' with { type: 'json' };
+import it from './it.json' with { type: 'json' };
+import ru from './ru.json' with { type: 'json' };
+import zhHans from './zh-Hans.json' with { type: 'json' };
 
 export type MessageId = keyof typeof en;
 

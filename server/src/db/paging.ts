@@ -16,7 +16,7 @@ export function createCursorError(): ApiError {
   return new ApiError('invalid_input', 'Invalid input: cursor', { cursor: 'Expected the `next` of a previous page' });
 }
 
-export function encodeCursor({ time, id }: Position): string {
+function encodeCursor({ time, id }: Position): string {
   return `${time.getTime()}_${id}`;
 }
 

@@ -13,7 +13,7 @@ const ClaimsSchema = v.object({
   hd: v.optional(v.string()),
 });
 
-export interface GoogleIdentity {
+interface GoogleIdentity {
   subject: string;
   email: string;
   /** True only where Google hosts the mailbox. Any other address may have changed hands since Google verified it. */

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { useAccount, type Account } from '../../data/app-data';
+import type { Account } from '../../data/app-data';
 import type { AccountRecords, OutboxEntry } from '../../data/records';
 import type { TaskStatus } from '../../data/retrying-task';
 import { isTokenExpired, retryRejectedDocuments } from '../../data/sync';

@@ -1,5 +1,5 @@
 import type { ParsedRouteInput, RouteOutput } from '@workout/core/api/contract';
-import { and, asc, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, sql } from 'drizzle-orm';
 import { users } from '../../db/account-tables';
 import { supportMessages, supportThreads } from '../../db/agent-tables';
 import type { Database } from '../../db/database';
