@@ -1,14 +1,14 @@
 /** The features that each app feature may import. */
 const FEATURE_EDGES = {
   exercises: ['sign-in'],
-  workouts: ['sign-in', 'exercises'],
+  workouts: ['sign-in', 'exercises', 'drafts'],
   player: ['sign-in', 'exercises', 'workouts', 'sharing'],
   calendar: ['sign-in', 'exercises', 'workouts'],
   sharing: ['sign-in'],
-  community: ['sign-in', 'images'],
+  community: ['sign-in', 'images', 'drafts'],
   members: ['sign-in', 'images', 'community', 'sharing'],
-  support: ['sign-in', 'images'],
-  account: ['sign-in', 'images'],
+  support: ['sign-in', 'images', 'drafts'],
+  account: ['sign-in', 'images', 'drafts'],
   profile: ['sign-in', 'community', 'members'],
   shell: ['player', 'profile'],
 };

@@ -110,6 +110,12 @@ describe('timers', () => {
     ]);
   });
 
+  test('logging another set does not cancel a timed set', () => {
+    expect(logSet(startPlank(), { itemIndex: 1, setIndex: 1 }, { durationSec: 30 }, START).timer).toEqual(
+      startPlank().timer,
+    );
+  });
+
   test('stopping a timed set logs the elapsed seconds', () => {
     expect(stopTimedSet(startPlank(), afterSeconds(17)).items[1].sets[0].durationSec).toBe(12);
   });

@@ -48,3 +48,9 @@ test('a session in which the exercise was skipped is passed over', () => {
 test('each occurrence of an exercise in a workout has its own history', () => {
   expect(findPreviousSets([createSession('push', [createSet(20, 15)], PYRAMID)], 'push', 'bench', 1)).toEqual(PYRAMID);
 });
+
+test('a pyramid repeats after a change of unit', () => {
+  expect(getPrefill(createItem({ reps: 12, weight: { value: 132.5, unit: 'lb' } }), 1, PYRAMID)).toEqual(
+    createSet(70, 8),
+  );
+});

@@ -34,10 +34,10 @@ export const ROUTE_ACCESS = {
   requestPasswordReset: [ANYONE, () => ({ email: createEmail() })],
   resetPassword: [
     [400, 400, 400, 400, 400],
-    ({ owner }) => ({ email: owner.email, code: '000000', password: PASSWORD }),
+    ({ owner }) => ({ email: owner.email, code: '00000000', password: PASSWORD }),
   ],
   requestEmailConfirmation: [MEMBERS, selectNothing],
-  confirmEmail: [[401, 400, 400, 400, 400], () => ({ code: '000000' })],
+  confirmEmail: [[401, 400, 400, 400, 400], () => ({ code: '00000000' })],
   changePassword: [MEMBERS, () => ({ currentPassword: PASSWORD, password: PASSWORD })],
   signOut: [MEMBERS, selectNothing],
   getCurrentUser: [MEMBERS, selectNothing],

@@ -80,7 +80,7 @@ describe('a code', () => {
     const code = await server.readMailedCode(member.email);
     await Promise.allSettled(
       Array.from({ length: 5 }, () =>
-        member.callApi('confirmEmail', { code: code === '000000' ? '111111' : '000000' }),
+        member.callApi('confirmEmail', { code: code === '00000000' ? '11111111' : '00000000' }),
       ),
     );
     await expectError(member.callApi('confirmEmail', { code }), 'wrong_code');

@@ -110,3 +110,10 @@ describe('activity', () => {
     expect(await member.callApi('getUnread')).toMatchObject({ activityCount: 1 });
   });
 });
+
+test("a blocked member's comment on the blocker's photo is hidden from everyone", async () => {
+  const { id } = await member.postPhoto();
+  await other.postComment(id);
+  await member.callApi('blockMember', { id: other.id });
+  expect(await server.guest.listIds('listComments', { id })).toEqual([]);
+});

@@ -169,6 +169,8 @@ describe('the slur filter', () => {
     'Pasta e fagioli',
     'Cinturón negro',
     'En retard',
+    'Schinken',
+    'Soy Kike',
     'Weniger ist mehr',
     'Greetings from Nigeria and Niger',
   ])('accepts "%s"', (text) => {

@@ -144,3 +144,10 @@ test("two tabs keep each other's sets", async ({ app, member, context, wrapPage 
   await otherTab.pressButton('Finish workout');
   await expect(app.getText('50 kg × 10 55 kg × 10 60 kg × 10')).toBeVisible();
 });
+
+test('a double tap logs one set', async ({ app, member }) => {
+  await app.startWorkout(member, createWorkoutDocument());
+  await app.getByRole('button', 'Log set 1 of 3').dblclick({ delay: 40 });
+  await app.finishEarly();
+  await expect(app.getByRole('group', 'Sets: 1')).toBeVisible();
+});

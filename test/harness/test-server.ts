@@ -56,7 +56,7 @@ export async function startTestServer(overrides = {}) {
       await server.waitForJobs();
       return server.mailbox.mails.filter(({ recipient }) => recipient === email);
     },
-    readMailedCode: async (email) => /\d{6}/.exec((await server.listMails(email)).at(-1).text)[0],
+    readMailedCode: async (email) => /\d{8}/.exec((await server.listMails(email)).at(-1).text)[0],
 
     async start() {
       const { close, ...runningServer } = await startServer(options);

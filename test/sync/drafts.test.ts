@@ -2,7 +2,7 @@ import { MAX_UPLOAD_BYTES } from '@workout/core/model/image';
 import { bypass, http, HttpResponse } from 'msw';
 import { setupServer } from 'msw/node';
 import { afterAll, beforeEach, expect, test } from 'vitest';
-import { sendDraft, setDraftImage, setDraftText } from '../../app/src/data/drafts';
+import { discardPostDraft, sendDraft, setDraftImage, setDraftText } from '../../app/src/data/drafts';
 import { createImage } from '../harness/images';
 import { openSignedInDevice } from '../harness/test-device';
 import { startTestServer } from '../harness/test-server';
@@ -40,6 +40,20 @@ test.each([
   await device.restartApp();
   await sendPost();
   expect([await listCaptions(), device.records.draft]).toEqual([['Day one'], {}]);
+});
+
+test('a draft that is discarded during its upload is not published', async () => {
+  faults.use(http.post(`${server.url}/uploads`, () => discardPostDraft(device.account), { once: true }));
+  await sendPost();
+  expect([await listCaptions(), device.records.draft]).toEqual([[], {}]);
+});
+
+test('Retry does not republish a post that was deleted after its response was lost', async () => {
+  faults.use(http.put(`${server.url}/photos/:id`, loseResponse, { once: true }));
+  await expect(sendPost()).rejects.toThrow();
+  await member.callApi('deletePhoto', { id: device.records.draft.post.id });
+  await expect(sendPost()).rejects.toMatchObject({ code: 'not_found' });
+  expect([await listCaptions(), device.records.draft]).toEqual([[], {}]);
 });
 
 test('an image of 2 MB and one byte is refused, and the draft stays', async () => {

@@ -56,11 +56,16 @@ export function setDraftImage(account: Account, kind: DraftKind, image: Prepared
   });
 }
 
-export function deleteDraft(account: Account, kind: DraftKind): Promise<void> {
-  return account.store.runTransaction(async (transaction) => {
-    await transaction.delete('draft', kind);
-    await transaction.delete('draftImage', kind);
-  });
+async function deleteDraft(transaction: AccountTransaction, kind: DraftKind): Promise<void> {
+  await transaction.delete('draft', kind);
+  await transaction.delete('draftImage', kind);
+}
+
+export async function discardPostDraft(account: Account): Promise<void> {
+  const draft = account.store.state.getState().draft.post;
+  await account.store.runTransaction((transaction) => deleteDraft(transaction, 'post'));
+  // An attempt whose response was lost has published the post. Usually there is nothing to delete.
+  if (draft?.uploadKey) account.callApi('deletePhoto', { id: draft.id }).catch(() => undefined);
 }
 
 function submitDraft(
@@ -73,27 +78,44 @@ function submitDraft(
     : callApi('putSupportMessage', { id, text, attachmentKey: uploadKey });
 }
 
-/** Sends the draft and returns its id. After a failure the draft stays, and calling this again sends it once. */
+/**
+ * Sends the draft and returns its id. After a failure the draft stays, and calling this again sends it once.
+ * Returns undefined if the draft was discarded or replaced during its upload.
+ */
 export async function sendDraft(
   device: Device,
   account: Account,
   kind: DraftKind,
   onProgress?: ProgressListener,
-): Promise<string> {
-  let draft = await updateDraft(account, kind, {});
+): Promise<string | undefined> {
+  const { id, uploadKey: storedKey } = await updateDraft(account, kind, {});
   const image = account.store.state.getState().draftImage[kind];
-  if (image && !draft.uploadKey) {
-    draft = await updateDraft(account, kind, { uploadKey: await uploadImage(device, account, image, onProgress) });
+
+  function runIfUnchanged<Result>(
+    task: (transaction: AccountTransaction) => Promise<Result>,
+  ): Promise<Result | undefined> {
+    return account.store.runTransaction(async (transaction) =>
+      (await transaction.get('draft', kind))?.id === id ? task(transaction) : undefined,
+    );
   }
+
+  const uploadKey = storedKey ?? (image && (await uploadImage(device, account, image, onProgress)));
+  const draft = await runIfUnchanged((transaction) => mergeDraft(account, transaction, kind, { uploadKey }));
+  if (!draft) return undefined;
   try {
     await submitDraft(account, kind, draft);
   } catch (error) {
-    // The server deletes an upload that stays unattached for a day, so the next attempt starts afresh.
-    if (hasErrorCode(error, 'not_found')) await setDraftImage(account, kind, image);
+    if (!hasErrorCode(error, 'not_found')) throw error;
+    // Either the post was published and has been deleted since, or its upload expired and must be repeated.
+    await runIfUnchanged<unknown>((transaction) =>
+      error.fields?.id
+        ? deleteDraft(transaction, kind)
+        : mergeDraft(account, transaction, kind, { uploadKey: undefined }),
+    );
     throw error;
   }
-  await deleteDraft(account, kind);
-  return draft.id;
+  await runIfUnchanged((transaction) => deleteDraft(transaction, kind));
+  return id;
 }
 
 export function setDraftText(account: Account, kind: DraftKind, text: string): Promise<Draft> {
@@ -105,5 +127,5 @@ export function setDraftText(account: Account, kind: DraftKind, text: string): P
 export async function recoverPickedPhoto(data: BaseData): Promise<void> {
   const image = await data.device.photos.recoverPhoto?.();
   const account = data.account.getState();
-  if (image && account) await setDraftImage(account, 'post', image);
+  if (image && account && !account.store.state.getState().draftImage.post) await setDraftImage(account, 'post', image);
 }

@@ -131,8 +131,8 @@ export interface Device {
   /** Tells screen readers and font selection which language the app shows. */
   declareLanguage?: (language: Language) => void;
   photos: Photos;
-  /** Asks for permission and returns the geohash of the position, or null if it is denied. Coordinates stay inside. */
-  readLocationCell: () => Promise<string | null>;
+  /** Returns the geohash of the position, or null without permission. The app never receives coordinates. */
+  readLocationCell: (mayAsk: boolean) => Promise<string | null>;
   openAppSettings?: () => void;
   /** Resolves to false if the platform cannot show its share sheet now. Cancelling the sheet is not a failure. */
   openShareSheet: (message: string) => Promise<boolean>;

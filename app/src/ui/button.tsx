@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -7,6 +7,8 @@ import { Touchable } from './touchable';
 
 const CONTENT_COLORS = { primary: 'onStrong', secondary: 'text', link: 'accentText' } as const;
 type ButtonVariant = keyof typeof CONTENT_COLORS;
+
+const DOUBLE_TAP_MS = 400;
 
 interface ButtonProps {
   label: string;
@@ -30,12 +32,21 @@ export function Button({
   const styles = useStyles();
   const colors = useColors();
   const color = CONTENT_COLORS[variant];
+  const [isLocked, setIsLocked] = useState(false);
+
+  // The second half of a double tap would otherwise log a second set, or save a second plan.
+  function handlePress(): void {
+    setIsLocked(true);
+    setTimeout(() => setIsLocked(false), DOUBLE_TAP_MS);
+    onPress();
+  }
+
   return (
     <Touchable
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={onPress}
-      style={[styles.button, styles[variant], style]}
+      onPress={handlePress}
+      style={[styles.button, styles[variant], isLocked && styles.locked, style]}
     >
       {isBusy ? <ActivityIndicator color={colors[color]} /> : icon && <Icon name={icon} color={color} size={19} />}
       <Text variant="strong" color={color} style={styles.label}>
@@ -69,6 +80,7 @@ const useStyles = createThemedStyles((colors) => ({
   primary: { ...FILLED_BUTTON, backgroundColor: colors.accent },
   secondary: { ...FILLED_BUTTON, backgroundColor: colors.strongFill },
   link: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE },
+  locked: { pointerEvents: 'none' },
   label: { flexShrink: 1, textAlign: 'center' },
   iconButton: { width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -34,9 +34,9 @@ export function Composer({ label, text, lengthRange, isSending, leading, onChang
           label={label}
           placeholder={label}
           value={text}
-          readOnly={isSending}
+
           isInvalid={isTooLong}
-          onChangeText={onChange}
+          onChangeText={(newText) => isSending || onChange(newText)}
           style={[styles.input, isLong && styles.longInput]}
         />
         {isSending ? (

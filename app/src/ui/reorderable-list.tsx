@@ -7,7 +7,8 @@ import { GUTTER, layout, MIN_TARGET_SIZE } from './theme';
 import { Touchable } from './touchable';
 
 // In a browser, the list's own scroll gesture handler would capture the pointer and freeze the drag.
-const PLATFORM_PROPS = Platform.select({ web: { enabled: false } });
+// On a phone, without an activation distance, the drag gesture would capture scrolling and the back swipe.
+const PLATFORM_PROPS = Platform.select<object>({ web: { enabled: false }, default: { activationDistance: 20 } });
 
 /** Hidden from screen readers and the keyboard, which reorder with buttons. */
 export function DragHandle({ onDragStart }: { onDragStart: () => void }): ReactNode {

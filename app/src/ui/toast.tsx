@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { Card } from './card';
@@ -23,6 +23,8 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function showToast(message: string): void {
+  // On Android the keyboard would cover the toast.
+  Keyboard.dismiss();
   Toast.show({ text1: message });
   AccessibilityInfo.announceForAccessibility(message);
 }

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { runInThisContext } from 'node:vm';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { expect } from '@jest/globals';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
 import { router } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
@@ -26,6 +27,7 @@ export function openRoute(path) {
 /** Presses the last match, which is the one in a dialog if there are several. */
 export async function pressControl(name, role = 'button') {
   const control = (await screen.findAllByRole(role, { name })).at(-1);
+  await waitFor(() => expect(control).not.toHaveStyle({ pointerEvents: 'none' }));
   await act(async () => fireEvent.press(control));
 }
 

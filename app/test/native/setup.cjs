@@ -53,6 +53,7 @@ jest.mock('expo-notifications', () => {
     AndroidImportance: {},
     AndroidNotificationVisibility: {},
     SchedulableTriggerInputTypes: { DATE: 'date' },
+    setNotificationHandler: jest.fn(),
     setNotificationChannelAsync: jest.fn(),
     requestPermissionsAsync: async () => ({ granted: true }),
     scheduleNotificationAsync: async (request) => void requests.set(request.identifier, request),

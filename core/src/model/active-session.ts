@@ -87,6 +87,15 @@ function replaceSet(session: ActiveSession, position: SetPosition, replacement: 
   return { ...session, items };
 }
 
+function isTimedAt({ timer }: ActiveSession, { itemIndex, setIndex }: SetPosition): boolean {
+  return timer?.kind === 'set' && timer.position.itemIndex === itemIndex && timer.position.setIndex === setIndex;
+}
+
+/** Returns the timer of a timed set that runs elsewhere than at `position`. */
+function findOtherSetTimer(session: ActiveSession, position: SetPosition): SetTimer | null {
+  return session.timer?.kind === 'set' && !isTimedAt(session, position) ? session.timer : null;
+}
+
 /** Logs a set, moves to the item of the next set and starts the rest. A set that is already logged is kept. */
 export function logSet(session: ActiveSession, position: SetPosition, values: SetValues, now: number): ActiveSession {
   const item = session.items[position.itemIndex];
@@ -96,10 +105,10 @@ export function logSet(session: ActiveSession, position: SetPosition, values: Se
     ...replaceSet(session, position, { kind: 'normal', ...values, loggedAt: new Date(now).toISOString() }),
     lastActivity: { at: now, localDate: toLocalDate(now) },
     currentItemIndex: position.itemIndex,
-    timer: null,
+    timer: findOtherSetTimer(session, position),
   };
   const nextSet = findNextSet(loggedSession);
-  if (!nextSet) return loggedSession;
+  if (!nextSet || loggedSession.timer) return loggedSession;
 
   const { restSec } = item.target;
   return {
@@ -109,13 +118,17 @@ export function logSet(session: ActiveSession, position: SetPosition, values: Se
   };
 }
 
+/** Corrects a logged set, or the weight of a timed set that is running. */
 export function editSet(session: ActiveSession, position: SetPosition, values: SetValues): ActiveSession {
+  const { timer } = session;
+  if (timer?.kind === 'set' && isTimedAt(session, position))
+    return { ...session, timer: { ...timer, values: { ...timer.values, weight: values.weight } } };
   const set = getSet(session, position);
   return set ? replaceSet(session, position, { ...set, ...values }) : session;
 }
 
 export function undoSet(session: ActiveSession, position: SetPosition): ActiveSession {
-  return { ...replaceSet(session, position, null), timer: null };
+  return { ...replaceSet(session, position, null), timer: findOtherSetTimer(session, position) };
 }
 
 /** Shows the item at `itemIndex`. A rest keeps running; a timed set is cancelled. */

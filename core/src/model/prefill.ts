@@ -1,5 +1,6 @@
 import type { ActiveItem } from './active-session';
 import type { LoggedSet, Session, SetValues } from './session';
+import { convertWeight } from './weight';
 
 /**
  * Returns the sets of the previous time that the member did an exercise.
@@ -25,7 +26,8 @@ export function findPreviousSets(
 }
 
 function haveEqualWeight(left: SetValues, right: SetValues): boolean {
-  return left.weight?.value === right.weight?.value && left.weight?.unit === right.weight?.unit;
+  if (!left.weight || !right.weight) return left.weight === right.weight;
+  return left.weight.value === convertWeight(right.weight, left.weight.unit).value;
 }
 
 /**

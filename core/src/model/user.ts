@@ -21,7 +21,7 @@ export const DisplayNameSchema = createTextSchema(USER_LIMITS.displayName);
 
 export const BioSchema = createTextSchema(USER_LIMITS.bio);
 
-export const CODE_LENGTH = 6;
+export const CODE_LENGTH = 8;
 export const CodeSchema = v.pipe(
   v.string(),
   v.normalize('NFKC'),

@@ -65,13 +65,14 @@ async function openShareSheet(text: string): Promise<boolean> {
 
 /** `apiUrl` defaults to the origin that serves the web app. Several capabilities exist only on HTTPS and localhost. */
 export function createBrowserDevice(apiUrl: string | undefined): PlatformDevice {
+  const locale = readLocale();
   return {
     apiUrl: new URL(apiUrl ?? location.href).origin,
     fetch: (url, init) => fetch(url, init),
     createUuid: () => createUuid(),
     openStorage: () => openIndexedDbStorage('workout-exercise'),
     secretStore,
-    locale: readLocale(),
+    locale,
     subscribeToResume,
     confirmBeforeClose,
     declareLanguage: (language) => document.documentElement.setAttribute('lang', language),
@@ -82,7 +83,7 @@ export function createBrowserDevice(apiUrl: string | undefined): PlatformDevice 
     playTimerCue: createBrowserTimerCue(),
     keepScreenAwake: 'wakeLock' in navigator ? keepScreenAwake : undefined,
     alerts: 'Notification' in window && 'serviceWorker' in navigator ? createBrowserAlerts() : undefined,
-    speech: 'speechSynthesis' in window ? createSpeech(browserSpeechEngine) : undefined,
+    speech: 'speechSynthesis' in window ? createSpeech(browserSpeechEngine, locale.languageTags) : undefined,
     fileCache: 'caches' in window ? createBrowserFileCache() : undefined,
     VideoSurface: BrowserVideoSurface,
     TimeField: BrowserTimeField,

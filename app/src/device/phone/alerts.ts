@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import pLimit from 'p-limit';
-import { Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import type { Alerts, ScheduledAlert } from '../device';
 
 const CHANNEL_ID = 'timer';
@@ -36,8 +36,19 @@ async function replaceNotifications(alerts: readonly ScheduledAlert[]): Promise<
   }
 }
 
-/** No notification handler is set, so nothing is shown in the foreground, where the app plays its own cue. */
 export function createPhoneAlerts(): Alerts {
+  Notifications.setNotificationHandler({
+    handleNotification() {
+      // An active app plays its own cue. Behind a full-screen video it is in the foreground, but not active.
+      const isShown = AppState.currentState !== 'active';
+      return Promise.resolve({
+        shouldShowBanner: isShown,
+        shouldShowList: isShown,
+        shouldPlaySound: isShown,
+        shouldSetBadge: false,
+      });
+    },
+  });
   const runExclusively = pLimit(1);
   const needsExactAlarmGrant = Platform.OS === 'android' && Platform.Version >= ANDROID_14_API_LEVEL;
   return {

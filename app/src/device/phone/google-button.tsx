@@ -4,8 +4,11 @@ import type { ReactNode } from 'react';
 import type { GoogleButtonProps } from '../device';
 
 export function PhoneGoogleButton({ clientId, onIdToken, onError }: GoogleButtonProps): ReactNode {
+  const iosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
+  if (process.env.EXPO_OS === 'ios' && !iosClientId) return null;
+
   async function signIn(): Promise<void> {
-    GoogleSignin.configure({ webClientId: clientId, iosClientId: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID });
+    GoogleSignin.configure({ webClientId: clientId, iosClientId });
     await GoogleSignin.hasPlayServices();
     const { data } = await GoogleSignin.signIn();
     // The app has its own token from here on; signing out lets the member choose an account next time.

@@ -1,11 +1,11 @@
 import { encodeGeohash } from '@workout/core/model/geohash';
 import * as Location from 'expo-location';
 
-export async function readLocationCell(): Promise<string | null> {
+export async function readLocationCell(mayAsk: boolean): Promise<string | null> {
   // Checked first, because on Android even an answered request pauses and resumes the app.
   const permission = await Location.getForegroundPermissionsAsync();
-  const isUndetermined = permission.status === Location.PermissionStatus.UNDETERMINED;
-  const { granted } = isUndetermined ? await Location.requestForegroundPermissionsAsync() : permission;
+  const shouldAsk = mayAsk && !permission.granted && permission.canAskAgain;
+  const { granted } = shouldAsk ? await Location.requestForegroundPermissionsAsync() : permission;
   if (!granted || !(await Location.hasServicesEnabledAsync())) return null;
 
   const position =

@@ -34,7 +34,8 @@ function readLocale(): DeviceLocale {
   const locales = getLocales();
   const [calendar] = getCalendars();
   return {
-    languageTags: locales.map((locale) => locale.languageTag),
+    // Android appends regional preferences, as in en-US-u-fw-mon.
+    languageTags: locales.map((locale) => locale.languageTag.replace(/-u-.*/, '')),
     // expo-localization numbers Sunday as 1.
     firstWeekday: ((calendar.firstWeekday ?? 2) - 1) as Day,
     weightUnit: locales[0].measurementSystem === 'us' ? 'lb' : 'kg',
@@ -57,13 +58,14 @@ function keepScreenAwake(): () => void {
 
 export function createPhoneDevice(apiUrl: string | undefined): PlatformDevice {
   if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when a phone app is built');
+  const locale = readLocale();
   return {
     apiUrl: new URL(apiUrl).origin,
     fetch: (url, init) => fetch(url, init),
     createUuid: randomUUID,
     openStorage: async () => openSqlStorage(await openDatabaseAsync('workout-exercise.db')),
     secretStore,
-    locale: readLocale(),
+    locale,
     subscribeToResume,
     playTimerCue: createPhoneTimerCue(),
     playTapFeedback: () => void impactAsync(),
@@ -74,7 +76,7 @@ export function createPhoneDevice(apiUrl: string | undefined): PlatformDevice {
     // Android discards a separate `url`, so the link is part of the message.
     openShareSheet: (message) => Share.share({ message }).then(() => true),
     alerts: createPhoneAlerts(),
-    speech: createSpeech(phoneSpeechEngine),
+    speech: createSpeech(phoneSpeechEngine, locale.languageTags),
     fileCache: createPhoneFileCache(),
     VideoSurface: PhoneVideoSurface,
     TimeField: PhoneTimeField,

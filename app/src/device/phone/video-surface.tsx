@@ -1,6 +1,6 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
-import { useEffect, useImperativeHandle, useRef, type ReactNode } from 'react';
+import { useEffect, useImperativeHandle, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { AppState, StyleSheet } from 'react-native';
 import type { VideoSurfaceProps } from '../device';
 
@@ -21,6 +21,12 @@ export function PhoneVideoSurface({ ref, uri, label, isPlaying, isMuted, onError
   const player = useVideoPlayer(uri, configurePlayer);
 
   useImperativeHandle(ref, () => ({ enterFullscreen: () => void viewRef.current?.enterFullscreen() }));
+  // iOS would keep showing a released player when the workout moves on to the next exercise.
+  const isFullscreen = useRef(false);
+  useLayoutEffect(() => {
+    const view = viewRef.current;
+    return () => void (isFullscreen.current && view?.exitFullscreen());
+  }, []);
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'error') onError();
   });
@@ -39,6 +45,8 @@ export function PhoneVideoSurface({ ref, uri, label, isPlaying, isMuted, onError
       player={player}
       aria-label={label}
       style={StyleSheet.absoluteFill}
+      onFullscreenEnter={() => (isFullscreen.current = true)}
+      onFullscreenExit={() => (isFullscreen.current = false)}
       nativeControls={false}
       allowsVideoFrameAnalysis={false}
       fullscreenOptions={{ enable: true, orientation: 'landscape' }}

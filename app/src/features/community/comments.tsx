@@ -14,6 +14,7 @@ import { Text } from '../../ui/text';
 import { FieldError } from '../../ui/text-field';
 import { layout } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useLeaveGuard } from '../drafts/use-leave-guard';
 import { Avatar } from '../images/avatar';
 import { useRequestAsMember, useRunAsMember } from '../sign-in/member-action';
 import { useReport } from './use-report';
@@ -82,6 +83,7 @@ export function CommentComposer({ photoId, onSent }: { photoId: string; onSent: 
   const runAsMember = useRunAsMember();
   // The id changes with the text, so that a retry sends the comment once.
   const [draft, setDraft] = useState({ id: '', text: '' });
+  useLeaveGuard(draft.text.trim() !== '');
   const { mutate, isPending, error } = useMutation({
     async mutationFn(account: Account) {
       await account.callApi('putComment', { ...draft, photoId });

@@ -30,7 +30,7 @@ export function LocationSharingSwitch(): ReactNode {
 
   async function saveChoice(account: Account, isOn: boolean): Promise<void> {
     if (!isOn) return saveUser(data, await account.callApi('stopSharingLocation', {}));
-    const geohash = await data.device.readLocationCell();
+    const geohash = await data.device.readLocationCell(true);
     if (geohash) return saveUser(data, await account.callApi('shareLocation', { geohash }));
     showDialog({
       title: formatMessage('nearby.needsLocation'),

@@ -26,12 +26,12 @@ function NearbyMembers({ header }: { header: ReactElement }): ReactNode {
   const openLocationSettings = useOpenLocationSettings();
   const [geohash, setGeohash] = useState<string | null>();
   const updateCell = useCallback(
-    () => void readLocationCell().then(setGeohash, () => setGeohash(null)),
+    (mayAsk = true) => void readLocationCell(mayAsk).then(setGeohash, () => setGeohash(null)),
     [readLocationCell],
   );
   useEffect(updateCell, [updateCell]);
   // The member returns from the system settings. A known cell is kept, so the position is not read behind other tabs.
-  useResumeListener(() => geohash === null && updateCell());
+  useResumeListener(() => geohash === null && updateCell(false));
   const query = usePagedQuery('listNearbyMembers', { geohash: geohash ?? '' }, { isEnabled: Boolean(geohash) });
 
   if (geohash)

@@ -1,11 +1,11 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
 import { countCodePoints } from '@workout/core/model/fields';
 import { AUDIENCES, PHOTO_LIMITS } from '@workout/core/model/photo';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAccountRecords, useDevice, type Account } from '../../data/app-data';
-import { deleteDraft, sendDraft, setDraftImage, toDataUri, updateDraft } from '../../data/drafts';
+import { discardPostDraft, sendDraft, setDraftImage, toDataUri, updateDraft } from '../../data/drafts';
 import { refetchPhotoLists } from '../../data/photos';
 import { Button, IconButton } from '../../ui/button';
 import { showDialog } from '../../ui/dialog';
@@ -19,7 +19,7 @@ import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
 import { FieldError, TextField } from '../../ui/text-field';
 import { createThemedStyles, layout, RADIUS } from '../../ui/theme';
-import { useDraftText } from '../images/use-draft-text';
+import { useDraftText } from '../drafts/use-draft-text';
 import { usePickPhoto } from '../images/use-pick-photo';
 import { useRunAsMember } from '../sign-in/member-action';
 
@@ -36,7 +36,10 @@ export function NewPostScreen(): ReactNode {
   const pickPhoto = usePickPhoto((pickedImage) =>
     runAsMember((account) => setDraftImage(account, 'post', pickedImage)),
   );
-  const { mutate, isPending, error } = useMutation({
+  // An upload continues when the screen is closed and opened again.
+  const isPending = useIsMutating({ mutationKey: ['post'] }) > 0;
+  const { mutate, error } = useMutation({
+    mutationKey: ['post'],
     mutationFn: (account: Account) => sendDraft(device, account, 'post', setProgress),
     onSuccess: () => void refetchPhotoLists(queryClient),
   });
@@ -44,14 +47,14 @@ export function NewPostScreen(): ReactNode {
   const captionLength = { length: countCodePoints(caption.trim()), max: PHOTO_LIMITS.caption.max };
   const isTooLong = captionLength.length > captionLength.max;
   const publishPost = (): void =>
-    runAsMember((account) => mutate(account, { onSuccess: (id) => router.replace(`/photo/${id}`) }));
+    runAsMember((account) => mutate(account, { onSuccess: (id) => id && router.replace(`/photo/${id}`) }));
   const confirmDiscard = (): void =>
     showDialog({
       title: formatMessage('post.confirmDiscard'),
       actions: [
         {
           label: formatMessage('common.discard'),
-          onPress: () => runAsMember((account) => deleteDraft(account, 'post').then(goBack)),
+          onPress: () => runAsMember((account) => discardPostDraft(account).then(goBack)),
         },
         { label: formatMessage('common.cancel') },
       ],

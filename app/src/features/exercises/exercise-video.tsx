@@ -1,6 +1,6 @@
 import type { ExerciseSummary } from '@workout/core/model/exercise';
 import { useIsFocused } from 'expo-router';
-import { useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDevice, useResumeListener } from '../../data/app-data';
 import { useMediaUri } from '../../data/downloads';
@@ -26,11 +26,12 @@ function Playback({
   const styles = useStyles();
   const { VideoSurface } = useDevice();
   const { language, formatMessage } = useLocale();
-  const isFocused = useIsFocused();
+  const isFocused = useDeferredValue(useIsFocused());
   const uri = useMediaUri(exercise.videoUrl);
   const videoRef = useRef<VideoHandle>(null);
   const [isPaused, setIsPaused] = useState(false);
-  if (!uri) return null;
+  // A covered or prefetched screen holds no player. Deferring lets a screen paint before its player is created.
+  if (!uri || !isFocused) return null;
 
   return (
     <>
@@ -38,7 +39,7 @@ function Playback({
         ref={videoRef}
         uri={uri}
         label={formatMessage('video.label', { name: exercise.names[language] })}
-        isPlaying={isFocused && !isPaused}
+        isPlaying={!isPaused}
         isMuted={isMuted}
         onAutoplayBlocked={() => setIsPaused(true)}
         onError={onError}

@@ -27,7 +27,7 @@ export function useSetEntries(session: ActiveSession, item: ActiveItem): SetEntr
   const updateSession = useSessionUpdate(session.id);
   const { formatNumber } = useLocale();
   const unit = useWeightUnit();
-  const [drafts, setDrafts] = useState<Record<string, SetDraft>>({});
+  const [drafts, setDrafts] = useState<Record<string, SetDraft | undefined>>({});
 
   const itemIndex = session.currentItemIndex;
   const { exerciseId } = item.target;
@@ -37,7 +37,9 @@ export function useSetEntries(session: ActiveSession, item: ActiveItem): SetEntr
     .filter((other) => other.target.exerciseId === exerciseId).length;
   const previousSets = findPreviousSets(useCompletedSessions(), session.workoutId, exerciseId, occurrenceIndex);
 
-  const getDraftKey = (setIndex: number): string => `${itemIndex}/${setIndex}`;
+  // Logging a set changes its key, so that the row then shows what was stored.
+  const getDraftKey = (setIndex: number, set = item.sets[setIndex]): string =>
+    `${itemIndex}/${setIndex}/${set?.loggedAt}`;
 
   function getEntry(setIndex: number): SetEntry {
     return { ...createSetEntry(item, setIndex, previousSets, unit, formatNumber), ...drafts[getDraftKey(setIndex)] };
@@ -52,12 +54,12 @@ export function useSetEntries(session: ActiveSession, item: ActiveItem): SetEntr
     previousSets,
     getEntry,
     changeEntry(setIndex, draft) {
-      if (!item.sets[setIndex]) return saveDraft(setIndex, draft);
-      // The whole entry becomes the draft, so that a logged set keeps its unit while its weight is retyped.
       const entry = { ...getEntry(setIndex), ...draft };
-      saveDraft(setIndex, entry);
+      // A logged set keeps its unit while its weight is retyped.
+      saveDraft(setIndex, item.sets[setIndex] ? entry : draft);
       const { values } = parseSetEntry(entry);
-      if (values) updateSession((current) => editSet(current, { itemIndex, setIndex }, values));
+      const isStored = item.sets[setIndex] !== null || session.timer?.kind === 'set';
+      if (values && isStored) updateSession((current) => editSet(current, { itemIndex, setIndex }, values));
     },
     logEntry(setIndex) {
       const { values } = parseSetEntry(getEntry(setIndex));
@@ -67,7 +69,8 @@ export function useSetEntries(session: ActiveSession, item: ActiveItem): SetEntr
       Keyboard.dismiss();
     },
     undoEntry(setIndex) {
-      saveDraft(setIndex, getEntry(setIndex));
+      const { weightText, countText } = getEntry(setIndex);
+      setDrafts({ ...drafts, [getDraftKey(setIndex, null)]: { weightText, countText } });
       updateSession((current) => undoSet(current, { itemIndex, setIndex }));
     },
     startCountdown(setIndex) {

@@ -13,7 +13,7 @@ import { useLocale } from '../../ui/locale';
 import { getRequestErrorId } from '../../ui/request-errors';
 import { FieldError } from '../../ui/text-field';
 import { layout, RADIUS } from '../../ui/theme';
-import { useDraftText } from '../images/use-draft-text';
+import { useDraftText } from '../drafts/use-draft-text';
 import { usePickPhoto } from '../images/use-pick-photo';
 import { useRunAsMember } from '../sign-in/member-action';
 

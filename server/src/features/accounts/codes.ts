@@ -13,7 +13,7 @@ const MAX_ATTEMPT_COUNT = 5;
 
 type CodeKey = JobPayloads['sendCode'];
 
-/** Keyed, because a plain hash of six digits is reversed in an instant. */
+/** Keyed, because a plain hash of a few digits is reversed in an instant. */
 function hashCode({ tokenSecret }: Services, { userId, purpose }: CodeKey, code: string): string {
   return createHmac('sha256', tokenSecret).update(`code:${userId}:${purpose}:${code}`).digest('base64url');
 }

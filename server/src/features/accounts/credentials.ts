@@ -23,12 +23,14 @@ export async function signUp(
   });
 }
 
-/** Returns the id of the user with these credentials. */
-export async function verifyCredentials(database: Database, input: ParsedRouteInput<'signIn'>): Promise<string> {
+export async function verifyCredentials(
+  database: Database,
+  input: ParsedRouteInput<'signIn'>,
+): Promise<{ id: string; passwordHash: string }> {
   const user = await findUserRow(database, eq(users.email, input.email));
   const isCorrect = await verifyPassword(input.password, user?.passwordHash);
-  if (!user || !isCorrect) throw new ApiError('wrong_credentials', 'The email or password is wrong');
-  return user.id;
+  if (!user?.passwordHash || !isCorrect) throw new ApiError('wrong_credentials', 'The email or password is wrong');
+  return { id: user.id, passwordHash: user.passwordHash };
 }
 
 /**
@@ -70,12 +72,17 @@ export async function changePassword(
   input: ParsedRouteInput<'changePassword'>,
 ): Promise<void> {
   const user = await findUserRow(database, eq(users.id, caller.userId));
-  if (!(await verifyPassword(input.currentPassword, user?.passwordHash))) {
-    throw new ApiError('wrong_password', 'currentPassword is wrong', { currentPassword: 'Wrong' });
-  }
+  const currentHash = user?.passwordHash;
+  const error = new ApiError('wrong_password', 'currentPassword is wrong', { currentPassword: 'Wrong' });
+  if (!currentHash || !(await verifyPassword(input.currentPassword, currentHash))) throw error;
   const passwordHash = await hashNewPassword(input.password);
   await database.transaction(async (transaction) => {
-    await transaction.update(users).set({ passwordHash }).where(eq(users.id, caller.userId));
+    // A reset can commit while the passwords are being hashed.
+    const { rowCount } = await transaction
+      .update(users)
+      .set({ passwordHash })
+      .where(and(eq(users.id, caller.userId), eq(users.passwordHash, currentHash)));
+    if (rowCount === 0) throw error;
     await transaction.delete(signIns).where(and(eq(signIns.userId, caller.userId), ne(signIns.id, caller.signInId)));
   });
 }

@@ -11,8 +11,8 @@ import { readUser, updateProfile, updateUser } from './users';
 export function createAccountHandlers(services: Services, tokens: Tokens): Handlers<keyof typeof ACCOUNT_ROUTES> {
   const { database, consumeRateLimit } = services;
 
-  async function signInUser(userId: string): Promise<Authentication> {
-    return { token: await tokens.issueToken(userId), user: await readUser(database, userId) };
+  async function signInUser(userId: string, verifiedHash?: string): Promise<Authentication> {
+    return { token: await tokens.issueToken(userId, verifiedHash), user: await readUser(database, userId) };
   }
 
   return {
@@ -23,7 +23,8 @@ export function createAccountHandlers(services: Services, tokens: Tokens): Handl
     async signIn({ input, request }) {
       await consumeRateLimit('signInsPerIp', request.ip);
       await consumeRateLimit('signInsPerEmail', input.email);
-      return signInUser(await verifyCredentials(database, input));
+      const { id, passwordHash } = await verifyCredentials(database, input);
+      return signInUser(id, passwordHash);
     },
     getSignInOptions: () => Promise.resolve({ googleClientId: services.google.webClientId }),
     async signInWithGoogle({ input, request }) {

@@ -9,7 +9,8 @@ import type { Caller } from '../../http/routes';
 const TOKEN_LIFETIME = '180d';
 
 export interface Tokens {
-  issueToken: (userId: string) => Promise<string>;
+  /** Fails if `verifiedHash` is no longer the password hash, because a reset has overtaken the sign-in. */
+  issueToken: (userId: string, verifiedHash?: string) => Promise<string>;
   revokeToken: (signInId: string) => Promise<void>;
   authenticate: (authorizationHeader: string | undefined) => Promise<Caller>;
 }
@@ -39,9 +40,14 @@ export function createTokens(database: Database, tokenSecret: string): Tokens {
   }
 
   return {
-    async issueToken(userId) {
+    async issueToken(userId, verifiedHash) {
       const id = randomUUID();
-      await database.insert(signIns).values({ id, userId });
+      await database.transaction(async (transaction) => {
+        const [user] = await transaction.select().from(users).where(eq(users.id, userId)).for('share');
+        if (verifiedHash && user?.passwordHash !== verifiedHash)
+          throw new ApiError('wrong_credentials', 'The password has changed');
+        await transaction.insert(signIns).values({ id, userId });
+      });
       return signToken({ sub: userId, jti: id });
     },
 

@@ -11,6 +11,7 @@ export function isViewer(viewer: Viewer): SQL {
   return viewer ? sql`${users.id} = ${viewer.userId}` : sql`false`;
 }
 
+/** Blocking an agent does not hide a member from moderation. */
 export function canSeeMember(viewer: Viewer): SQL {
   if (!viewer) return sql`(${users.deletedAt} is null and ${users.suspendedAt} is null)`;
   return sql`(
@@ -19,7 +20,7 @@ export function canSeeMember(viewer: Viewer): SQL {
     and ${users.id} not in (
       select blocked_id from ${blocks} where blocker_id = ${viewer.userId}
       union all
-      select blocker_id from ${blocks} where blocked_id = ${viewer.userId}
+      select blocker_id from ${blocks} where blocked_id = ${viewer.userId} and ${!viewer.isAgent}
     )
   )`;
 }

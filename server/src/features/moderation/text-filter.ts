@@ -9,8 +9,8 @@ import {
 
 // Only the library's slurs are kept: its other entries include "jerk" and words for parts of the body.
 // Slurs that are everyday words in another of our languages, such as "black" in Spanish, are left to reports.
-const SLUR_ENTRY_PATTERN = /^(abeed|africoon|arabush|boonga|ching|chink|dyke|fag|kike|nigg|trann)/;
-const HARMLESS_TERMS = ['fagio', 'fagia', 'fagan', 'fager', 'van dyke', 'kikeriki'];
+const SLUR_ENTRY_PATTERN = /^(abeed|africoon|arabush|boonga|ching|chink|dyke|fag|nigg|trann)/;
+const HARMLESS_TERMS = ['fagio', 'fagia', 'fagan', 'fager', 'van dyke', 'schink'];
 
 const slurs = new DataSet<{ originalWord: EnglishProfaneWord }>()
   .addAll(englishDataset)

@@ -21,7 +21,9 @@ export async function listComments(
   photoId: string,
   cursor: string | undefined,
 ): Promise<Page<Comment>> {
-  await readPhoto(queryable, viewer, photoId);
+  const { authorId } = await readPhoto(queryable, viewer, photoId);
+  // Nobody sees a comment that a block hides from the photo's author, who could not delete it.
+  const isVisible = and(canSeeMember(viewer), canSeeMember({ userId: authorId, isAgent: false }));
   const rows = await queryable
     .select({ id: comments.id, time: comments.createdAt, text: comments.text, author: MEMBER_COLUMNS })
     .from(comments)
@@ -30,7 +32,7 @@ export async function listComments(
       and(
         eq(comments.photoId, photoId),
         eq(comments.state, 'visible'),
-        canSeeMember(viewer),
+        isVisible,
         isPastCursor(comments.createdAt, comments.id, 'asc', cursor),
       ),
     )

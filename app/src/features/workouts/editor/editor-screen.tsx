@@ -18,7 +18,7 @@ import { DeleteWorkoutButton } from '../delete-workout-button';
 import { EditorFormSchema, toItemFormValues } from './editor-form';
 import { ExercisePicker } from './exercise-picker';
 import { ItemCard } from './item-card';
-import { useLeaveGuard } from './use-leave-guard';
+import { useLeaveGuard } from '../../drafts/use-leave-guard';
 
 export default function EditorScreen(): ReactNode {
   const params = useLocalSearchParams<{ id?: string; exerciseId?: string }>();

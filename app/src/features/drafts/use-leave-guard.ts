@@ -1,9 +1,9 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
-import { useDevice } from '../../../data/app-data';
-import { showDialog } from '../../../ui/dialog';
-import { useLocale } from '../../../ui/locale';
+import { useDevice } from '../../data/app-data';
+import { showDialog } from '../../ui/dialog';
+import { useLocale } from '../../ui/locale';
 
 /** Asks before the screen or the app closes while `hasUnsavedChanges` is true. */
 export function useLeaveGuard(hasUnsavedChanges: boolean): void {
