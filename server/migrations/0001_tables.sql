@@ -311,6 +311,7 @@ ALTER TABLE "settings" ADD CONSTRAINT "settings_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "shares" ADD CONSTRAINT "shares_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workouts" ADD CONSTRAINT "workouts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sign_ins_by_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_by_creation" ON "users" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "users_by_name" ON "users" USING gin ("name_words");--> statement-breakpoint
 CREATE INDEX "users_by_cell" ON "users" USING btree ("geohash5","last_active_at","id") WHERE "users"."geohash5" is not null;--> statement-breakpoint
 CREATE INDEX "users_by_activity" ON "users" USING btree ("last_active_at","id") WHERE "users"."geohash5" is not null;--> statement-breakpoint

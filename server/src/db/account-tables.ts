@@ -44,6 +44,7 @@ export const users = pgTable(
     ...CREATION_COLUMN,
   },
   (table) => [
+    index('users_by_creation').on(table.createdAt, table.id),
     index('users_by_name').using('gin', table.nameWords),
     index('users_by_cell')
       .on(table.geohash5, table.lastActiveAt, table.id)

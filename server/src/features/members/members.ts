@@ -6,7 +6,7 @@ import { users } from '../../db/account-tables';
 import { follows } from '../../db/community-tables';
 import type { Queryable } from '../../db/database';
 import { createPage, isPastCursor, PAGE_SIZE } from '../../db/paging';
-import { matchesWords } from '../../db/text-search';
+import { createSearchCondition } from '../../db/text-search';
 import { getFileUrl } from '../uploads/uploads';
 import { canSeeMember, type Viewer } from './visibility';
 
@@ -51,7 +51,7 @@ export async function searchMembers(
     .from(users)
     .where(
       and(
-        matchesWords(users.nameWords, query),
+        await createSearchCondition(queryable, { id: users.id, words: users.nameWords }, query),
         canSeeMember(viewer),
         isPastCursor(users.createdAt, users.id, 'desc', cursor),
       ),

@@ -7,7 +7,7 @@ import { agentActions, moderationCases } from '../../db/agent-tables';
 import { comments, photos } from '../../db/community-tables';
 import type { Database } from '../../db/database';
 import { createPage, isPastCursor, PAGE_SIZE } from '../../db/paging';
-import { matchesWords } from '../../db/text-search';
+import { createSearchCondition } from '../../db/text-search';
 import type { Caller } from '../../http/routes';
 import { MEMBER_COLUMNS, toMember, type MemberRow } from '../members/members';
 import { selectPhotos } from '../photos/read-photos';
@@ -72,7 +72,10 @@ export async function listModeratedMembers(
   database: Database,
   { query, cursor }: ParsedRouteInput<'listModeratedMembers'>,
 ): Promise<RouteOutput<'listModeratedMembers'>> {
-  const isListed = query === '' ? isNotNull(users.suspendedAt) : matchesWords(users.nameWords, query);
+  const isListed =
+    query === ''
+      ? isNotNull(users.suspendedAt)
+      : await createSearchCondition(database, { id: users.id, words: users.nameWords }, query);
   const rows = await database
     .select({ ...MODERATED_MEMBER_COLUMNS, time: users.createdAt })
     .from(users)

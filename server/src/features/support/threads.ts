@@ -4,7 +4,7 @@ import { users } from '../../db/account-tables';
 import { supportMessages, supportThreads } from '../../db/agent-tables';
 import type { Database } from '../../db/database';
 import { createPage, isPastCursor, PAGE_SIZE } from '../../db/paging';
-import { matchesWords } from '../../db/text-search';
+import { createSearchCondition } from '../../db/text-search';
 
 export async function listThreads(
   database: Database,
@@ -23,7 +23,7 @@ export async function listThreads(
       and(
         eq(status, filter.status),
         filter.language && eq(language, filter.language),
-        filter.query === '' ? undefined : matchesWords(supportThreads.words, filter.query),
+        filter.query === '' ? undefined : await createSearchCondition(database, supportThreads, filter.query),
         isPastCursor(statusChangedAt, id, order, filter.cursor),
       ),
     )
