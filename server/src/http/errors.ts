@@ -45,6 +45,8 @@ export function createErrorHandler(
         userId: request.caller?.userId,
       });
     }
+    // A 416 from the file server carries its Content-Range here.
+    if (apiError && 'headers' in error) reply.headers(error.headers as Record<string, string>);
     sendApiError(reply, apiError ?? new ApiError('internal_error', 'Internal server error'));
   };
 }
