@@ -9,8 +9,12 @@ export default defineConfig(
   { files: ['app/**', 'dev/app/**'], extends: [expoConfig] },
   tseslint.configs.recommended,
   { rules: { eqeqeq: 'error', '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }] } },
-  // Expo and Jest load these files as CommonJS.
-  { files: ['**/app.config.js', '**/*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  // Expo, Jest and dependency-cruiser load these files as CommonJS.
+  {
+    files: ['**/app.config.js', '**/*.cjs'],
+    languageOptions: { sourceType: 'commonjs' },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   {
     files: ['*/src/**/*.{ts,tsx}'],
     extends: [tseslint.configs.recommendedTypeChecked],

@@ -4,25 +4,36 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { exportApp, ROOT_DIRECTORY } from './expo-cli';
 
-async function checkSourceMap(path: string): Promise<void> {
-  const { sources } = JSON.parse(await readFile(path, 'utf8')) as { sources: string[] };
-  const ownSources = sources.filter((source) => !source.includes('node_modules/'));
-  const forbiddenSources = ownSources.filter((source) => /(^|\/)(dev|test|bench)\//.test(source));
-  if (!ownSources.some((source) => source.includes('/src/')))
-    throw new Error(`${path} lists no source of this project`);
-  if (forbiddenSources.length > 0) throw new Error(`${path} contains ${forbiddenSources.join(', ')}`);
+const ENTRY_MAP_PATTERNS = [
+  /ios\/main-.*\.hbc\.map$/,
+  /android\/main-.*\.hbc\.map$/,
+  /web\/main-.*\.js\.map$/,
+  /server\.mjs\.map$/,
+];
+
+async function readOwnSources(sourceMapPath: string): Promise<string[]> {
+  const { sources } = JSON.parse(await readFile(sourceMapPath, 'utf8')) as { sources: string[] };
+  return sources.filter((source) => !source.includes('node_modules/'));
 }
 
 const outputDirectory = await mkdtemp(join(tmpdir(), 'workout-exercise-'));
 await exportApp(['--platform', 'all', '--source-maps', '--output-dir', outputDirectory]);
 const filePaths = await readdir(outputDirectory, { recursive: true });
-
-for (const bundlePattern of [/ios\/.*\.hbc\.map$/, /android\/.*\.hbc\.map$/, /web\/.*\.js\.map$/]) {
-  if (!filePaths.some((path) => bundlePattern.test(path))) throw new Error(`No file matches ${bundlePattern}`);
-}
 const sourceMapPaths = filePaths.filter((path) => path.endsWith('.map')).map((path) => join(outputDirectory, path));
 sourceMapPaths.push(join(ROOT_DIRECTORY, 'dist/server.mjs.map'));
-for (const path of sourceMapPaths) await checkSourceMap(path);
+
+// Without this, a missing or empty source map would pass the check below.
+for (const pattern of ENTRY_MAP_PATTERNS) {
+  const path = sourceMapPaths.find((candidate) => pattern.test(candidate));
+  if (!path) throw new Error(`No file matches ${pattern}`);
+  const sources = await readOwnSources(path);
+  if (!sources.some((source) => source.endsWith('/src/main.ts'))) throw new Error(`${path} does not list src/main.ts`);
+}
+
+for (const path of sourceMapPaths) {
+  const forbiddenSources = (await readOwnSources(path)).filter((source) => /(^|\/)(dev|test|bench)\//.test(source));
+  if (forbiddenSources.length > 0) throw new Error(`${path} contains ${forbiddenSources.join(', ')}`);
+}
 
 await rm(outputDirectory, { recursive: true });
 console.log(`${sourceMapPaths.length} production bundles contain no dev or test code.`);
