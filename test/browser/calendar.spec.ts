@@ -91,3 +91,14 @@ test.describe('a missed plan', () => {
     await expect(getDay(app, /Done|Missed/)).toHaveAccessibleName(/ 4 January, Done$/);
   });
 });
+
+test('a deleted session leaves the calendar and the server', async ({ app, member, page }) => {
+  await page.clock.setFixedTime(new Date('2027-01-04T20:00'));
+  await member.pushDocuments(createSessionDocument({ localDate: '2027-01-04' }));
+  await app.signIn(member, 'calendar');
+  await app.pressButton(/^First Steps Done/);
+  await app.pressButton('Delete');
+  await app.pressDialogButton('Delete');
+  await expect(app.getText('Rest day')).toBeVisible();
+  await expect.poll(async () => (await member.pullPage()).documents).toMatchObject([{ kind: 'session', body: null }]);
+});

@@ -27,3 +27,13 @@ export function resolveRecoverableSession(account: Account, id: string, choice: 
     await writeDocument(account, transaction, { kind: 'session', id, body });
   });
 }
+
+/** Also revokes the session's links, which could not be reached afterwards. */
+export function deleteSession(account: Account, sessionId: string): Promise<void> {
+  return account.store.runTransaction(async (transaction) => {
+    for (const [id, share] of Object.entries(await transaction.getAll('share'))) {
+      if (share.sessionId === sessionId) await writeDocument(account, transaction, { kind: 'share', id, body: null });
+    }
+    await writeDocument(account, transaction, { kind: 'session', id: sessionId, body: null });
+  });
+}

@@ -3,9 +3,10 @@ import { countStreakDays } from '@workout/core/model/streak';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useCompletedSessions } from '../../data/sessions';
-import { Button } from '../../ui/button';
+import { deleteSession, useCompletedSessions } from '../../data/sessions';
+import { Button, IconButton } from '../../ui/button';
 import { ListCard } from '../../ui/card';
+import { showDialog } from '../../ui/dialog';
 import { useLocale } from '../../ui/locale';
 import { ScrollPage, StackScreen } from '../../ui/screen';
 import { StatCards } from '../../ui/stat-cards';
@@ -13,10 +14,30 @@ import { NotFoundScreen } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { ExerciseRow } from '../exercises/exercise-row';
 import { SessionSharing } from '../sharing/session-sharing';
+import { useRunAsMember } from '../sign-in/member-action';
 import { formatSet } from './set-format';
 
 function openCalendar(): void {
   router.dismissTo('/calendar');
+}
+
+function DeleteSessionButton({ sessionId }: { sessionId: string }): ReactNode {
+  const { formatMessage } = useLocale();
+  const runAsMember = useRunAsMember();
+  const actions = [
+    {
+      label: formatMessage('common.delete'),
+      onPress: () => runAsMember((account) => deleteSession(account, sessionId).then(openCalendar)),
+    },
+    { label: formatMessage('common.cancel') },
+  ];
+  return (
+    <IconButton
+      icon="delete"
+      label={formatMessage('common.delete')}
+      onPress={() => showDialog({ title: formatMessage('summary.confirmDelete'), actions })}
+    />
+  );
 }
 
 export function SummaryScreen(): ReactNode {
@@ -31,6 +52,7 @@ export function SummaryScreen(): ReactNode {
   return (
     <StackScreen
       title={formatMessage('summary.title')}
+      headerAction={<DeleteSessionButton sessionId={session.id} />}
       onClose={params.isNew && openCalendar}
       footer={params.isNew && <Button label={formatMessage('common.done')} onPress={openCalendar} />}
     >
