@@ -91,7 +91,7 @@ test('opening the activity list clears its badge', async ({ app, member, server 
   await app.signIn(member);
   await app.openTab('Unread: 1 Community');
   await app.pressButton('Activity');
-  await expect(app.getText('Fan follows you')).toBeVisible();
+  await expect(app.getByRole('button', /^Fan follows you/)).toBeVisible();
   await app.pressButton('Back');
   await expect(app.getByRole('tab', 'Community')).toBeVisible();
 });

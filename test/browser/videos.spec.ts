@@ -16,7 +16,6 @@ async function expectPlayback(app, { isMuted }) {
 }
 
 async function openExercise(app, name) {
-  await app.openPath();
   await app.getByRole('searchbox').fill(name);
   await app
     .getByRole('button', new RegExp(`^${name} `))
@@ -31,6 +30,7 @@ async function goOfflineWithoutHttpCache(app) {
 }
 
 test('an exercise plays its video with sound', async ({ app }) => {
+  await app.openPath();
   await openExercise(app, 'Barbell Back Squat');
   await expectPlayback(app, { isMuted: false });
 });
@@ -61,6 +61,7 @@ test('any video plays offline after the library download', async ({ app }) => {
   await expect(app.getText(/^All videos are on this device/)).toBeVisible({ timeout: 60_000 });
   await goOfflineWithoutHttpCache(app);
 
+  await app.openPath();
   await openExercise(app, 'Zottman Curl');
   await expectPlayback(app, { isMuted: false });
 });

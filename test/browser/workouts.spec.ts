@@ -78,7 +78,7 @@ test('Move up reorders an item together with its typed values', async ({ app, me
   await app.getByRole('group', 'Plank').getByRole('button', { name: 'Move up' }).click();
   await app.pressButton('Save');
   await app.pressButton(/^Push day/);
-  await expect(getItemRows(app)).toHaveText([/^Plank2 × 45 s/, /^Barbell Bench Press3 × 10/]);
+  await expect(getItemRows(app)).toHaveText([/^Plank\s2 × 45 s/, /^Barbell Bench Press\s3 × 10/]);
 });
 
 test('a workout without exercises is not saved', async ({ app, member }) => {

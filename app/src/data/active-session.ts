@@ -7,8 +7,12 @@ import {
 } from '@workout/core/model/active-session';
 import { applyDeadlines, stopTimedSet } from '@workout/core/model/session-timer';
 import type { WorkoutItem } from '@workout/core/model/workout';
+import { create } from 'zustand';
 import { useAccountRecords, type Account } from './app-data';
 import { writeDocument } from './documents';
+
+/** True while a new session is being stored, so that the player can open without waiting for that. */
+export const useIsSessionStarting = create(() => false);
 
 export function useActiveSession(): ActiveSession | undefined {
   return useAccountRecords((records) => records.local.activeSession);
@@ -23,10 +27,13 @@ export function startActiveSession(
   account: Account,
   workout: { id: string; title: string; items: WorkoutItem[] },
 ): Promise<void> {
-  return account.store.runTransaction(async (transaction) => {
-    if (await transaction.get('local', 'activeSession')) return;
-    await transaction.put('local', 'activeSession', startSession(account.createUuid(), workout, Date.now()));
-  });
+  useIsSessionStarting.setState(true);
+  return account.store
+    .runTransaction(async (transaction) => {
+      if (await transaction.get('local', 'activeSession')) return;
+      await transaction.put('local', 'activeSession', startSession(account.createUuid(), workout, Date.now()));
+    })
+    .finally(() => useIsSessionStarting.setState(false));
 }
 
 export type SessionUpdate = (session: ActiveSession, now: number) => ActiveSession;
@@ -37,7 +44,8 @@ export function updateActiveSession(account: Account, sessionId: string, update:
     const session = await transaction.get('local', 'activeSession');
     if (session?.id !== sessionId) return;
     const now = Date.now();
-    await transaction.put('local', 'activeSession', update(applyDeadlines(session, now), now));
+    const updatedSession = update(applyDeadlines(session, now), now);
+    if (updatedSession !== session) await transaction.put('local', 'activeSession', updatedSession);
   });
 }
 

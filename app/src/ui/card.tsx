@@ -35,27 +35,9 @@ export function ListCard({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-interface ListCardRowProps {
-  children: ReactNode;
-  isFirst: boolean;
-  isLast: boolean;
-}
-
-/** One row of a virtualized list that looks like a `ListCard`. */
-export function ListCardRow({ children, isFirst, isLast }: ListCardRowProps): ReactNode {
-  const styles = useStyles();
-  return (
-    <View style={[styles.row, isFirst ? styles.firstRow : styles.laterRow, isLast && styles.lastRow]}>{children}</View>
-  );
-}
-
 const useStyles = createThemedStyles((colors) => ({
   plain: { backgroundColor: colors.card, borderRadius: RADIUS.card },
   panel: { backgroundColor: colors.panel, borderRadius: RADIUS.card },
   padded: { padding: GUTTER, gap: 12 },
-  row: { backgroundColor: colors.card },
-  firstRow: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  laterRow: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
-  lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
   separator: { height: StyleSheet.hairlineWidth, backgroundColor: colors.border },
 }));

@@ -7,11 +7,13 @@ export interface IconShapeProps {
   isFilled: boolean;
 }
 
-/** A decorative image that fills its parent. */
+/** A decorative image. */
 export interface PictureProps {
   uri: string | undefined;
   /** Authorizes the request for a private image, which is then never cached on disk. */
   token?: string;
+  /** Makes it a rounded square on white. Without this, it fills its parent. */
+  tileSize?: number;
   fit?: 'cover' | 'contain';
   onError?: () => void;
 }

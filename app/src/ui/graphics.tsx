@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import type { IconShapeProps, PictureProps } from './graphics-props';
+import { createTileStyle } from './theme';
 
 export function IconShape({ icon, color, size, isFilled }: IconShapeProps): ReactNode {
   return (
@@ -21,7 +22,7 @@ export function IconShape({ icon, color, size, isFilled }: IconShapeProps): Reac
   );
 }
 
-export function Picture({ uri, token, fit, onError }: PictureProps): ReactNode {
+export function Picture({ uri, token, fit, tileSize, onError }: PictureProps): ReactNode {
   return (
     <Image
       alt=""
@@ -30,7 +31,7 @@ export function Picture({ uri, token, fit, onError }: PictureProps): ReactNode {
       recyclingKey={uri}
       cachePolicy={token ? 'memory' : 'memory-disk'}
       onError={onError}
-      style={StyleSheet.absoluteFill}
+      style={tileSize ? createTileStyle(tileSize) : StyleSheet.absoluteFill}
     />
   );
 }

@@ -1,6 +1,7 @@
 // Plain elements, because the browser builds of react-native-svg and expo-image are too slow for list rows.
 import { createElement, useEffect, useState, type ReactNode } from 'react';
 import type { IconShapeProps, PictureProps } from './graphics-props';
+import { createTileStyle } from './theme';
 
 const ICON_STYLE = { flexShrink: 0 };
 const PICTURE_STYLE = { position: 'absolute', width: '100%', height: '100%' } as const;
@@ -46,7 +47,7 @@ function PrivatePicture({ uri = '', token, ...props }: PictureProps): ReactNode 
   return loaded?.uri === uri && <Picture {...props} uri={loaded.objectUrl} />;
 }
 
-export function Picture({ uri, token, fit = 'cover', onError }: PictureProps): ReactNode {
+export function Picture({ uri, token, fit = 'cover', tileSize, onError }: PictureProps): ReactNode {
   if (token) return <PrivatePicture uri={uri} token={token} fit={fit} onError={onError} />;
   // The key stops a recycled row from showing its previous image while the next one loads.
   return (
@@ -54,11 +55,11 @@ export function Picture({ uri, token, fit = 'cover', onError }: PictureProps): R
       key={uri}
       alt=""
       src={uri}
-      loading="lazy"
+
       decoding="async"
       draggable={false}
       onError={onError}
-      style={{ ...PICTURE_STYLE, objectFit: fit }}
+      style={{ ...(tileSize ? createTileStyle(tileSize) : PICTURE_STYLE), objectFit: fit }}
     />
   );
 }

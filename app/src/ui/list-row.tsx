@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
-import { GUTTER, layout } from './theme';
+import { createThemedStyles, GUTTER, layout, RADIUS } from './theme';
 import { Touchable } from './touchable';
 
 export interface ListRowProps {
@@ -14,6 +14,8 @@ export interface ListRowProps {
   /** Makes the row an option, with a check mark in place of the chevron. */
   selection?: { role: 'radio' | 'checkbox'; isSelected: boolean };
   isDisabled?: boolean;
+  /** Draws the row as part of a card, in a virtualized list. */
+  position?: { isFirst: boolean; isLast: boolean };
   onPress: () => void;
 }
 
@@ -24,25 +26,29 @@ export function ListRow({
   trailing,
   selection,
   isDisabled,
+  position,
   onPress,
 }: ListRowProps): ReactNode {
+  const styles = useStyles();
+  const cardStyle = position && [
+    position.isFirst ? styles.firstRow : styles.laterRow,
+    position.isLast && styles.lastRow,
+  ];
   return (
     <Touchable
       role={selection?.role}
       aria-checked={selection?.isSelected}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.row, leading !== undefined && styles.withLeading]}
+      style={[styles.row, leading !== undefined && styles.withLeading, cardStyle]}
     >
       {leading}
-      <View style={layout.fill}>
-        <Text variant="strong">{title}</Text>
+      <Text variant="strong" style={layout.fill}>
+        {title}
         {subtitle !== undefined && (
-          <Text variant="caption" color="mutedText">
-            {subtitle}
-          </Text>
+          <Text variant="caption" color="mutedText" style={styles.subtitle}>{`\n${subtitle}`}</Text>
         )}
-      </View>
+      </Text>
       {trailing}
       {!selection && <Icon name="forward" color="mutedText" size={18} />}
       {selection?.isSelected && <Icon name="check" color="accentText" />}
@@ -51,7 +57,7 @@ export function ListRow({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -60,5 +66,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     paddingVertical: 10,
   },
+  subtitle: { fontWeight: '400' },
   withLeading: { paddingLeft: 10 },
-});
+  firstRow: { backgroundColor: colors.card, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  laterRow: { backgroundColor: colors.card, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
+  lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+}));

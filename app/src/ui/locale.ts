@@ -24,7 +24,7 @@ export function createLocale(language: Language, deviceLocale: DeviceLocale): Lo
   const hourCycle = deviceLocale.uses24HourClock ? 'h23' : undefined;
   return {
     language,
-    formatMessage: (id, values) => intl.formatMessage({ id }, values),
+    formatMessage: (id, values) => (values ? intl.formatMessage({ id }, values) : MESSAGES[language][id]),
     formatNumber: (value) => intl.formatNumber(value, { useGrouping: false, maximumFractionDigits: 2 }),
     // Formatters are cached, and would keep the time zone in which they were created; UTC avoids that.
     formatDate: (date, options) => intl.formatDate(new Date(`${date}T00:00Z`), { ...options, timeZone: 'UTC' }),

@@ -47,10 +47,11 @@ interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'renderItem' |
 export function PagedList<Item extends { id: string }>({
   query,
   emptyState,
-  onRefresh = query.refetch,
+  onRefresh: refreshPages,
   ...props
 }: PagedListProps<Item>): ReactNode {
   const { data, hasNextPage, isFetching, fetchNextPage } = query;
+  const onRefresh = refreshPages ?? query.refetch;
   const items = data?.pages.flatMap((page) => page.items) ?? [];
   const error = isFetching ? null : query.error;
 

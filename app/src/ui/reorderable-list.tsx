@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Icon } from './icon';
 import { GUTTER, layout, MIN_TARGET_SIZE } from './theme';
-import { Touchable } from './touchable';
 
 // In a browser, the list's own scroll gesture handler would capture the pointer and freeze the drag.
 // On a phone, without an activation distance, the drag gesture would capture scrolling and the back swipe.
@@ -13,9 +12,9 @@ const PLATFORM_PROPS = Platform.select<object>({ web: { enabled: false }, defaul
 /** Hidden from screen readers and the keyboard, which reorder with buttons. */
 export function DragHandle({ onDragStart }: { onDragStart: () => void }): ReactNode {
   return (
-    <Touchable aria-hidden tabIndex={-1} testID="drag-handle" onPressIn={onDragStart} style={styles.handle}>
+    <Pressable aria-hidden tabIndex={-1} testID="drag-handle" onPressIn={onDragStart} style={styles.handle}>
       <Icon name="drag" color="mutedText" />
-    </Touchable>
+    </Pressable>
   );
 }
 

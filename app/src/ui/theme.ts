@@ -89,3 +89,12 @@ export const layout = StyleSheet.create({
   textArea: { height: 96, verticalAlign: 'top' },
   centeredText: { textAlign: 'center' },
 });
+
+export function createTileStyle(size: number): {
+  width: number;
+  height: number;
+  borderRadius: number;
+  backgroundColor: string;
+} {
+  return { width: size, height: size, borderRadius: RADIUS.control, backgroundColor: LIGHT_COLORS.media };
+}

@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-
-interface TouchableProps extends PressableProps {
-  style?: StyleProp<ViewStyle>;
-}
+import { Pressable, StyleSheet } from 'react-native';
+import { DISABLED_OPACITY, PRESSED_OPACITY, type TouchableProps } from './touchable-props';
 
 /** The base of every control: it shows the pressed and disabled states. */
 export function Touchable({ style, role = 'button', ...props }: TouchableProps): ReactNode {
@@ -16,4 +13,4 @@ export function Touchable({ style, role = 'button', ...props }: TouchableProps):
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.6 }, disabled: { opacity: 0.35 } });
+const styles = StyleSheet.create({ pressed: { opacity: PRESSED_OPACITY }, disabled: { opacity: DISABLED_OPACITY } });

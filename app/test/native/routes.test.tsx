@@ -16,7 +16,7 @@ test('a new member builds, plans and finishes a workout, and it syncs', async ()
   await pressControl('New workout');
   await typeText('Name', 'Legs');
   await pressControl('Save');
-  await pressControl('Legs');
+  await pressControl(/^Legs 1 exercise/);
   await pressControl('Plan');
   await pressControl('Save');
   await pressControl('Start');
@@ -59,7 +59,7 @@ describe('during a rest', () => {
     await pressControl('Start');
     await signUp();
     await pressControl(/Full-Body Strength/);
-    await pressControl('Barbell Back Squat', 'radio');
+    await pressControl(/^Barbell Back Squat/, 'radio');
     await pressControl('Log set 1 of 3');
     await expectNotifications([{}]);
   });

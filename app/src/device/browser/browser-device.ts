@@ -15,9 +15,6 @@ import { keepScreenAwake } from './wake-lock';
 
 const SECRET_KEY = 'credentials';
 
-// The `online` event can precede a usable connection.
-const ONLINE_DELAY_MS = 500;
-
 const secretStore: SecretStore = {
   read: () => Promise.resolve(localStorage.getItem(SECRET_KEY)),
   write(secret) {
@@ -41,9 +38,7 @@ function readLocale(): DeviceLocale {
 
 function subscribeToResume(listener: () => void): () => void {
   const controller = new AbortController();
-  window.addEventListener('online', () => setTimeout(() => controller.signal.aborted || listener(), ONLINE_DELAY_MS), {
-    signal: controller.signal,
-  });
+  window.addEventListener('online', listener, { signal: controller.signal });
   document.addEventListener('visibilitychange', () => !document.hidden && listener(), { signal: controller.signal });
   return () => controller.abort();
 }

@@ -4,9 +4,8 @@ import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { refetchRoutes, useCallApi, usePagedQuery } from '../../data/server-queries';
-import { ListCardRow } from '../../ui/card';
 import { Icon } from '../../ui/icon';
-import { ListRow } from '../../ui/list-row';
+import { ListRow, type ListRowProps } from '../../ui/list-row';
 import { useLocale } from '../../ui/locale';
 import { PagedList } from '../../ui/query-states';
 import { StackScreen } from '../../ui/screen';
@@ -21,12 +20,13 @@ function getTargetPath({ kind, actor, photoId }: Activity): string {
   return kind === 'cheer' ? '/calendar' : '/support';
 }
 
-function ActivityRow({ activity }: { activity: Activity }): ReactNode {
+function ActivityRow({ activity, position }: { activity: Activity } & Pick<ListRowProps, 'position'>): ReactNode {
   const styles = useStyles();
   const { formatMessage, formatTimestamp } = useLocale();
   const { kind, actor, reason } = activity;
   return (
     <ListRow
+      position={position}
       title={formatMessage(`activity.${kind}`, {
         name: actor?.displayName ?? '',
         reason: reason ? formatMessage(`report.reason.${reason}`) : '',
@@ -70,9 +70,7 @@ export function ActivityScreen(): ReactNode {
         query={query}
         emptyState={<EmptyState icon="activity" title={formatMessage('activity.empty')} />}
         renderItem={({ item, index }) => (
-          <ListCardRow isFirst={index === 0} isLast={item === lastActivity}>
-            <ActivityRow activity={item} />
-          </ListCardRow>
+          <ActivityRow position={{ isFirst: index === 0, isLast: item === lastActivity }} activity={item} />
         )}
       />
     </StackScreen>

@@ -3,7 +3,6 @@ import type { Member } from '@workout/core/model/member';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import type { PagedQuery } from '../../data/server-queries';
-import { ListCardRow } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { PagedList } from '../../ui/query-states';
 import { EmptyState } from '../../ui/states';
@@ -36,14 +35,13 @@ export function MemberList<Item extends Member>({
       ListHeaderComponent={header}
       emptyState={<EmptyState icon="community" title={emptyTitle} />}
       renderItem={({ item, index }) => (
-        <ListCardRow isFirst={index === 0} isLast={item === lastMember}>
-          <ListRow
-            title={item.displayName}
-            subtitle={getSubtitle?.(item)}
-            leading={<Avatar member={item} />}
-            onPress={() => onPress(item)}
-          />
-        </ListCardRow>
+        <ListRow
+          position={{ isFirst: index === 0, isLast: item === lastMember }}
+          title={item.displayName}
+          subtitle={getSubtitle?.(item)}
+          leading={<Avatar member={item} />}
+          onPress={() => onPress(item)}
+        />
       )}
     />
   );

@@ -5,7 +5,6 @@ import memoizeOne from 'memoize-one';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCatalog } from '../../data/catalog';
-import { ListCardRow } from '../../ui/card';
 import { ChipRow } from '../../ui/chip-row';
 import { useLocale } from '../../ui/locale';
 import { SearchField } from '../../ui/search-field';
@@ -65,7 +64,7 @@ export function ExerciseBrowser({ picker }: ExerciseBrowserProps): ReactNode {
           ref={listRef}
           data={exercises}
           keyExtractor={(exercise) => exercise.id}
-          drawDistance={120}
+          drawDistance={60}
 
           contentContainerStyle={styles.content}
           ListEmptyComponent={
@@ -76,14 +75,13 @@ export function ExerciseBrowser({ picker }: ExerciseBrowserProps): ReactNode {
             />
           }
           renderItem={({ item: exercise, index }) => (
-            <ListCardRow isFirst={index === 0} isLast={index === exercises.length - 1}>
-              <ExerciseRow
-                exerciseId={exercise.id}
-                subtitle={describeExercise(exercise, locale)}
-                selection={picker && { role: 'checkbox', isSelected: picker.selectedIds.includes(exercise.id) }}
-                onPress={picker && (() => picker.onToggle(exercise.id))}
-              />
-            </ListCardRow>
+            <ExerciseRow
+              position={{ isFirst: index === 0, isLast: index === exercises.length - 1 }}
+              exerciseId={exercise.id}
+              subtitle={describeExercise(exercise, locale)}
+              selection={picker && { role: 'checkbox', isSelected: picker.selectedIds.includes(exercise.id) }}
+              onPress={picker && (() => picker.onToggle(exercise.id))}
+            />
           )}
         />
       </View>

@@ -22,7 +22,9 @@ export function describeExercise(
   return `${formatMessage(`muscle.${primaryMuscle}`)} · ${formatMessage(`equipment.${requiredGear ?? equipment}`)}`;
 }
 
-interface ExerciseRowProps extends Partial<Pick<ListRowProps, 'subtitle' | 'selection' | 'trailing' | 'onPress'>> {
+interface ExerciseRowProps extends Partial<
+  Pick<ListRowProps, 'subtitle' | 'selection' | 'trailing' | 'position' | 'onPress'>
+> {
   exerciseId: string;
 }
 

@@ -1,41 +1,41 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDevice, useResumeListener } from '../../data/app-data';
 import { useExercise } from '../../data/catalog';
 import { resolveMediaUrl, useIsDownloaded, useMediaUri } from '../../data/downloads';
 import { Picture } from '../../ui/graphics';
 import { Icon } from '../../ui/icon';
-import { createThemedStyles, RADIUS } from '../../ui/theme';
+import { createTileStyle, useColors } from '../../ui/theme';
 
-function OfflineImage({ thumbUrl, onResume }: { thumbUrl: string; onResume: () => void }): ReactNode {
-  useResumeListener(onResume);
+function OfflineThumbnail({
+  thumbUrl,
+  size,
+  onResume,
+}: {
+  thumbUrl: string;
+  size: number;
+  onResume: () => void;
+}): ReactNode {
+  const colors = useColors();
   const uri = useMediaUri(thumbUrl);
-  const isDownloaded = useIsDownloaded(thumbUrl);
-  return isDownloaded ? <Picture uri={uri} /> : <Icon name="exercises" color="mutedText" />;
-}
-
-export function Thumbnail({ exerciseId, size = 64 }: { exerciseId: string | undefined; size?: number }): ReactNode {
-  const styles = useStyles();
-  const device = useDevice();
-  const thumbUrl = useExercise(exerciseId ?? '')?.thumbUrl ?? '';
-  const [failedUrl, setFailedUrl] = useState('');
+  useResumeListener(onResume);
+  if (useIsDownloaded(thumbUrl)) return <Picture uri={uri} tileSize={size} />;
   return (
-    <View style={[styles.tile, { width: size, height: size }]}>
-      {thumbUrl === '' || thumbUrl === failedUrl ? (
-        <OfflineImage thumbUrl={thumbUrl} onResume={() => setFailedUrl('')} />
-      ) : (
-        <Picture uri={resolveMediaUrl(device, thumbUrl)} onError={() => setFailedUrl(thumbUrl)} />
-      )}
+    <View style={[createTileStyle(size), styles.placeholder, { backgroundColor: colors.fill }]}>
+      <Icon name="exercises" color="mutedText" />
     </View>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  tile: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.media,
-  },
-}));
+export function Thumbnail({ exerciseId, size = 64 }: { exerciseId: string | undefined; size?: number }): ReactNode {
+  const device = useDevice();
+  const thumbUrl = useExercise(exerciseId ?? '')?.thumbUrl ?? '';
+  const [failedUrl, setFailedUrl] = useState('');
+  return thumbUrl === '' || thumbUrl === failedUrl ? (
+    <OfflineThumbnail thumbUrl={thumbUrl} size={size} onResume={() => setFailedUrl('')} />
+  ) : (
+    <Picture uri={resolveMediaUrl(device, thumbUrl)} tileSize={size} onError={() => setFailedUrl(thumbUrl)} />
+  );
+}
+
+const styles = StyleSheet.create({ placeholder: { alignItems: 'center', justifyContent: 'center' } });

@@ -1,22 +1,23 @@
-import { findNextSet, selectItem, type ActiveItem, type ActiveSession } from '@workout/core/model/active-session';
+import { findNextSet, selectItem, type ActiveSession } from '@workout/core/model/active-session';
 import { stopTimedSet } from '@workout/core/model/session-timer';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/button';
 import { useLocale } from '../../ui/locale';
 import { useSessionUpdate } from './use-session-update';
-import type { SetEntries } from './use-set-entries';
+import type { SetActions, SetRowData } from './use-set-entries';
 
 interface MainButtonProps {
   session: ActiveSession;
-  item: ActiveItem;
-  entries: SetEntries;
+  rows: SetRowData[];
+  actions: SetActions;
+  isPerSide: boolean;
   onFinish: () => void;
 }
 
 /** Always performs the next step of the session, so that a whole workout needs only this button. */
-export function MainButton({ session, item, entries, onFinish }: MainButtonProps): ReactNode {
+export function MainButton({ session, rows, actions, isPerSide, onFinish }: MainButtonProps): ReactNode {
   const { formatMessage } = useLocale();
-  const updateSession = useSessionUpdate(session.id);
+  const updateSession = useSessionUpdate();
   const nextSet = findNextSet(session);
 
   if (session.timer?.kind === 'set') {
@@ -30,7 +31,8 @@ export function MainButton({ session, item, entries, onFinish }: MainButtonProps
     );
   }
   if (!nextSet) return <Button label={formatMessage('player.finishWorkout')} onPress={onFinish} />;
-  if (nextSet.itemIndex !== session.currentItemIndex) {
+  const row = rows.find(({ isCurrent }) => isCurrent);
+  if (!row) {
     return (
       <Button
         label={formatMessage('player.continue')}
@@ -39,14 +41,14 @@ export function MainButton({ session, item, entries, onFinish }: MainButtonProps
     );
   }
 
-  const counter = { number: nextSet.setIndex + 1, count: item.sets.length };
-  return item.target.durationSec === undefined ? (
-    <Button label={formatMessage('player.logSet', counter)} onPress={() => entries.logEntry(nextSet.setIndex)} />
+  const counter = { number: nextSet.setIndex + 1, count: rows.length };
+  return row.countField === 'reps' ? (
+    <Button label={formatMessage('player.logSet', counter)} onPress={() => actions.logRow(row)} />
   ) : (
     <Button
       icon="play"
       label={formatMessage('player.startSet', counter)}
-      onPress={() => entries.startCountdown(nextSet.setIndex)}
+      onPress={() => actions.startCountdown(row, isPerSide ? 2 : 1)}
     />
   );
 }

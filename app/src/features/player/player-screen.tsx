@@ -2,7 +2,7 @@ import { selectItem, startSession, type ActiveItem, type ActiveSession } from '@
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useActiveSession } from '../../data/active-session';
+import { useActiveSession, useIsSessionStarting } from '../../data/active-session';
 import { useAccountRecords, useAppData } from '../../data/app-data';
 import { useExercise } from '../../data/catalog';
 import { savePreference, usePreference } from '../../data/settings';
@@ -23,8 +23,11 @@ import { TimerPanel } from './timer-panel';
 import { useAlertPermission } from './use-alert-permission';
 import { useEndSession } from './use-end-session';
 import { useSessionUpdate } from './use-session-update';
-import { useSetEntries } from './use-set-entries';
+import { useSetActions, useSetRows } from './use-set-entries';
 import { VoiceToggle } from './voice-toggle';
+
+// The start of a preview is in the future, so that its clock shows 0:00.
+const NOT_STARTED_AT = Date.UTC(9999, 0);
 
 interface PlayerProps {
   session: ActiveSession;
@@ -35,7 +38,7 @@ function ExerciseHeading({ session, item }: PlayerProps): ReactNode {
   const { formatMessage } = useLocale();
   const { describeItem } = useWorkoutFacts();
   const getExerciseName = useExerciseNames();
-  const updateSession = useSessionUpdate(session.id);
+  const updateSession = useSessionUpdate();
   const itemIndex = session.currentItemIndex;
   const { target } = item;
   return (
@@ -70,10 +73,9 @@ function Player({ session, item }: PlayerProps): ReactNode {
   const { formatMessage } = useLocale();
   const exercise = useExercise(item.target.exerciseId);
   const isSoundOn = usePreference('isPlayerSoundOn') ?? false;
-  const entries = useSetEntries(session, item);
+  const [actions, drafts] = useSetActions();
+  const rows = useSetRows(session, item, drafts);
   const { requestFinish, requestDiscard } = useEndSession(session);
-  useAlertPermission();
-  useFocusEffect(useCallback(() => data.device.keepScreenAwake?.(), [data]));
 
   return (
     <StackScreen
@@ -91,7 +93,13 @@ function Player({ session, item }: PlayerProps): ReactNode {
       footer={
         <>
           {session.timer && <TimerPanel session={session} />}
-          <MainButton session={session} item={item} entries={entries} onFinish={requestFinish} />
+          <MainButton
+            session={session}
+            rows={rows}
+            actions={actions}
+            isPerSide={exercise?.isPerSide ?? false}
+            onFinish={requestFinish}
+          />
         </>
       }
     >
@@ -105,7 +113,7 @@ function Player({ session, item }: PlayerProps): ReactNode {
           />
         )}
         <ExerciseHeading session={session} item={item} />
-        <SetTable item={item} weightMode={exercise?.weightMode ?? 'total'} entries={entries} />
+        <SetTable rows={rows} weightMode={exercise?.weightMode ?? 'total'} actions={actions} />
         <VoiceToggle />
       </ScrollPage>
     </StackScreen>
@@ -122,7 +130,10 @@ export function PlayerScreen(): ReactNode {
   const [sessionId, setSessionId] = useState('');
   if (activeSession && activeSession.id !== sessionId) setSessionId(activeSession.id);
   const hasCompleted = useAccountRecords((records) => records.session[sessionId]?.state === 'completed');
-  const isActive = activeSession !== undefined;
+  const isActive = useIsSessionStarting() || activeSession !== undefined;
+  const { keepScreenAwake } = useAppData().device;
+  useFocusEffect(useCallback(() => keepScreenAwake?.(), [keepScreenAwake]));
+  useAlertPermission();
 
   useFocusEffect(
     useCallback(() => {
@@ -131,7 +142,8 @@ export function PlayerScreen(): ReactNode {
     }, [hasCompleted, isActive, sessionId]),
   );
 
-  const previewSession = upcomingWorkout && sessionId === '' ? startSession('', upcomingWorkout, 0) : undefined;
+  const previewSession =
+    upcomingWorkout && sessionId === '' ? startSession('', upcomingWorkout, NOT_STARTED_AT) : undefined;
   const session = activeSession ?? previewSession;
   const item = session?.items[session.currentItemIndex];
   return session && item && <Player session={session} item={item} />;

@@ -1,6 +1,6 @@
 import { countSets } from '@workout/core/model/session';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccountRecords } from '../../data/app-data';
 import { resolveRecoverableSession, useRecoverableSession } from '../../data/sessions';
@@ -55,7 +55,8 @@ function RecoveryOffer(): ReactNode {
 /** Leads back to the session in progress, or offers to save one that timed out. */
 export function SessionBanner(): ReactNode {
   const { formatMessage } = useLocale();
-  const activeTitle = useAccountRecords((records) => records.local.activeSession?.workoutTitle);
+  // Deferred, because the player covers the banner when a session starts.
+  const activeTitle = useDeferredValue(useAccountRecords((records) => records.local.activeSession?.workoutTitle));
   if (activeTitle === undefined) return <RecoveryOffer />;
   return (
     <Card variant="panel" style={[styles.banner, layout.row]}>

@@ -20,7 +20,7 @@ function ElapsedTime({ startedAt }: { startedAt: number }): string {
 export function SessionTitle({ session }: { session: ActiveSession }): ReactNode {
   const styles = useStyles();
   const { formatMessage } = useLocale();
-  const updateSession = useSessionUpdate(session.id);
+  const updateSession = useSessionUpdate();
   const [isListOpen, setIsListOpen] = useState(false);
   return (
     <>

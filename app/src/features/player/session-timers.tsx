@@ -16,7 +16,7 @@ function RunningTimers({ session }: { session: ActiveSession }): null {
   const device = useDevice();
   const { language, formatMessage } = useLocale();
   const getExerciseName = useExerciseNames();
-  const updateSession = useSessionUpdate(session.id);
+  const updateSession = useSessionUpdate();
   const isVoiceOn = usePreference('isVoiceOn');
 
   function describeNextSet(current: ActiveSession): string {

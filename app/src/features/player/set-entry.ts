@@ -21,7 +21,7 @@ export interface SetEntry {
 /** What the member has typed over the prefilled or logged values. */
 export type SetDraft = Partial<SetEntry>;
 
-export function getCountField(item: ActiveItem): SetEntry['countField'] {
+function getCountField(item: ActiveItem): SetEntry['countField'] {
   return item.target.durationSec === undefined ? 'reps' : 'durationSec';
 }
 

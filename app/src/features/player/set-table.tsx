@@ -1,9 +1,8 @@
-import type { ActiveItem } from '@workout/core/model/active-session';
 import type { WeightMode } from '@workout/core/model/exercise';
 import { formatRange } from '@workout/core/model/fields';
 import { LOG_LIMITS } from '@workout/core/model/session';
 import { WEIGHT_RANGE } from '@workout/core/model/weight';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppData } from '../../data/app-data';
 import { saveSetting, useWeightUnit } from '../../data/settings';
@@ -14,14 +13,13 @@ import { FieldError, Input } from '../../ui/text-field';
 import { createThemedStyles, MIN_TARGET_SIZE, RADIUS } from '../../ui/theme';
 import { useRunWrite } from '../../ui/toast';
 import { Touchable } from '../../ui/touchable';
-import { getCountField, parseSetEntry } from './set-entry';
-import { formatSet } from './set-format';
-import type { SetEntries } from './use-set-entries';
+import { parseSetEntry } from './set-entry';
+import type { SetActions, SetRowData } from './use-set-entries';
 
 interface SetTableProps {
-  item: ActiveItem;
+  rows: SetRowData[];
   weightMode: WeightMode;
-  entries: SetEntries;
+  actions: SetActions;
 }
 
 function HeaderRow({
@@ -64,61 +62,66 @@ function HeaderRow({
   );
 }
 
-function SetRow({ item, weightMode, entries, setIndex }: SetTableProps & { setIndex: number }): ReactNode {
+const SetRow = memo(function SetRow({
+  weightMode,
+  actions,
+  ...row
+}: Omit<SetTableProps, 'rows'> & SetRowData): ReactNode {
   const styles = useStyles();
-  const locale = useLocale();
-  const { formatMessage } = locale;
+  const { formatMessage } = useLocale();
   const preferredUnit = useWeightUnit();
-  const entry = entries.getEntry(setIndex);
-  const { invalidField } = parseSetEntry(entry);
-  const previousSet = entries.previousSets[setIndex];
-  const isLogged = item.sets[setIndex] !== null;
-  const isCurrent = item.sets.indexOf(null) === setIndex;
-  const inputStyle = [styles.valueCell, styles.input, isCurrent && styles.currentInput, isLogged && styles.loggedInput];
-  const number = setIndex + 1;
+  const { invalidField } = parseSetEntry(row);
+  const isLogged = row.loggedAt !== undefined;
+  const inputStyle = [
+    styles.valueCell,
+    styles.input,
+    row.isCurrent && styles.currentInput,
+    isLogged && styles.loggedInput,
+  ];
+  const number = row.setIndex + 1;
 
   return (
-    <View>
+    <>
       <View style={[styles.row, isLogged && styles.loggedRow]}>
         <Text variant="strong" style={styles.numberCell}>
           {number}
         </Text>
         <Text variant="caption" color="mutedText" style={styles.previousCell}>
-          {previousSet ? formatSet(previousSet, locale) : '–'}
+          {row.previousText ?? '–'}
         </Text>
         {weightMode !== 'none' && (
           <View>
             <Input
               label={formatMessage('player.input.weight', { number })}
-              value={entry.weightText}
+              value={row.weightText}
               placeholder="–"
               inputMode="decimal"
               selectTextOnFocus
               isInvalid={invalidField === 'weight'}
-              onChangeText={(weightText) => entries.changeEntry(setIndex, { weightText })}
+              onChangeText={(weightText) => actions.changeRow(row, { weightText })}
               style={inputStyle}
             />
-            {entry.unit !== preferredUnit && (
+            {row.unit !== preferredUnit && (
               <Text variant="tag" color="mutedText" style={[styles.valueCell, styles.unitSuffix]}>
-                {formatMessage(`unit.${entry.unit}`)}
+                {formatMessage(`unit.${row.unit}`)}
               </Text>
             )}
           </View>
         )}
         <Input
-          label={formatMessage(`player.input.${entry.countField}`, { number })}
-          value={entry.countText}
+          label={formatMessage(`player.input.${row.countField}`, { number })}
+          value={row.countText}
           inputMode="numeric"
           selectTextOnFocus
           isInvalid={invalidField === 'count'}
-          onChangeText={(countText) => entries.changeEntry(setIndex, { countText })}
+          onChangeText={(countText) => actions.changeRow(row, { countText })}
           style={inputStyle}
         />
         <Touchable
           role="checkbox"
           aria-checked={isLogged}
           aria-label={formatMessage('player.setDone', { number })}
-          onPress={() => (isLogged ? entries.undoEntry(setIndex) : entries.logEntry(setIndex))}
+          onPress={() => (isLogged ? actions.undoRow(row) : actions.logRow(row))}
           style={[styles.checkCell, styles.check, isLogged && styles.loggedCheck]}
         >
           <Icon name="check" color={isLogged ? 'onStrong' : 'mutedText'} />
@@ -129,19 +132,19 @@ function SetRow({ item, weightMode, entries, setIndex }: SetTableProps & { setIn
       )}
       {invalidField === 'count' && (
         <FieldError
-          message={formatMessage('player.invalidCount', { range: formatRange(LOG_LIMITS[entry.countField]) })}
+          message={formatMessage('player.invalidCount', { range: formatRange(LOG_LIMITS[row.countField]) })}
         />
       )}
-    </View>
+    </>
   );
-}
+});
 
-export function SetTable(props: SetTableProps): ReactNode {
+export function SetTable({ rows, weightMode, actions }: SetTableProps): ReactNode {
   return (
     <View style={useStyles().table}>
-      <HeaderRow countField={getCountField(props.item)} weightMode={props.weightMode} />
-      {props.item.sets.map((_, setIndex) => (
-        <SetRow key={setIndex} {...props} setIndex={setIndex} />
+      <HeaderRow countField={rows[0]?.countField ?? 'reps'} weightMode={weightMode} />
+      {rows.map((row) => (
+        <SetRow key={row.setIndex} {...row} weightMode={weightMode} actions={actions} />
       ))}
     </View>
   );

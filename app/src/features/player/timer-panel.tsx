@@ -18,7 +18,7 @@ const TICK_MS = 200;
 export function TimerPanel({ session }: { session: ActiveSession }): ReactNode {
   const styles = useStyles();
   const { formatMessage } = useLocale();
-  const updateSession = useSessionUpdate(session.id);
+  const updateSession = useSessionUpdate();
   const phases = getTimerPhases(session.timer);
   // Index -1 keeps the last phase on screen at 0:00 until its deadline is applied.
   const phase = phases.at(useClock(TICK_MS, (now) => phases.findIndex(({ endsAt }) => endsAt > now)));

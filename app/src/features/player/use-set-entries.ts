@@ -1,90 +1,100 @@
-import { editSet, logSet, undoSet, type ActiveItem, type ActiveSession } from '@workout/core/model/active-session';
+import {
+  editSet,
+  logSet,
+  undoSet,
+  type ActiveItem,
+  type ActiveSession,
+  type SetPosition,
+} from '@workout/core/model/active-session';
 import { findPreviousSets } from '@workout/core/model/prefill';
-import type { LoggedSet } from '@workout/core/model/session';
 import { startTimedSet } from '@workout/core/model/session-timer';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDevice } from '../../data/app-data';
-import { useExercise } from '../../data/catalog';
 import { useCompletedSessions } from '../../data/sessions';
 import { useWeightUnit } from '../../data/settings';
 import { useLocale } from '../../ui/locale';
 import { createSetEntry, parseSetEntry, type SetDraft, type SetEntry } from './set-entry';
+import { formatSet } from './set-format';
 import { useSessionUpdate } from './use-session-update';
 
-/** The rows of the current exercise, and the actions on them. An action on an invalid row does nothing. */
-export interface SetEntries {
-  previousSets: LoggedSet[];
-  getEntry: (setIndex: number) => SetEntry;
-  changeEntry: (setIndex: number, draft: SetDraft) => void;
-  logEntry: (setIndex: number) => void;
-  undoEntry: (setIndex: number) => void;
-  startCountdown: (setIndex: number) => void;
+/** Has only primitive fields, so that a row renders again only when it has changed. */
+export interface SetRowData extends SetEntry, SetPosition {
+  loggedAt: string | undefined;
+  isCurrent: boolean;
+  previousText: string | undefined;
 }
 
-export function useSetEntries(session: ActiveSession, item: ActiveItem): SetEntries {
-  const device = useDevice();
-  const updateSession = useSessionUpdate(session.id);
-  const { formatNumber } = useLocale();
-  const unit = useWeightUnit();
-  const [drafts, setDrafts] = useState<Record<string, SetDraft | undefined>>({});
+/** An action on an invalid row does nothing. */
+export interface SetActions {
+  changeRow: (row: SetRowData, draft: SetDraft) => void;
+  logRow: (row: SetRowData) => void;
+  undoRow: (row: SetRowData) => void;
+  startCountdown: (row: SetRowData, sideCount: 1 | 2) => void;
+}
 
+type SetDrafts = Record<string, SetDraft>;
+
+/** Logging a set changes its key, so that its row then shows what was stored. */
+function getDraftKey({ itemIndex, setIndex }: SetPosition, loggedAt: string | undefined): string {
+  return `${itemIndex}/${setIndex}/${loggedAt}`;
+}
+
+export function useSetActions(): [SetActions, SetDrafts] {
+  const device = useDevice();
+  const updateSession = useSessionUpdate();
+  const [drafts, setDrafts] = useState<SetDrafts>({});
+  const saveDraft = (key: string, draft: SetDraft): void =>
+    setDrafts((current) => ({ ...current, [key]: { ...current[key], ...draft } }));
+
+  const actions: SetActions = {
+    changeRow(row, draft) {
+      // A logged set keeps its unit while its weight is retyped.
+      saveDraft(getDraftKey(row, row.loggedAt), row.loggedAt ? { ...draft, unit: row.unit } : draft);
+      const { values } = parseSetEntry({ ...row, ...draft });
+      if (values) updateSession((session) => editSet(session, row, values));
+    },
+    logRow(row) {
+      const { values } = parseSetEntry(row);
+      if (!values) return;
+      updateSession((session, now) => logSet(session, row, values, now));
+      device.playTapFeedback?.();
+      Keyboard.dismiss();
+    },
+    undoRow(row) {
+      saveDraft(getDraftKey(row, undefined), { weightText: row.weightText, countText: row.countText });
+      updateSession((session) => undoSet(session, row));
+    },
+    startCountdown(row, sideCount) {
+      const { durationSec, weight } = parseSetEntry(row).values ?? {};
+      if (!durationSec) return;
+      const position = { itemIndex: row.itemIndex, setIndex: row.setIndex };
+      updateSession((session, now) =>
+        startTimedSet(session, { position, values: { durationSec, weight }, sideCount, startedAt: now }),
+      );
+      Keyboard.dismiss();
+    },
+  };
+  return [actions, drafts];
+}
+
+export function useSetRows(session: ActiveSession, item: ActiveItem, drafts: SetDrafts): SetRowData[] {
+  const locale = useLocale();
+  const unit = useWeightUnit();
   const itemIndex = session.currentItemIndex;
   const { exerciseId } = item.target;
-  const sideCount = useExercise(exerciseId)?.isPerSide ? 2 : 1;
   const occurrenceIndex = session.items
     .slice(0, itemIndex)
     .filter((other) => other.target.exerciseId === exerciseId).length;
   const previousSets = findPreviousSets(useCompletedSessions(), session.workoutId, exerciseId, occurrenceIndex);
 
-  // Logging a set changes its key, so that the row then shows what was stored.
-  const getDraftKey = (setIndex: number, set = item.sets[setIndex]): string =>
-    `${itemIndex}/${setIndex}/${set?.loggedAt}`;
-
-  function getEntry(setIndex: number): SetEntry {
-    return { ...createSetEntry(item, setIndex, previousSets, unit, formatNumber), ...drafts[getDraftKey(setIndex)] };
-  }
-
-  function saveDraft(setIndex: number, draft: SetDraft): void {
-    const key = getDraftKey(setIndex);
-    setDrafts((current) => ({ ...current, [key]: { ...current[key], ...draft } }));
-  }
-
-  return {
-    previousSets,
-    getEntry,
-    changeEntry(setIndex, draft) {
-      const entry = { ...getEntry(setIndex), ...draft };
-      // A logged set keeps its unit while its weight is retyped.
-      saveDraft(setIndex, item.sets[setIndex] ? entry : draft);
-      const { values } = parseSetEntry(entry);
-      const isStored = item.sets[setIndex] !== null || session.timer?.kind === 'set';
-      if (values && isStored) updateSession((current) => editSet(current, { itemIndex, setIndex }, values));
-    },
-    logEntry(setIndex) {
-      const { values } = parseSetEntry(getEntry(setIndex));
-      if (!values) return;
-      updateSession((current, now) => logSet(current, { itemIndex, setIndex }, values, now));
-      device.playTapFeedback?.();
-      Keyboard.dismiss();
-    },
-    undoEntry(setIndex) {
-      const { weightText, countText } = getEntry(setIndex);
-      setDrafts({ ...drafts, [getDraftKey(setIndex, null)]: { weightText, countText } });
-      updateSession((current) => undoSet(current, { itemIndex, setIndex }));
-    },
-    startCountdown(setIndex) {
-      const { durationSec, weight } = parseSetEntry(getEntry(setIndex)).values ?? {};
-      if (!durationSec) return;
-      updateSession((current, now) =>
-        startTimedSet(current, {
-          position: { itemIndex, setIndex },
-          values: { durationSec, weight },
-          sideCount,
-          startedAt: now,
-        }),
-      );
-      Keyboard.dismiss();
-    },
-  };
+  return item.sets.map((set, setIndex) => ({
+    itemIndex,
+    setIndex,
+    loggedAt: set?.loggedAt,
+    isCurrent: item.sets.indexOf(null) === setIndex,
+    previousText: previousSets[setIndex] && formatSet(previousSets[setIndex], locale),
+    ...createSetEntry(item, setIndex, previousSets, unit, locale.formatNumber),
+    ...drafts[getDraftKey({ itemIndex, setIndex }, set?.loggedAt)],
+  }));
 }

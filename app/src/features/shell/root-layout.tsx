@@ -1,5 +1,4 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { useDevice } from '../../data/app-data';
@@ -7,15 +6,14 @@ import { useAppQueryClient } from '../../data/query-client';
 import { useSelectedLanguage } from '../../data/settings';
 import { DialogHost } from '../../ui/dialog';
 import { createLocale, LocaleContext } from '../../ui/locale';
-import { useColors } from '../../ui/theme';
 import { ToastHost } from '../../ui/toast';
 import { SessionTimers } from '../player/session-timers';
+import { StackNavigator } from './navigators';
 
 /** Puts the tabs below a screen that a link opened, so that Back leads into the app. */
 export const ROUTER_SETTINGS = { anchor: '(tabs)' };
 
 export function RootLayout(): ReactNode {
-  const colors = useColors();
   const device = useDevice();
   const queryClient = useAppQueryClient();
   const language = useSelectedLanguage();
@@ -25,7 +23,7 @@ export function RootLayout(): ReactNode {
     <LocaleContext value={createLocale(language, device.locale)}>
       <QueryClientProvider client={queryClient}>
         <StatusBar style="auto" />
-        <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+        <StackNavigator />
         <SessionTimers />
         <DialogHost />
         <ToastHost />

@@ -1,4 +1,4 @@
-import { router, useFocusEffect } from 'expo-router';
+import { router, useFocusEffect, type Href } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
 import { getActiveSession, startActiveSession } from '../../data/active-session';
 import { useAccountRecords } from '../../data/app-data';
@@ -11,8 +11,8 @@ import { useRunAsMember } from '../sign-in/member-action';
 // Lets the transition to the current screen finish first.
 const PREFETCH_DELAY_MS = 350;
 
-function openPlayer(): void {
-  router.navigate('/player');
+function getPlayerHref(workoutId: string): Href {
+  return { pathname: '/player', params: { workoutId } };
 }
 
 export function useStartWorkout(): (workout: ListedWorkout) => void {
@@ -20,14 +20,17 @@ export function useStartWorkout(): (workout: ListedWorkout) => void {
   const { formatMessage } = useLocale();
   return function startWorkout(workout) {
     runAsMember(async (account) => {
-      await startActiveSession(account, workout);
       const session = getActiveSession(account);
-      if (!session || session.workoutId === workout.id) return openPlayer();
+      if (!session || session.workoutId === workout.id) {
+        const starting = startActiveSession(account, workout);
+        router.navigate(getPlayerHref(workout.id));
+        return starting;
+      }
       showDialog({
         title: formatMessage('player.alreadyRunning', { title: session.workoutTitle }),
         message: formatMessage('player.alreadyRunningHint'),
         actions: [
-          { label: formatMessage('player.resume'), onPress: openPlayer },
+          { label: formatMessage('player.resume'), onPress: () => router.navigate('/player') },
           { label: formatMessage('common.cancel') },
         ],
       });
@@ -42,10 +45,7 @@ export function StartButton({ workout }: { workout: ListedWorkout }): ReactNode 
   const workoutId = workout.id;
   useFocusEffect(
     useCallback(() => {
-      const timeout = setTimeout(
-        () => router.prefetch({ pathname: '/player', params: { workoutId } }),
-        PREFETCH_DELAY_MS,
-      );
+      const timeout = setTimeout(() => router.prefetch(getPlayerHref(workoutId)), PREFETCH_DELAY_MS);
       return () => clearTimeout(timeout);
     }, [workoutId]),
   );

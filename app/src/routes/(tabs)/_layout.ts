@@ -1,1 +1,1 @@
-export { TabsLayout as default } from '../../features/shell/tabs-layout';
+export { TabNavigator as default } from '../../features/shell/navigators';

@@ -1,6 +1,6 @@
-import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccount } from '../../data/app-data';
 import { useUnread } from '../../data/unread';
 import { Badge } from '../../ui/badge';
@@ -20,7 +20,13 @@ const TABS = [
   { routeName: 'profile', section: 'profile' },
 ] as const;
 
-function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+interface TabBarProps {
+  selectedRouteName: string | undefined;
+  navigation: { navigate: (routeName: string) => void };
+}
+
+export function TabBar({ selectedRouteName, navigation }: TabBarProps): ReactNode {
+  const insets = useSafeAreaInsets();
   const styles = useStyles();
   const { formatMessage } = useLocale();
   const account = useAccount();
@@ -33,7 +39,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
       <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
         <View role="tablist" style={[styles.column, styles.tabs]}>
           {TABS.map(({ routeName, section }) => {
-            const isSelected = state.routes[state.index]?.name === routeName;
+            const isSelected = selectedRouteName === routeName;
             const color = isSelected ? 'accentText' : 'mutedText';
             return (
               <Touchable
@@ -60,12 +66,6 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
         </View>
       </View>
     </View>
-  );
-}
-
-export function TabsLayout(): ReactNode {
-  return (
-    <Tabs backBehavior="history" screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />
   );
 }
 
