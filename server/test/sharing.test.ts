@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { createShareDocument, editDocument } from '../../test/harness/documents';
 import { describeImage } from '../../test/harness/images';
@@ -36,6 +37,18 @@ test.each(['</text><rect/> & "', '胸部训练 💪', 'Ш'.repeat(60)])(
       width: 1200,
       height: 630,
     });
+  },
+);
+
+test.each(['Lower body', 'W'.repeat(60), '练'.repeat(60)])(
+  'the text for the title %s stays inside the margins of the card',
+  async (workoutTitle) => {
+    await member.pushDocuments(editDocument(share, { workoutTitle }));
+    const { body } = await fetchPage(`${share.id}/card.png`);
+    const withoutBorder = await sharp(body).extract({ left: 30, top: 0, width: 1170, height: 630 }).toBuffer();
+    const { info } = await sharp(withoutBorder).trim().toBuffer({ resolveWithObject: true });
+    expect(info.width - info.trimOffsetLeft).toBeLessThan(1170 - 60);
+    expect(info.height - info.trimOffsetTop).toBeLessThan(630 - 60);
   },
 );
 

@@ -15,6 +15,10 @@ const FONT_FILES = [
 ];
 const UNSUPPORTED_CHARACTERS = /[^\p{sc=Latin}\p{sc=Cyrillic}\p{sc=Han}\p{P} -~]/gu;
 
+// Width and height of each part of the logo, from left to right.
+// prettier-ignore
+const DUMBBELL_PARTS = [[9, 28], [12, 48], [30, 9], [12, 48], [9, 28]];
+
 let fonts: Promise<Font[]> | undefined;
 
 function loadFonts(): Promise<Font[]> {
@@ -31,6 +35,7 @@ async function drawCard(text: CardText): Promise<Buffer> {
   const [name, sentence] = [text.name, text.sentence].map((line) =>
     line.normalize().replace(UNSUPPORTED_CHARACTERS, ' '),
   );
+  const sentenceWithBoundUnits = sentence?.replace(/(\d) /g, '$1\u00a0');
   // A Chinese character takes three bytes and is about twice as wide, so bytes approximate the width.
   const fontSize = Buffer.byteLength(text.sentence) > 90 ? 54 : 76;
   const { default: satori } = await import('satori');
@@ -38,6 +43,7 @@ async function drawCard(text: CardText): Promise<Buffer> {
     <div
       style={{
         ...CARD_SIZE,
+        boxSizing: 'border-box',
         display: 'flex',
         flexDirection: 'column',
         justifyContent: 'space-between',
@@ -48,8 +54,15 @@ async function drawCard(text: CardText): Promise<Buffer> {
       }}
     >
       <div style={{ fontSize: 44, color: '#ff7a6e' }}>{name}</div>
-      <div style={{ fontSize, lineHeight: 1.15, letterSpacing: -1, wordBreak: 'break-word' }}>{sentence}</div>
-      <div style={{ fontSize: 32, color: '#b4b9c2' }}>Workout Exercise</div>
+      <div style={{ fontSize, lineHeight: 1.15, letterSpacing: -1, wordBreak: 'break-word' }}>
+        {sentenceWithBoundUnits}
+      </div>
+      <div style={{ display: 'flex', alignItems: 'center', gap: 3, fontSize: 32, color: '#b4b9c2' }}>
+        {DUMBBELL_PARTS.map(([width, height]) => (
+          <div style={{ width, height, borderRadius: 4, background: '#d92d20' }} />
+        ))}
+        <div style={{ marginLeft: 18 }}>Workout Exercise</div>
+      </div>
     </div>,
     { ...CARD_SIZE, fonts: await (fonts ??= loadFonts()) },
   );
