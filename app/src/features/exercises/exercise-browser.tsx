@@ -63,9 +63,8 @@ export function ExerciseBrowser({ picker }: ExerciseBrowserProps): ReactNode {
         <VirtualList
           ref={listRef}
           data={exercises}
-          keyExtractor={(exercise) => exercise.id}
+          // Without a keyExtractor, each keystroke updates the rows instead of remounting them.
           drawDistance={60}
-
           contentContainerStyle={styles.content}
           ListEmptyComponent={
             <EmptyState
