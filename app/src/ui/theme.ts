@@ -79,7 +79,8 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
 }
 
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
+  // Without minWidth, a browser lets a long word widen its row.
+  fill: { flex: 1, minWidth: 0 },
   grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },

@@ -31,7 +31,7 @@ export function SessionTitle({ session }: { session: ActiveSession }): ReactNode
           </Text>
           <Icon name="down" color="mutedText" size={16} />
         </View>
-        <Text variant="caption" color="mutedText" style={styles.subtitle}>
+        <Text variant="caption" color="mutedText" numberOfLines={1} style={styles.subtitle}>
           <ElapsedTime startedAt={session.startedAt} />
           {` · ${formatMessage('player.position', { number: session.currentItemIndex + 1, count: session.items.length })}`}
         </Text>

@@ -47,14 +47,14 @@ function HeaderRow({
         <Touchable
           aria-label={formatMessage('player.switchUnit', { unit: formatMessage(`unit.${otherUnit}`) })}
           onPress={() => runWrite(() => saveSetting(data, 'units', otherUnit))}
-          style={styles.unitButton}
+          style={[styles.valueCell, styles.unitButton]}
         >
-          <Text variant="overline" color="accentText" style={styles.valueCell}>
+          <Text variant="overline" color="accentText" style={styles.centered}>
             {formatMessage(`player.column.${weightMode}`, { unit: formatMessage(`unit.${unit}`) })}
           </Text>
         </Touchable>
       )}
-      <Text variant="overline" color="mutedText" style={styles.valueCell}>
+      <Text variant="overline" color="mutedText" numberOfLines={1} style={[styles.valueCell, styles.centered]}>
         {formatMessage(`player.column.${countField}`)}
       </Text>
       <View style={styles.checkCell} />
@@ -72,12 +72,7 @@ const SetRow = memo(function SetRow({
   const preferredUnit = useWeightUnit();
   const { invalidField } = parseSetEntry(row);
   const isLogged = row.loggedAt !== undefined;
-  const inputStyle = [
-    styles.valueCell,
-    styles.input,
-    row.isCurrent && styles.currentInput,
-    isLogged && styles.loggedInput,
-  ];
+  const inputStyle = [styles.input, row.isCurrent && styles.currentInput, isLogged && styles.loggedInput];
   const number = row.setIndex + 1;
 
   return (
@@ -90,7 +85,7 @@ const SetRow = memo(function SetRow({
           {row.previousText ?? '–'}
         </Text>
         {weightMode !== 'none' && (
-          <View>
+          <View style={styles.valueCell}>
             <Input
               label={formatMessage('player.input.weight', { number })}
               value={row.weightText}
@@ -102,7 +97,7 @@ const SetRow = memo(function SetRow({
               style={inputStyle}
             />
             {row.unit !== preferredUnit && (
-              <Text variant="tag" color="mutedText" style={[styles.valueCell, styles.unitSuffix]}>
+              <Text variant="tag" color="mutedText" style={styles.unitSuffix}>
                 {formatMessage(`unit.${row.unit}`)}
               </Text>
             )}
@@ -115,7 +110,7 @@ const SetRow = memo(function SetRow({
           selectTextOnFocus
           isInvalid={invalidField === 'count'}
           onChangeText={(countText) => actions.changeRow(row, { countText })}
-          style={inputStyle}
+          style={[styles.valueCell, inputStyle]}
         />
         <Touchable
           role="checkbox"
@@ -170,13 +165,14 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.control + 2,
   },
   loggedRow: { backgroundColor: colors.successFill },
-  numberCell: { width: 44, textAlign: 'center' },
-  previousCell: { flex: 1, textAlign: 'center' },
-  valueCell: { width: 72, textAlign: 'center' },
+  numberCell: { width: 42, textAlign: 'center' },
+  previousCell: { flex: 1, minWidth: 0, textAlign: 'center' },
+  valueCell: { flex: 1, minWidth: 0, maxWidth: 72 },
+  centered: { textAlign: 'center' },
   checkCell: { width: MIN_TARGET_SIZE },
   unitButton: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
-  unitSuffix: { position: 'absolute', bottom: -4, pointerEvents: 'none' },
-  input: { paddingHorizontal: 0, fontSize: 19, fontWeight: '700', fontVariant: ['tabular-nums'] },
+  unitSuffix: { alignSelf: 'center', position: 'absolute', bottom: -4, pointerEvents: 'none' },
+  input: { paddingHorizontal: 0, textAlign: 'center', fontSize: 19, fontWeight: '700', fontVariant: ['tabular-nums'] },
   currentInput: { borderColor: colors.text, backgroundColor: 'transparent' },
   loggedInput: { backgroundColor: 'transparent' },
   check: {

@@ -1,7 +1,7 @@
 import type { MessageId } from '@workout/core/messages/messages';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Account } from '../../data/app-data';
 import type { AccountRecords, OutboxEntry } from '../../data/records';
@@ -37,8 +37,8 @@ export function SyncStatus({ account }: { account: Account }): ReactNode {
 
   return (
     <>
-      <View style={layout.row}>
-        <Text role="status" variant="caption" color="mutedText" style={layout.fill}>
+      <View style={styles.row}>
+        <Text role="status" variant="caption" color="mutedText" style={layout.shrink}>
           {formatMessage(getStatusMessageId(status, entries.length), { count: entries.length })}
         </Text>
         {isTokenExpired(status.error) ? (
@@ -71,3 +71,7 @@ export function SyncProblemBadge({ account }: { account: Account }): ReactNode {
   );
   return (isExpired || hasRejected) && <Badge label={formatMessage('sync.needsAttention')} />;
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: 8 },
+});

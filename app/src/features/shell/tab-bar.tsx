@@ -74,6 +74,15 @@ const useStyles = createThemedStyles((colors) => ({
   column: { width: '100%', maxWidth: MAX_COLUMN_WIDTH, alignSelf: 'center' },
   bar: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
   tabs: { flexDirection: 'row' },
-  tab: { flex: 1, minHeight: 58, alignItems: 'center', justifyContent: 'center', gap: 2 },
-  label: { fontSize: 11, fontWeight: '500' },
+  // A tab with a long label takes width from the others.
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: 1,
+    minHeight: 58,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
+  label: { fontSize: 11, fontWeight: '500', letterSpacing: -0.2 },
 }));
