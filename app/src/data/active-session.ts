@@ -4,9 +4,9 @@ import {
   startSession,
   type ActiveSession,
   type SessionOutcome,
+  type SessionTemplate,
 } from '@workout/core/model/active-session';
 import { applyDeadlines, stopTimedSet } from '@workout/core/model/session-timer';
-import type { WorkoutItem } from '@workout/core/model/workout';
 import { create } from 'zustand';
 import { useAccountRecords, type Account } from './app-data';
 import { writeDocument } from './documents';
@@ -23,10 +23,7 @@ export function getActiveSession(account: Account): ActiveSession | undefined {
 }
 
 /** Starts a session, unless one is already in progress. */
-export function startActiveSession(
-  account: Account,
-  workout: { id: string; title: string; items: WorkoutItem[] },
-): Promise<void> {
+export function startActiveSession(account: Account, workout: SessionTemplate): Promise<void> {
   useIsSessionStarting.setState(true);
   return account.store
     .runTransaction(async (transaction) => {

@@ -34,22 +34,32 @@ export interface ActiveSession {
   items: ActiveItem[];
   currentItemIndex: number;
   timer: SetTimer | { kind: 'rest'; endsAt: number } | null;
+  /** True once an exercise or a set has been added, removed or swapped. */
+  hasChanges: boolean;
 }
 
-export function startSession(
-  id: string,
-  workout: { id: string; title: string; items: readonly WorkoutItem[] },
-  now: number,
-): ActiveSession {
+/** What a session starts from. `id` is null for a free session, which has no workout. */
+export interface SessionTemplate {
+  id: string | null;
+  title: string;
+  items: readonly WorkoutItem[];
+}
+
+export function createActiveItem(target: WorkoutItem): ActiveItem {
+  return { target, sets: Array.from({ length: target.sets }, () => null) };
+}
+
+export function startSession(id: string, workout: SessionTemplate, now: number): ActiveSession {
   return {
     id,
     workoutId: workout.id,
     workoutTitle: workout.title,
     startedAt: now,
     lastActivity: { at: now, localDate: toLocalDate(now) },
-    items: workout.items.map((target) => ({ target, sets: Array.from({ length: target.sets }, () => null) })),
+    items: workout.items.map(createActiveItem),
     currentItemIndex: 0,
     timer: null,
+    hasChanges: false,
   };
 }
 

@@ -1,9 +1,10 @@
 import type { ExerciseSummary } from '@workout/core/model/exercise';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppData } from '../../data/app-data';
 import { useExercise, useExerciseGuide } from '../../data/catalog';
+import { useCompletedSessions } from '../../data/sessions';
 import { savePreference, usePreference } from '../../data/settings';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
@@ -34,6 +35,22 @@ function ExerciseTags({ exercise }: { exercise: ExerciseSummary }): ReactNode {
       ))}
       <Tag label={formatMessage(`difficulty.${exercise.difficulty}`)} />
     </View>
+  );
+}
+
+function HistoryButton({ exerciseId }: { exerciseId: string }): ReactNode {
+  const { formatMessage } = useLocale();
+  const hasHistory = useCompletedSessions().some(({ items }) =>
+    items.some((item) => item.exerciseId === exerciseId && item.sets.length > 0),
+  );
+  return (
+    hasHistory && (
+      <Button
+        variant="secondary"
+        label={formatMessage('record.open')}
+        onPress={() => router.navigate(`/exercise-history/${exerciseId}`)}
+      />
+    )
   );
 }
 
@@ -88,6 +105,7 @@ export function ExerciseScreen(): ReactNode {
           {exercise.names[language]}
         </Text>
         <ExerciseTags exercise={exercise} />
+        <HistoryButton exerciseId={exercise.id} />
         <ExerciseGuide exerciseId={exercise.id} />
       </ScrollPage>
       {isAdding && <AddToWorkoutSheet exercise={exercise} onClose={() => setIsAdding(false)} />}

@@ -16,6 +16,7 @@ import { Touchable } from '../../ui/touchable';
 import { useExerciseNames } from '../exercises/exercise-row';
 import { ExerciseVideo } from '../exercises/exercise-video';
 import { useWorkoutFacts } from '../workouts/workout-facts';
+import { ExerciseButtons, SetButtons } from './change-buttons';
 import { MainButton } from './main-button';
 import { ProgressSegments, SessionTitle } from './session-progress';
 import { SetTable } from './set-table';
@@ -76,6 +77,9 @@ function Player({ session, item }: PlayerProps): ReactNode {
   const [actions, drafts] = useSetActions();
   const rows = useSetRows(session, item, drafts);
   const { requestFinish, requestDiscard } = useEndSession(session);
+  const canChange = session.timer?.kind !== 'set';
+  const hasOpenSet = item.sets.includes(null);
+  const hasLoggedSet = item.sets.some((set) => set !== null);
 
   return (
     <StackScreen
@@ -114,7 +118,11 @@ function Player({ session, item }: PlayerProps): ReactNode {
         )}
         <ExerciseHeading session={session} item={item} />
         <SetTable rows={rows} weightMode={exercise?.weightMode ?? 'total'} actions={actions} />
+        {canChange && <SetButtons setCount={item.sets.length} hasOpenSet={hasOpenSet} />}
         <VoiceToggle />
+        {canChange && (
+          <ExerciseButtons itemCount={session.items.length} hasOpenSet={hasOpenSet} hasLoggedSet={hasLoggedSet} />
+        )}
       </ScrollPage>
     </StackScreen>
   );

@@ -10,7 +10,7 @@ export function formatClock(totalSeconds: number): string {
   return `${leadingParts}:${padPart(totalSeconds % 60)}`;
 }
 
-function formatWeight(weight: Weight, { formatMessage, formatNumber }: Locale): string {
+export function formatWeight(weight: Weight, { formatMessage, formatNumber }: Locale): string {
   return `${formatNumber(weight.value)} ${formatMessage(`unit.${weight.unit}`)}`;
 }
 

@@ -13,6 +13,7 @@ import { StatCards } from '../../ui/stat-cards';
 import { NotFoundScreen } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { ExerciseRow } from '../exercises/exercise-row';
+import { NewRecords } from '../progress/new-records';
 import { SessionSharing } from '../sharing/session-sharing';
 import { useRunAsMember } from '../sign-in/member-action';
 import { formatSet } from './set-format';
@@ -91,6 +92,7 @@ export function SummaryScreen(): ReactNode {
             },
           ]}
         />
+        <NewRecords session={session} />
         <SessionSharing session={session} streakDays={streakDays} isNew={params.isNew !== undefined} />
         <ListCard>
           {session.items.map((item, index) => (

@@ -1,5 +1,7 @@
 import { countLoggedSets, countRemainingSets, type ActiveSession } from '@workout/core/model/active-session';
+import { createCopyTitle } from '@workout/core/model/workout';
 import { endActiveSession } from '../../data/active-session';
+import { saveWorkout, useWorkout, type ListedWorkout } from '../../data/workouts';
 import { showDialog } from '../../ui/dialog';
 import { useLocale } from '../../ui/locale';
 import { goBack } from '../../ui/navigation';
@@ -11,15 +13,42 @@ export function useEndSession(session: ActiveSession): { requestFinish: () => vo
   const finishSession = (): void => runAsMember((account) => endActiveSession(account, session.id, 'finished'));
   const discardSession = (): void => runAsMember((account) => endActiveSession(account, session.id, 'discarded'));
 
+  const workout = useWorkout(session.workoutId);
+
+  function finishAndKeepChanges({ id, title, readyMade }: ListedWorkout): void {
+    const items = session.items.map((item) => item.target);
+    const copyTitle = createCopyTitle(title, (text) => formatMessage('workout.copyTitle', { title: text }));
+    runAsMember(async (account) => {
+      await (readyMade
+        ? saveWorkout(account, { title: copyTitle, items })
+        : saveWorkout(account, { title, items }, id));
+      await endActiveSession(account, session.id, 'finished');
+    });
+  }
+
+  function offerToKeepChanges(): void {
+    if (!workout || !session.hasChanges) return finishSession();
+    showDialog({
+      title: formatMessage('player.keepChanges', { title: workout.title }),
+      actions: [
+        {
+          label: formatMessage(workout.readyMade ? 'player.saveAsWorkout' : 'player.updateWorkout'),
+          onPress: () => finishAndKeepChanges(workout),
+        },
+        { label: formatMessage('player.onlyThisTime'), onPress: finishSession },
+      ],
+    });
+  }
+
   return {
     requestFinish() {
       const remainingCount = countRemainingSets(session);
-      if (remainingCount === 0) return finishSession();
+      if (remainingCount === 0) return offerToKeepChanges();
       showDialog({
         title: formatMessage('player.confirmFinish'),
         message: formatMessage('player.remainingSets', { count: remainingCount }),
         actions: [
-          { label: formatMessage('player.finish'), onPress: finishSession },
+          { label: formatMessage('player.finish'), onPress: offerToKeepChanges },
           { label: formatMessage('player.keepTraining') },
         ],
       });

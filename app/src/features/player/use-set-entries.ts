@@ -20,6 +20,7 @@ import { useSessionUpdate } from './use-session-update';
 
 /** Has only primitive fields, so that a row renders again only when it has changed. */
 export interface SetRowData extends SetEntry, SetPosition {
+  exerciseId: string;
   loggedAt: string | undefined;
   isCurrent: boolean;
   previousText: string | undefined;
@@ -36,8 +37,11 @@ export interface SetActions {
 type SetDrafts = Record<string, SetDraft>;
 
 /** Logging a set changes its key, so that its row then shows what was stored. */
-function getDraftKey({ itemIndex, setIndex }: SetPosition, loggedAt: string | undefined): string {
-  return `${itemIndex}/${setIndex}/${loggedAt}`;
+function getDraftKey(
+  { itemIndex, setIndex, exerciseId }: SetPosition & { exerciseId: string },
+  loggedAt: string | undefined,
+): string {
+  return `${itemIndex}/${exerciseId}/${setIndex}/${loggedAt}`;
 }
 
 export function useSetActions(): [SetActions, SetDrafts] {
@@ -91,10 +95,11 @@ export function useSetRows(session: ActiveSession, item: ActiveItem, drafts: Set
   return item.sets.map((set, setIndex) => ({
     itemIndex,
     setIndex,
+    exerciseId,
     loggedAt: set?.loggedAt,
     isCurrent: item.sets.indexOf(null) === setIndex,
     previousText: previousSets[setIndex] && formatSet(previousSets[setIndex], locale),
     ...createSetEntry(item, setIndex, previousSets, unit, locale.formatNumber),
-    ...drafts[getDraftKey({ itemIndex, setIndex }, set?.loggedAt)],
+    ...drafts[getDraftKey({ itemIndex, setIndex, exerciseId }, set?.loggedAt)],
   }));
 }

@@ -1,3 +1,4 @@
+import type { SessionTemplate } from '@workout/core/model/active-session';
 import { router, useFocusEffect, type Href } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
 import { getActiveSession, startActiveSession } from '../../data/active-session';
@@ -11,17 +12,17 @@ import { useRunAsMember } from '../sign-in/member-action';
 // Lets the transition to the current screen finish first.
 const PREFETCH_DELAY_MS = 350;
 
-function getPlayerHref(workoutId: string): Href {
-  return { pathname: '/player', params: { workoutId } };
+function getPlayerHref(workoutId: string | null): Href {
+  return workoutId === null ? '/player' : { pathname: '/player', params: { workoutId } };
 }
 
-export function useStartWorkout(): (workout: ListedWorkout) => void {
+export function useStartWorkout(): (workout: SessionTemplate) => void {
   const runAsMember = useRunAsMember();
   const { formatMessage } = useLocale();
   return function startWorkout(workout) {
     runAsMember(async (account) => {
       const session = getActiveSession(account);
-      if (!session || session.workoutId === workout.id) {
+      if (!session || (workout.id !== null && session.workoutId === workout.id)) {
         const starting = startActiveSession(account, workout);
         router.navigate(getPlayerHref(workout.id));
         return starting;

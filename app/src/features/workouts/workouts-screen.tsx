@@ -7,6 +7,7 @@ import { useLocale } from '../../ui/locale';
 import { ScrollPage, SectionHeader, TabScreen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
 import { useRunAsMember } from '../sign-in/member-action';
+import { FreeSessionButton } from './free-session-button';
 import { ReadyMadeList } from './ready-made-list';
 import { TodayCard } from './today-card';
 import { WorkoutRow } from './workout-row';
@@ -44,6 +45,7 @@ export function WorkoutsScreen(): ReactNode {
             <WorkoutRow key={workout.id} workout={workout} onPress={() => router.navigate(`/workout/${workout.id}`)} />
           ))}
         </ListCard>
+        <FreeSessionButton />
       </ScrollPage>
     </TabScreen>
   );

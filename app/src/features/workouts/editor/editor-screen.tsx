@@ -1,10 +1,10 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { createDefaultItem, WORKOUT_LIMITS, type WorkoutItem } from '@workout/core/model/workout';
+import { createDefaultItem, WORKOUT_LIMITS } from '@workout/core/model/workout';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useFieldArray, useForm, useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { useCatalog } from '../../../data/catalog';
+import { useExercise } from '../../../data/catalog';
 import { saveWorkout, useWorkout, type WorkoutContent } from '../../../data/workouts';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
@@ -16,24 +16,20 @@ import { FieldError } from '../../../ui/text-field';
 import { useRunAsMember } from '../../sign-in/member-action';
 import { DeleteWorkoutButton } from '../delete-workout-button';
 import { EditorFormSchema, toItemFormValues } from './editor-form';
-import { ExercisePicker } from './exercise-picker';
+import { ExercisePicker } from '../../exercises/exercise-picker';
 import { ItemCard } from './item-card';
 import { useLeaveGuard } from '../../drafts/use-leave-guard';
 
 export default function EditorScreen(): ReactNode {
   const params = useLocalSearchParams<{ id?: string; exerciseId?: string }>();
   const { formatMessage } = useLocale();
-  const { exercisesById } = useCatalog();
+  const firstExercise = useExercise(params.exerciseId ?? '');
   const runAsMember = useRunAsMember();
   const workout = useWorkout(params.id);
   const [isPicking, setIsPicking] = useState(false);
   const [isFinished, setIsFinished] = useState(false);
 
-  function createItems(exerciseIds: string[]): WorkoutItem[] {
-    return exerciseIds.flatMap((id) => exercisesById.get(id) ?? []).map(createDefaultItem);
-  }
-
-  const initialItems = workout?.items ?? createItems(params.exerciseId ? [params.exerciseId] : []);
+  const initialItems = workout?.items ?? (firstExercise ? [createDefaultItem(firstExercise)] : []);
   const { control, handleSubmit } = useForm({
     defaultValues: { title: workout?.title ?? '', items: initialItems.map(toItemFormValues) },
     resolver: valibotResolver(EditorFormSchema),
@@ -118,10 +114,7 @@ export default function EditorScreen(): ReactNode {
         <ExercisePicker
           maxCount={remainingItemCount}
           onClose={() => setIsPicking(false)}
-          onPick={(exerciseIds) => {
-            append(createItems(exerciseIds).map(toItemFormValues), { shouldFocus: false });
-            setIsPicking(false);
-          }}
+          onPick={(items) => append(items.map(toItemFormValues), { shouldFocus: false })}
         />
       )}
     </StackScreen>

@@ -1,0 +1,53 @@
+import { listExerciseSets, listNewRecords } from '@workout/core/model/personal-records';
+import type { Session } from '@workout/core/model/session';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useCatalog } from '../../data/catalog';
+import { useCompletedSessions } from '../../data/sessions';
+import { useWeightUnit } from '../../data/settings';
+import { ListCard } from '../../ui/card';
+import { useLocale } from '../../ui/locale';
+import { Text } from '../../ui/text';
+import { ExerciseRow } from '../exercises/exercise-row';
+import { describeRecord } from './record-format';
+
+export function NewRecords({ session }: { session: Session }): ReactNode {
+  const locale = useLocale();
+  const unit = useWeightUnit();
+  const { exercisesById } = useCatalog();
+  const earlierItems = useCompletedSessions()
+    .filter(({ endedAt }) => endedAt < session.endedAt)
+    .flatMap(({ items }) => items);
+  const exerciseIds = new Set(session.items.filter(({ sets }) => sets.length > 0).map(({ exerciseId }) => exerciseId));
+
+  const rows = [...exerciseIds].flatMap((exerciseId) => {
+    const weightMode = exercisesById.get(exerciseId)?.weightMode ?? 'total';
+    const lines = listNewRecords(
+      listExerciseSets(session.items, exerciseId),
+      listExerciseSets(earlierItems, exerciseId),
+      weightMode,
+      unit,
+    )
+      .map((record) => describeRecord(record, unit, locale))
+      .map(({ label, value }) => `${label} · ${value}`);
+    return lines.length > 0 ? { exerciseId, subtitle: lines.join('\n') } : [];
+  });
+  if (rows.length === 0) return null;
+
+  return (
+    <>
+      <Text role="heading" variant="heading" color="accentText">
+        {locale.formatMessage('record.new')}
+      </Text>
+      <ListCard>
+        {rows.map((row) => (
+          <ExerciseRow
+            key={row.exerciseId}
+            {...row}
+            onPress={() => router.navigate(`/exercise-history/${row.exerciseId}`)}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { ExerciseHistoryScreen as default } from '../../features/progress/exercise-history-screen';

@@ -1,0 +1,69 @@
+// Changes to the exercises and sets of a session in progress. None of them removes a logged set, and the targets
+// always remain the items of a valid workout. A change that is not possible returns the session as it is.
+import { createActiveItem, getLoggedSets, type ActiveItem, type ActiveSession } from './active-session';
+import { isInRange } from './fields';
+import { WORKOUT_LIMITS, type WorkoutItem } from './workout';
+
+function createItem(target: WorkoutItem, sets: ActiveItem['sets']): ActiveItem {
+  return { target: { ...target, sets: sets.length }, sets };
+}
+
+function replaceItems(
+  session: ActiveSession,
+  items: ActiveItem[],
+  currentItemIndex = session.currentItemIndex,
+): ActiveSession {
+  const isValid =
+    isInRange(items.length, WORKOUT_LIMITS.items) &&
+    items.every(({ sets }) => isInRange(sets.length, WORKOUT_LIMITS.sets));
+  // A running timed set refers to its position by index.
+  if (!isValid || session.timer?.kind === 'set') return session;
+  return { ...session, items, currentItemIndex: Math.min(currentItemIndex, items.length - 1), hasChanges: true };
+}
+
+function spliceCurrentItem(session: ActiveSession, replacements: ActiveItem[]): ActiveItem[] {
+  return session.items.flatMap((item, itemIndex) => (itemIndex === session.currentItemIndex ? replacements : item));
+}
+
+export function addSet(session: ActiveSession): ActiveSession {
+  const item = session.items[session.currentItemIndex];
+  if (!item) return session;
+  return replaceItems(session, spliceCurrentItem(session, [createItem(item.target, [...item.sets, null])]));
+}
+
+/** Removes the last set of the current item that is not logged. */
+export function removeSet(session: ActiveSession): ActiveSession {
+  const item = session.items[session.currentItemIndex];
+  if (!item?.sets.includes(null)) return session;
+  const sets = item.sets.filter((_set, setIndex) => setIndex !== item.sets.lastIndexOf(null));
+  return replaceItems(session, spliceCurrentItem(session, [createItem(item.target, sets)]));
+}
+
+export function addItems(session: ActiveSession, targets: readonly WorkoutItem[]): ActiveSession {
+  return replaceItems(session, [...session.items, ...targets.map(createActiveItem)]);
+}
+
+export function removeItem(session: ActiveSession): ActiveSession {
+  const item = session.items[session.currentItemIndex];
+  if (!item || getLoggedSets(item).length > 0) return session;
+  return replaceItems(session, spliceCurrentItem(session, []));
+}
+
+/** Moves the sets of the current item that are not logged to the exercise of `defaultTarget`. */
+export function swapItem(session: ActiveSession, defaultTarget: WorkoutItem): ActiveSession {
+  const item = session.items[session.currentItemIndex];
+  if (!item?.sets.includes(null)) return session;
+  const hasSameMeasure = (item.target.reps === undefined) === (defaultTarget.reps === undefined);
+  const target = hasSameMeasure ? { ...item.target, exerciseId: defaultTarget.exerciseId } : defaultTarget;
+  const loggedSets = getLoggedSets(item);
+  const keptItems = loggedSets.length > 0 ? [createItem(item.target, loggedSets)] : [];
+  const newItem = createItem(
+    target,
+    item.sets.filter((set) => set === null),
+  );
+  return replaceItems(
+    session,
+    spliceCurrentItem(session, [...keptItems, newItem]),
+    session.currentItemIndex + keptItems.length,
+  );
+}
