@@ -1,0 +1,36 @@
+import { listDateWords } from './month-names';
+
+const TIME_PATTERN = /t?(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,]\d+)?)? ?(?:([ap])\.? ?m\.?)? ?(?:z|utc|[+-]\d\d:?\d\d)?$/;
+/** Chinese, Japanese, Korean and Vietnamese number their months. */
+const NUMBERED_MONTH_PATTERN = /(\d{1,2}) ?[月월]|\bth(?:g|áng)? ?(\d{1,2})/;
+
+export interface DateTokens {
+  /** The digit groups of the date, without its time and `numberedMonth`. */
+  numbers: number[];
+  words: string[];
+  numberedMonth?: number;
+  /** `HH:mm:ss`, not validated. */
+  time?: string;
+}
+
+function formatTime([, hourText, minutes, seconds = '00', meridiem]: RegExpExecArray): string {
+  let hours = Number(hourText);
+  if (meridiem === 'p' && hours < 12) hours += 12;
+  if (meridiem === 'a' && hours === 12) hours = 0;
+  return `${String(hours).padStart(2, '0')}:${minutes}:${seconds}`;
+}
+
+/** Splits a date with an optional time. A time zone is discarded, since history uses wall-clock time. */
+export function tokenizeDate(text: string): DateTokens {
+  const normalizedText = text.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
+  const timeMatch = TIME_PATTERN.exec(normalizedText);
+  const dateText = normalizedText.slice(0, timeMatch?.index).replace(/^(\d{4})(\d\d)(\d\d)\b/, '$1-$2-$3');
+  const monthMatch = NUMBERED_MONTH_PATTERN.exec(dateText);
+  const remainingText = dateText.replace(NUMBERED_MONTH_PATTERN, ' ');
+  return {
+    numbers: (remainingText.match(/\d+/g) ?? []).map(Number),
+    words: monthMatch ? [] : listDateWords(remainingText),
+    numberedMonth: monthMatch ? Number(monthMatch[1] ?? monthMatch[2]) : undefined,
+    time: timeMatch ? formatTime(timeMatch) : undefined,
+  };
+}

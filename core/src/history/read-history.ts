@@ -1,0 +1,55 @@
+import type { WeightUnit } from '../model/weight';
+import { parseDates } from './dates';
+import { HistoryFileError, RowError, type HistoryProblem } from './errors';
+import { createExerciseMatcher, type MatchableExercise } from './exercise-matcher';
+import { createNumberReader } from './numbers';
+import { readSet, type SetFormat } from './read-set';
+import { SessionBuilder, type HistorySession } from './session-builder';
+import { readTable } from './table';
+
+const MAX_FILE_BYTES = 20 * 1024 * 1024;
+const REST_TIMER_PATTERN = /^(rest\s+timer|ruhezeit)$/i;
+const NOTE_PATTERN = /^(note|notiz)$/i;
+
+interface HistoryOptions {
+  /** Applies only where the file names no unit. */
+  unit?: WeightUnit;
+  exercises: readonly MatchableExercise[];
+}
+
+export interface History {
+  sessions: HistorySession[];
+  problems: HistoryProblem[];
+  /** Strong's rest timer rows are neither sets nor problems. */
+  restTimerRowCount: number;
+}
+
+/** Throws a `HistoryFileError` if `byteCount` exceeds the limit. Call it before loading a file. */
+export function assertFileSize(byteCount: number): void {
+  if (byteCount > MAX_FILE_BYTES) throw new HistoryFileError('file_too_large');
+}
+
+/** Reads a Strong, Hevy or FitNotes export. Throws a `HistoryFileError` if `text` is unsupported or ambiguous. */
+export function readHistory(text: string, { unit, exercises }: HistoryOptions): History {
+  // The length is a lower bound of the size in bytes.
+  assertFileSize(text.length);
+  const { layout, rows, problems } = readTable(text);
+  const readNumber = createNumberReader(rows);
+  const format: SetFormat = { readNumber, weightUnit: layout.weightUnit ?? unit, metersPerUnit: layout.metersPerUnit };
+  const builder = new SessionBuilder(parseDates(rows), readNumber, createExerciseMatcher(exercises));
+
+  const contentRows = rows.filter((row) => !REST_TIMER_PATTERN.test(row.setType ?? ''));
+  for (const row of contentRows) {
+    try {
+      builder.addRow(row, NOTE_PATTERN.test(row.setType ?? '') ? undefined : readSet(row, format));
+    } catch (error) {
+      if (!(error instanceof RowError)) throw error;
+      problems.push({ row: row.rowNumber, cause: error.code });
+    }
+  }
+  return {
+    sessions: builder.listSessions(),
+    problems: problems.concat(builder.warnings).sort((first, second) => first.row - second.row),
+    restTimerRowCount: rows.length - contentRows.length,
+  };
+}

@@ -1,0 +1,83 @@
+import Papa from 'papaparse';
+import { parseLayout, type Column, type Layout } from './columns';
+import { HistoryFileError, type HistoryProblem } from './errors';
+import { parseMetersPerUnit, parseWeightUnit } from './units';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const HEADER_SEARCH_LENGTH = 16_384;
+const HEADER_SEARCH_ROW_COUNT = 50;
+
+/** The non-empty cells of a row, trimmed. */
+export type Row = Partial<Record<Column, string>> & { rowNumber: number };
+
+interface Header {
+  delimiter: string;
+  rowIndex: number;
+  layout: Layout;
+}
+
+function findHeader(text: string): Header {
+  const prefix = text.slice(0, HEADER_SEARCH_LENGTH);
+  for (const delimiter of DELIMITERS) {
+    const { data } = Papa.parse<string[]>(prefix, { delimiter, newline: '\n', preview: HEADER_SEARCH_ROW_COUNT });
+    for (const [rowIndex, cells] of data.entries()) {
+      const layout = parseLayout(cells);
+      if (layout) return { delimiter, rowIndex, layout };
+    }
+  }
+  throw new HistoryFileError('missing_header');
+}
+
+function parseRecords(text: string, delimiter: string): string[][] {
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+  for (const { code, row: rowIndex = 0 } of errors) {
+    const cells = data[rowIndex] ?? [];
+    // A stray quote is harmless unless its cell extends into the following rows.
+    const unclosedCell = code === 'MissingQuotes' ? cells.at(-1) : cells.find((cell) => cell.includes('\n'));
+    if (unclosedCell !== undefined) {
+      throw new HistoryFileError('unclosed_quote', { row: rowIndex + 1, value: unclosedCell.split('\n', 1).join('') });
+    }
+  }
+  return data;
+}
+
+function isCategoryName(cell: string): boolean {
+  return /[^\d.,:-]/.test(cell) && !parseWeightUnit(cell) && !parseMetersPerUnit(cell);
+}
+
+/** FitNotes does not quote a comma in an exercise name, which shifts the category and all later cells. */
+function joinExerciseName(cells: string[], { columns }: Layout): string[] {
+  const nameIndex = columns.indexOf('exercise');
+  if (columns[nameIndex + 1] !== 'category' || columns[nameIndex + 2] !== 'weight') return cells;
+
+  const surplusCount = cells.length - 1 - columns.findLastIndex((column) => column !== undefined);
+  let shift = 0;
+  while (shift < surplusCount && isCategoryName(cells[nameIndex + 2 + shift]?.trim() ?? '')) shift += 1;
+  const categoryIndex = nameIndex + 1 + shift;
+  return [...cells.slice(0, nameIndex), cells.slice(nameIndex, categoryIndex).join(','), ...cells.slice(categoryIndex)];
+}
+
+function createRow(cells: string[], rowNumber: number, { columns }: Layout): Row {
+  const row: Row = { rowNumber };
+  columns.forEach((column, index) => {
+    const cell = cells[index]?.trim();
+    if (column && cell) row[column] = cell;
+  });
+  return row;
+}
+
+/** Splits CSV `text` into the non-empty rows below its header. */
+export function readTable(text: string): { layout: Layout; rows: Row[]; problems: HistoryProblem[] } {
+  // Papa Parse supports one kind of line ending per file, and a session cannot store NUL.
+  const normalizedText = text.replaceAll('\0', '').replace(/\r\n?/g, '\n');
+  const { delimiter, rowIndex: headerIndex, layout } = findHeader(normalizedText);
+  const rows: Row[] = [];
+  const problems: HistoryProblem[] = [];
+  parseRecords(normalizedText, delimiter).forEach((record, rowIndex) => {
+    if (rowIndex <= headerIndex || record.every((cell) => cell.trim() === '')) return;
+    const cells = joinExerciseName(record, layout);
+    if (cells.length > layout.columns.length) problems.push({ row: rowIndex + 1, cause: 'extra_cells' });
+    else rows.push(createRow(cells, rowIndex + 1, layout));
+  });
+  return { layout, rows, problems };
+}

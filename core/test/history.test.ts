@@ -1,0 +1,168 @@
+import * as v from 'valibot';
+import { describe, expect, test } from 'vitest';
+import { readHistory } from '../src/history/read-history';
+import { SessionSchema } from '../src/model/session';
+import { exercises, listItems, listSets, loadSample, readInKilograms } from './history-helpers';
+
+const HEADER = 'Date,Exercise Name,Set Order,Weight,Reps,Notes';
+const START = '2025-03-03 18:00:00';
+const VALID_ROW = `${START},Deadlift,1,100,5,`;
+const matchRefusal = (code) => expect.objectContaining({ code });
+
+describe('samples', () => {
+  test.each([
+    ['strong-comma.csv', { sessions: 2, sets: 5, reps: 143, matchedSets: 4 }],
+    ['strong-semicolon.csv', { sessions: 1, sets: 3, reps: 17, matchedSets: 3 }],
+    ['strong-german.csv', { sessions: 1, sets: 2, reps: 19, matchedSets: 2 }],
+    ['hevy-french.csv', { sessions: 2, sets: 3, reps: 36, matchedSets: 3 }],
+    ['fitnotes.csv', { sessions: 2, sets: 4, reps: 26, matchedSets: 2 }],
+  ])('%s gives its counts', (fileName, expected) => {
+    const history = readInKilograms(loadSample(fileName));
+    expect({
+      sessions: history.sessions.length,
+      sets: listSets(history).length,
+      reps: listSets(history).reduce((repCount, set) => repCount + (set.reps ?? 0), 0),
+      matchedSets: listItems(history).flatMap((item) => (item.exerciseId ? item.sets : [])).length,
+      problems: history.problems,
+    }).toEqual({ ...expected, problems: [] });
+  });
+
+  test('the units in a file override the unit option', () => {
+    expect(listSets(readInKilograms(loadSample('strong-semicolon.csv')))).toEqual([
+      { kind: 'normal', reps: 5, weight: { value: 100, unit: 'kg' } },
+      { kind: 'normal', reps: 12, weight: { value: 315, unit: 'lb' } },
+      { kind: 'normal', durationSec: 900, distanceMeters: 2414.02 },
+    ]);
+  });
+
+  test.each([
+    ['strong-comma.csv', ['warm_up', 'normal', 'drop', 'normal', 'failure']],
+    ['hevy-french.csv', ['warm_up', 'normal', 'failure']],
+  ])('%s keeps its set kinds, oldest session first', (fileName, expected) => {
+    expect(listSets(readInKilograms(loadSample(fileName))).map((set) => set.kind)).toEqual(expected);
+  });
+
+  test('a session over six hours takes its start date', () => {
+    const { sessions } = readInKilograms(loadSample('strong-comma.csv'));
+    expect(sessions[1]).toMatchObject({ title: 'Morning', localEnd: null, localDate: '2025-03-05' });
+  });
+
+  test('a session across midnight takes its end date', () => {
+    const { sessions } = readInKilograms(loadSample('hevy-french.csv'));
+    expect(sessions[1]).toMatchObject({ localEnd: '2025-08-13T00:25:00', localDate: '2025-08-13' });
+  });
+
+  test('an unquoted comma stays in a FitNotes exercise name', () => {
+    expect(listItems(readInKilograms(loadSample('fitnotes.csv')))[1]).toEqual({
+      exerciseName: 'Row (Wide, Paused)',
+      exerciseId: null,
+      sets: [{ kind: 'normal', reps: 10, weight: { value: 45, unit: 'kg' } }],
+    });
+  });
+
+  test('rest timer rows are counted', () => {
+    expect(readInKilograms(loadSample('strong-german.csv')).restTimerRowCount).toBe(1);
+  });
+});
+
+describe('columns', () => {
+  test.each([
+    ["Date,Nom de l'exercice,Poids,Réps,Distance", 'kg', 2000],
+    ['日期,运动名称,重量,次,距离', 'kg', 2000],
+    ['Date,Exercise Name,lbs,Reps,mi.', 'lb', 3218.69],
+    ['Date,Exercise Name,Weight (lbs),Reps,Distance (meters)', 'lb', 2],
+    ['start_time,exercise_title,weight_lbs,reps,distance_km', 'lb', 2000],
+    ['start_time,exercise_title,weight_kg,reps,distance_miles', 'kg', 3218.69],
+    ['Date,Exercise,Weight (kgs),Reps,Distance', 'kg', 2000],
+  ])('reads %s', (header, unit, distanceMeters) => {
+    expect(listSets(readInKilograms(header, `${START},Sled,27.215519999999998,5,2`))).toEqual([
+      { kind: 'normal', reps: 5, weight: { value: 27.22, unit }, distanceMeters },
+    ]);
+  });
+
+  test('a note row becomes the note of its exercise', () => {
+    const history = readInKilograms(HEADER, `${START},Deadlift,Note,0,0,Belt\\nChalk`, VALID_ROW);
+    expect(listItems(history)).toMatchObject([{ notes: 'Belt\nChalk', sets: [{ reps: 5 }] }]);
+  });
+
+  test.each([
+    ['full-width digits', `${START},Deadlift,1,１００,５,`],
+    ['a NUL character', `${START},Deadlift\0,1,100,5,`],
+  ])('reads a row with %s', (_, row) => {
+    expect(readInKilograms(HEADER, row)).toEqual(readInKilograms(HEADER, VALID_ROW));
+  });
+
+  test('the Unicode form of a title does not split its session', () => {
+    const rows = ['NFC', 'NFD'].map((form) => `${START},${'Rücken'.normalize(form)},Pull Up,5`);
+    expect(readInKilograms('Date,Workout Name,Exercise Name,Reps', ...rows).sessions).toHaveLength(1);
+  });
+
+  test('another decimal comma determines the meaning of "1,250"', () => {
+    const history = readInKilograms(HEADER, `${START},Curl,1,"1,250",5,`, `${START},Curl,2,"2,5",5,`);
+    expect(listSets(history).map((set) => set.weight.value)).toEqual([1.25, 2.5]);
+  });
+
+  test('the largest accepted values satisfy the session schema', () => {
+    const sets = listSets(
+      readInKilograms('Date,Exercise,kg,Reps,km,Seconds,RPE', `${START},Sled,3000,9999,1000,86400,10`),
+    );
+    expect(v.parse(SessionSchema.entries.items, [{ exerciseId: 'sled', sets }])[0].sets).toHaveLength(1);
+  });
+});
+
+describe('problems', () => {
+  test.each([
+    ['extra_cells', `${START},Deadlift,1,82,5,5,`],
+    ['invalid_date', '2025-02-30 18:00:00,Deadlift,1,100,5,'],
+    ['invalid_date', '2025-03-03 25:00:00,Deadlift,1,100,5,'],
+    ['invalid_number', `${START},Deadlift,1,heavy,5,`],
+    ['invalid_number', `${START},Deadlift,1,100,5.5,`],
+    ['invalid_set_type', `${START},Deadlift,X,100,5,`],
+    ['missing_exercise', `${START},,1,100,5,`],
+    ['empty_set', `${START},Deadlift,1,100,0,`],
+    ['out_of_range', `${START},Deadlift,1,100,10000,`],
+    ['out_of_range', `${START},Deadlift,1,-5,5,`],
+  ])('reports %s for %s and reads the next row', (cause, row) => {
+    expect(readInKilograms(HEADER, '', row, VALID_ROW)).toEqual({
+      ...readInKilograms(HEADER, VALID_ROW),
+      problems: [{ row: 3, cause }],
+    });
+  });
+
+  test('reports the 101st set of an exercise', () => {
+    const { problems } = readInKilograms(HEADER, ...Array(101).fill(VALID_ROW));
+    expect(problems).toEqual([{ row: 102, cause: 'too_many_sets' }]);
+  });
+
+  test('reports the 101st exercise of a session', () => {
+    const rows = Array.from({ length: 101 }, (_, index) => `${START},Exercise ${index},1,10,5,`);
+    expect(readInKilograms(HEADER, ...rows).problems).toEqual([{ row: 102, cause: 'too_many_exercises' }]);
+  });
+
+  test('reports a truncated note', () => {
+    const history = readInKilograms(HEADER, VALID_ROW + 'a'.repeat(2001));
+    expect(history.problems).toEqual([{ row: 2, cause: 'text_truncated' }]);
+    expect(listItems(history)[0].notes).toHaveLength(2000);
+  });
+
+  test('reports an invalid session duration and keeps the set', () => {
+    const history = readInKilograms('Date,Duration,Exercise Name,Reps', `${START},long,Deadlift,5`);
+    expect(history.problems).toEqual([{ row: 2, cause: 'invalid_session_end' }]);
+    expect(listSets(history)).toHaveLength(1);
+  });
+});
+
+describe('refusals', () => {
+  test.each(['strong-comma.csv', 'strong-german.csv'])('%s requires a unit', (fileName) => {
+    expect(() => readHistory(loadSample(fileName), { exercises })).toThrow(matchRefusal('unknown_unit'));
+  });
+
+  test.each([
+    ['missing_header', ['name,price', 'tea,3']],
+    ['unclosed_quote', [HEADER, `${START},"Deadlift,1,100,5,`, VALID_ROW]],
+    ['ambiguous_number', [HEADER, `${START},Leg Press,1,"1,250",5,`]],
+    ['file_too_large', [HEADER, ' '.repeat(20 * 1024 * 1024)]],
+  ])('throws %s', (code, lines) => {
+    expect(() => readInKilograms(...lines)).toThrow(matchRefusal(code));
+  });
+});
