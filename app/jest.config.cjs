@@ -10,7 +10,7 @@ function defineProject(platform) {
     },
     // These packages ship untranspiled source or ES modules.
     transformIgnorePatterns: [
-      '/node_modules/(?!(@?react-native|@?expo|standard-navigation|@formatjs|intl-messageformat|@shopify|@lucide|p-limit|yocto-queue))',
+      '/node_modules/(?!(@?react-native|@?expo|standard-navigation|@formatjs|intl-messageformat|@shopify|@lucide|p-limit|uuid|yocto-queue))',
     ],
   };
 }

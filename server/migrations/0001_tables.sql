@@ -230,6 +230,15 @@ CREATE TABLE "uploads" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "custom_exercises" (
+	"user_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"revision" bigint NOT NULL,
+	"body" jsonb,
+	"edit_ids" uuid[] NOT NULL,
+	CONSTRAINT "custom_exercises_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "plans" (
 	"user_id" uuid NOT NULL,
 	"id" text NOT NULL,
@@ -304,6 +313,7 @@ ALTER TABLE "likes" ADD CONSTRAINT "likes_photo_id_photos_id_fk" FOREIGN KEY ("p
 ALTER TABLE "likes" ADD CONSTRAINT "likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "custom_exercises" ADD CONSTRAINT "custom_exercises_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plans" ADD CONSTRAINT "plans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "revision_counters" ADD CONSTRAINT "revision_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -343,6 +353,7 @@ CREATE INDEX "photos_by_author" ON "photos" USING btree ("author_id","created_at
 CREATE INDEX "photos_by_tier" ON "photos" USING btree ("like_tier","created_at","id") WHERE "photos"."state" = 'visible' and "photos"."audience" = 'everyone';--> statement-breakpoint
 CREATE INDEX "uploads_by_owner" ON "uploads" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "uploads_unused" ON "uploads" USING btree ("usage","created_at") WHERE "uploads"."usage" in ('unattached', 'discarded');--> statement-breakpoint
+CREATE INDEX "custom_exercises_user_id_revision_index" ON "custom_exercises" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "plans_user_id_revision_index" ON "plans" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_revision_index" ON "sessions" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "settings_user_id_revision_index" ON "settings" USING btree ("user_id","revision");--> statement-breakpoint

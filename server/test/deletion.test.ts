@@ -1,3 +1,4 @@
+import { EMPTY_CUSTOM_EXERCISE } from '@workout/core/model/custom-exercise';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import {
   createPlanDocument,
@@ -35,6 +36,11 @@ async function fillEveryTable() {
     kind: 'setting',
     id: 'units',
     body: {},
+  });
+  await member.pushDocuments({
+    kind: 'customExercise',
+    id: share.id,
+    body: { ...EMPTY_CUSTOM_EXERCISE, name: MARKER },
   });
   await server.guest.sendRequest('POST', `/s/${share.id}`, {});
   await member.callApi('updateProfile', { avatarKey: await member.uploadImage() });

@@ -1,10 +1,13 @@
 import shippedSummary from '@workout/catalog/snapshot/summary.json';
 import { splitCatalog, type CatalogGuides, type CatalogSummary } from '@workout/core/model/catalog';
+import { toExerciseSummary } from '@workout/core/model/custom-exercise';
 import type { ExerciseGuide, ExerciseSummary } from '@workout/core/model/exercise';
+import memoizeOne from 'memoize-one';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Storage } from '../device/storage';
-import { useAppData, type BaseData, type LoadedCatalog } from './app-data';
+import { useAccountRecords, useAppData, type BaseData, type LoadedCatalog } from './app-data';
+import type { AccountRecords } from './records';
 
 const COLLECTION = 'catalog';
 
@@ -41,8 +44,16 @@ export async function refreshCatalog({ callPublicApi, catalog, storage }: BaseDa
   catalog.setState(indexCatalog(summary, () => Promise.resolve(guides)));
 }
 
+const addCustomExercises = memoizeOne((catalog: LoadedCatalog, records: AccountRecords['customExercise']) => {
+  const customExercises = Object.entries(records).map(([id, exercise]) => toExerciseSummary(id, exercise));
+  return indexCatalog({ ...catalog, exercises: [...catalog.exercises, ...customExercises] }, catalog.loadGuides);
+});
+
+const selectCustomExercises = (records: AccountRecords): AccountRecords['customExercise'] => records.customExercise;
+
+/** Includes the member's custom exercises. */
 export function useCatalog(): LoadedCatalog {
-  return useStore(useAppData().catalog);
+  return addCustomExercises(useStore(useAppData().catalog), useAccountRecords(selectCustomExercises));
 }
 
 export function useExercise(exerciseId: string): ExerciseSummary | undefined {

@@ -40,6 +40,7 @@ export const EMPTY_ACCOUNT_RECORDS: AccountRecords = {
   workout: {},
   session: {},
   plan: {},
+  customExercise: {},
   share: {},
   setting: {},
   draft: {},

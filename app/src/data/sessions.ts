@@ -28,12 +28,19 @@ export function resolveRecoverableSession(account: Account, id: string, choice: 
   });
 }
 
-/** Also revokes the session's links, which could not be reached afterwards. */
-export function deleteSession(account: Account, sessionId: string): Promise<void> {
+/** Also revokes the sessions' links, which could not be reached afterwards. */
+export function deleteSessions(account: Account, sessionIds: readonly string[]): Promise<void> {
   return account.store.runTransaction(async (transaction) => {
     for (const [id, share] of Object.entries(await transaction.getAll('share'))) {
-      if (share.sessionId === sessionId) await writeDocument(account, transaction, { kind: 'share', id, body: null });
+      if (sessionIds.includes(share.sessionId))
+        await writeDocument(account, transaction, { kind: 'share', id, body: null });
     }
-    await writeDocument(account, transaction, { kind: 'session', id: sessionId, body: null });
+    for (const id of sessionIds) {
+      const session = await transaction.get('session', id);
+      const body: Session | null = session?.importedAt
+        ? { ...session, state: 'removed', items: [], notes: undefined }
+        : null;
+      await writeDocument(account, transaction, { kind: 'session', id, body });
+    }
   });
 }

@@ -99,6 +99,12 @@ export interface Photos {
   uploadImage: (request: UploadRequest) => Promise<{ status: number; bodyText: string }>;
 }
 
+export interface PickedFile {
+  /** In bytes. */
+  size: number;
+  text: () => Promise<string>;
+}
+
 export interface GoogleButtonProps {
   clientId: string;
   language: Language;
@@ -131,6 +137,8 @@ export interface Device {
   /** Tells screen readers and font selection which language the app shows. */
   declareLanguage?: (language: Language) => void;
   photos: Photos;
+  /** Resolves to undefined if the member cancels. */
+  pickFile: () => Promise<PickedFile | undefined>;
   /** Returns the geohash of the position, or null without permission. The app never receives coordinates. */
   readLocationCell: (mayAsk: boolean) => Promise<string | null>;
   openAppSettings?: () => void;

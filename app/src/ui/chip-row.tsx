@@ -4,10 +4,17 @@ import { Text } from './text';
 import { createThemedStyles, GUTTER, MIN_TARGET_SIZE } from './theme';
 import { Touchable } from './touchable';
 
-function Chip({ label, isSelected, onPress }: { label: string; isSelected: boolean; onPress: () => void }): ReactNode {
+interface ChipProps {
+  role?: 'checkbox' | 'radio';
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function Chip({ role = 'checkbox', label, isSelected, onPress }: ChipProps): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable role="checkbox" aria-checked={isSelected} onPress={onPress} style={styles.target}>
+    <Touchable role={role} aria-checked={isSelected} onPress={onPress} style={styles.target}>
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
         <Text variant="label" color={isSelected ? 'card' : 'text'}>
           {label}
@@ -59,9 +66,46 @@ export function ChipRow<Value extends string>({
   );
 }
 
+interface ChipGroupProps<Value> {
+  label: string;
+  values: readonly Value[];
+  getLabel: (value: Value) => string;
+  selectedValue: Value;
+  onChange: (value: Value) => void;
+}
+
+/** A form field that selects exactly one value. */
+export function ChipGroup<Value extends string>({
+  label,
+  values,
+  getLabel,
+  selectedValue,
+  onChange,
+}: ChipGroupProps<Value>): ReactNode {
+  return (
+    <View>
+      <Text aria-hidden variant="label" color="mutedText">
+        {label}
+      </Text>
+      <View role="radiogroup" aria-label={label} style={useStyles().group}>
+        {values.map((value) => (
+          <Chip
+            key={value}
+            role="radio"
+            label={getLabel(value)}
+            isSelected={value === selectedValue}
+            onPress={() => onChange(value)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
 const useStyles = createThemedStyles((colors) => ({
   row: { flexGrow: 0, flexShrink: 0 },
   content: { paddingHorizontal: GUTTER, gap: 8 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   target: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
   chip: { paddingHorizontal: 14, paddingVertical: 8, borderRadius: 999, backgroundColor: colors.card },
   selectedChip: { backgroundColor: colors.text },

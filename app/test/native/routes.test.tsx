@@ -1,5 +1,6 @@
 import { describe, beforeEach, expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getAllScheduledNotificationsAsync } from 'expo-notifications';
 import { openRoute, pressControl, renderApp, signUp, typeText } from './render-app';
@@ -29,6 +30,18 @@ test('a new member builds, plans and finishes a workout, and it syncs', async ()
   expect(await screen.findByLabelText('Current streak: 1 day')).toBeVisible();
   await pressControl('Profile', 'tab');
   expect(await screen.findByText('Everything is synced')).toBeVisible();
+});
+
+test('a picked history file is imported', async () => {
+  const text = 'Date,Exercise,Weight (kgs),Reps\n2025-01-02,Tyre Flip,80,5';
+  File.pickFileAsync = async () => ({ canceled: false, result: { size: text.length, text: async () => text } });
+  await renderApp();
+  await pressControl('Profile', 'tab');
+  await pressControl(/^Import history/);
+  await signUp();
+  await pressControl('Choose file');
+  await pressControl('Import');
+  expect(await screen.findByText('Sessions in the last import: 1')).toBeVisible();
 });
 
 test("a video mixes with the member's music", async () => {

@@ -7,9 +7,6 @@ import type { NumberReader } from './numbers';
 import type { Row } from './table';
 import { DEFAULT_METERS_PER_UNIT, parseMetersPerUnit, parseWeightUnit } from './units';
 
-const DISTANCE_METERS_RANGE = { min: 0, max: 1_000_000 };
-const RPE_RANGE = { min: 1, max: 10 };
-
 const SET_KINDS: { pattern: RegExp; kind: LoggedSet['kind'] }[] = [
   { pattern: /^(\d+([.,]0+)?|normal)$/i, kind: 'normal' },
   { pattern: /^(w|warmup)$/i, kind: 'warm_up' },
@@ -57,7 +54,7 @@ function readDistanceMeters(row: Row, format: SetFormat): number | undefined {
     ? parseMetersPerUnit(row.distanceUnit)
     : (format.metersPerUnit ?? DEFAULT_METERS_PER_UNIT[readWeightUnit(row, 'distance', format)]);
   if (!metersPerUnit) throw new RowError('invalid_unit');
-  return validateValue(roundToHundredths(distance * metersPerUnit), DISTANCE_METERS_RANGE);
+  return validateValue(roundToHundredths(distance * metersPerUnit), LOG_LIMITS.distanceMeters);
 }
 
 /** Returns the set in `row` without its notes. Throws a `RowError` if a session cannot store it. */
@@ -67,7 +64,7 @@ export function readSet(row: Row, format: SetFormat): LoggedSet {
   const reps = validateValue(readNumber(row, 'reps'), LOG_LIMITS.reps);
   const durationSec = validateValue(readSeconds(row, 'setDuration', readNumber), LOG_LIMITS.durationSec);
   const weightValue = validateValue(roundToHundredths(readNumber(row, 'weight')), WEIGHT_RANGE);
-  const rpe = validateValue(readNumber(row, 'rpe'), RPE_RANGE);
+  const rpe = validateValue(readNumber(row, 'rpe'), LOG_LIMITS.rpe);
   const distanceMeters = readDistanceMeters(row, format);
   if (reps && !Number.isInteger(reps)) throw new RowError('invalid_number');
   if (!reps && !durationSec && !distanceMeters) throw new RowError('empty_set');

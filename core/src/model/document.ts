@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { CustomExerciseSchema } from './custom-exercise';
 import { UuidSchema } from './fields';
 import { PlanSchema } from './plan';
 import { SessionSchema } from './session';
@@ -11,6 +12,7 @@ export const DocumentSchema = v.variant('kind', [
   v.object({ kind: v.literal('workout'), id: UuidSchema, body: v.nullable(WorkoutSchema) }),
   v.object({ kind: v.literal('session'), id: UuidSchema, body: v.nullable(SessionSchema) }),
   v.object({ kind: v.literal('plan'), id: UuidSchema, body: v.nullable(PlanSchema) }),
+  v.object({ kind: v.literal('customExercise'), id: UuidSchema, body: CustomExerciseSchema }),
   v.object({ kind: v.literal('share'), id: UuidSchema, body: v.nullable(ShareSchema) }),
   v.object({ kind: v.literal('setting'), id: v.keyof(SettingsSchema), body: SettingsSchema }),
 ]);

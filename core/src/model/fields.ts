@@ -26,6 +26,10 @@ export function isInRange(value: number, { min, max }: Range): boolean {
   return value >= min && value <= max;
 }
 
+export function createNumberSchema(range: Range): v.GenericSchema<number> {
+  return v.pipe(v.number(), v.minValue(range.min), v.maxValue(range.max));
+}
+
 export function createIntegerSchema(range: Range): v.GenericSchema<number> {
   const message = `Expected an integer in ${formatRange(range)}`;
   return v.pipe(v.number(message), v.integer(message), v.minValue(range.min, message), v.maxValue(range.max, message));

@@ -3,7 +3,7 @@ import type { LoggedSet, Session, SetValues } from './session';
 import { convertWeight } from './weight';
 
 /**
- * Returns the sets of the previous time that the member did an exercise.
+ * Returns the sets, without warm-ups, of the previous time that the member did an exercise.
  * A session of the same workout is preferred, since another workout can have a different rep range.
  *
  * @param completedSessions Sorted newest first.
@@ -17,8 +17,11 @@ export function findPreviousSets(
 ): LoggedSet[] {
   let fallbackSets: LoggedSet[] | undefined;
   for (const session of completedSessions) {
-    const items = session.items.filter((item) => item.exerciseId === exerciseId);
-    const sameItemSets = session.workoutId === workoutId ? items[occurrenceIndex]?.sets : undefined;
+    const items = session.items
+      .filter((item) => item.exerciseId === exerciseId)
+      .map(({ sets }) => ({ sets: sets.filter((set) => set.kind !== 'warm_up') }));
+    const isSameWorkout = workoutId === null || session.workoutId === workoutId;
+    const sameItemSets = isSameWorkout ? items[occurrenceIndex]?.sets : undefined;
     if (sameItemSets?.length) return sameItemSets;
     fallbackSets ??= items.findLast((item) => item.sets.length > 0)?.sets;
   }

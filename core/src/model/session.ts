@@ -1,5 +1,12 @@
 import * as v from 'valibot';
-import { createArraySchema, createIntegerSchema, createTextSchema, SlugSchema, TimestampSchema } from './fields';
+import {
+  createArraySchema,
+  createIntegerSchema,
+  createNumberSchema,
+  createTextSchema,
+  SlugSchema,
+  TimestampSchema,
+} from './fields';
 import { LocalDateSchema } from './local-date';
 import { WeightSchema } from './weight';
 import { WorkoutTitleSchema } from './workout';
@@ -8,6 +15,8 @@ import { WorkoutTitleSchema } from './workout';
 export const LOG_LIMITS = {
   reps: { min: 1, max: 9999 },
   durationSec: { min: 1, max: 86_400 },
+  distanceMeters: { min: 0, max: 1_000_000 },
+  rpe: { min: 1, max: 10 },
   notes: { min: 0, max: 2000 },
   items: { min: 0, max: 100 },
   sets: { min: 0, max: 100 },
@@ -21,8 +30,8 @@ const LoggedSetSchema = v.pipe(
     reps: v.optional(createIntegerSchema(LOG_LIMITS.reps)),
     durationSec: v.optional(createIntegerSchema(LOG_LIMITS.durationSec)),
     weight: v.optional(WeightSchema),
-    distanceMeters: v.optional(v.pipe(v.number(), v.minValue(0), v.maxValue(1_000_000))),
-    rpe: v.optional(v.pipe(v.number(), v.minValue(1), v.maxValue(10))),
+    distanceMeters: v.optional(createNumberSchema(LOG_LIMITS.distanceMeters)),
+    rpe: v.optional(createNumberSchema(LOG_LIMITS.rpe)),
     notes: NotesSchema,
     loggedAt: v.optional(TimestampSchema),
   }),
@@ -51,7 +60,8 @@ export const SessionSchema = v.pipe(
   v.object({
     workoutId: v.nullable(SlugSchema),
     workoutTitle: WorkoutTitleSchema,
-    state: v.picklist(['completed', 'abandoned']),
+    /** A deleted import is emptied and `removed`, because a tombstone would prevent importing it again. */
+    state: v.picklist(['completed', 'abandoned', 'removed']),
     /** True if the member abandoned the session; false if it completed or timed out. */
     isDiscarded: v.boolean(),
     startedAt: TimestampSchema,
@@ -60,6 +70,8 @@ export const SessionSchema = v.pipe(
     localDate: LocalDateSchema,
     items: createArraySchema(SessionItemSchema, LOG_LIMITS.items),
     notes: NotesSchema,
+    /** Identifies the import that added the session. */
+    importedAt: v.optional(TimestampSchema),
   }),
   v.forward(
     v.check((session) => session.endedAt >= session.startedAt, 'Expected endedAt to be at or after startedAt'),
@@ -78,6 +90,11 @@ export function countCompletedItems(session: Session): number {
 
 export function countSets(session: Session): number {
   return session.items.reduce((setCount, item) => setCount + item.sets.length, 0);
+}
+
+/** A file can lack the times of a session. */
+export function hasDuration(session: Session): boolean {
+  return session.importedAt === undefined || session.endedAt > session.startedAt;
 }
 
 export function getDurationMinutes(session: Session): number {

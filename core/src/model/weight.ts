@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { isInRange } from './fields';
+import { createNumberSchema, isInRange } from './fields';
 
 export const WEIGHT_UNITS = ['kg', 'lb'] as const;
 export const WeightUnitSchema = v.picklist(WEIGHT_UNITS);
@@ -10,7 +10,7 @@ const KILOGRAMS_PER_UNIT: Record<WeightUnit, number> = { kg: 1, lb: 0.45359237 }
 
 /** A weight is stored as typed, with its unit, and never converted in storage. */
 export const WeightSchema = v.object({
-  value: v.pipe(v.number(), v.minValue(WEIGHT_RANGE.min), v.maxValue(WEIGHT_RANGE.max)),
+  value: createNumberSchema(WEIGHT_RANGE),
   unit: WeightUnitSchema,
 });
 export type Weight = v.InferOutput<typeof WeightSchema>;

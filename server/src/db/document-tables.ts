@@ -39,6 +39,7 @@ function defineDocumentKeys(table: Record<keyof typeof documentColumns, ExtraCon
 export const workouts = pgTable('workouts', documentColumns, defineDocumentKeys);
 export const sessions = pgTable('sessions', documentColumns, defineDocumentKeys);
 export const plans = pgTable('plans', documentColumns, defineDocumentKeys);
+export const customExercises = pgTable('custom_exercises', documentColumns, defineDocumentKeys);
 export const settings = pgTable('settings', documentColumns, defineDocumentKeys);
 
 /** A link has only the id. It belongs to the first member who synced that id, so that nobody can take it over. */
@@ -47,4 +48,11 @@ export const shares = pgTable('shares', { ...documentColumns, ...CREATION_COLUMN
   index('shares_by_link').on(table.id, table.createdAt),
 ]);
 
-export const TABLE_BY_KIND = { workout: workouts, session: sessions, plan: plans, share: shares, setting: settings };
+export const TABLE_BY_KIND = {
+  workout: workouts,
+  session: sessions,
+  plan: plans,
+  customExercise: customExercises,
+  share: shares,
+  setting: settings,
+};

@@ -7,6 +7,7 @@ import { createBrowserFileCache } from './file-cache';
 import { openIndexedDbStorage } from './indexed-db-storage';
 import { readLocationCell } from './location';
 import { browserPhotos } from './photos';
+import { pickFile } from './pick-file';
 import { browserSpeechEngine } from './speech';
 import { BrowserTimeField } from './time-field';
 import { createBrowserTimerCue } from './timer-cue';
@@ -72,6 +73,7 @@ export function createBrowserDevice(apiUrl: string | undefined): PlatformDevice 
     confirmBeforeClose,
     declareLanguage: (language) => document.documentElement.setAttribute('lang', language),
     photos: browserPhotos,
+    pickFile,
     readLocationCell,
     openShareSheet,
     copyText: navigator.clipboard?.writeText.bind(navigator.clipboard),

@@ -1,19 +1,9 @@
 import { fitUploadDimensions } from '@workout/core/model/image';
-import type { Photos, PhotoSource, PreparedImage } from '../device';
+import type { Photos, PreparedImage } from '../device';
 import { encodeWithinLimit, postForm } from '../upload';
+import { pickFile } from './pick-file';
 
 const DATA_URL_PREFIX = 'data:image/jpeg;base64,';
-
-function pickFile(source: PhotoSource): Promise<File | undefined> {
-  const input = Object.assign(document.createElement('input'), { type: 'file', accept: 'image/*', hidden: true });
-  if (source === 'camera') input.setAttribute('capture', 'environment');
-  // Safari reports no change from an input that is outside the document.
-  document.body.append(input);
-  return new Promise<File | undefined>((resolve) => {
-    input.onchange = input.oncancel = () => resolve(input.files?.[0]);
-    input.click();
-  }).finally(() => input.remove());
-}
 
 /** Drawing on a canvas applies the EXIF orientation and drops all metadata. */
 async function prepareImage(file: File): Promise<PreparedImage> {
@@ -36,7 +26,7 @@ async function prepareImage(file: File): Promise<PreparedImage> {
 
 export const browserPhotos: Photos = {
   async pickPhoto(source) {
-    const file = await pickFile(source);
+    const file = await pickFile({ accept: 'image/*', ...(source === 'camera' && { capture: 'environment' }) });
     return file ? prepareImage(file) : 'cancelled';
   },
   async uploadImage(request) {

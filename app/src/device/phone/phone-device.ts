@@ -1,6 +1,7 @@
 import './intl-polyfills';
 import type { Day } from 'date-fns';
 import { randomUUID } from 'expo-crypto';
+import { File } from 'expo-file-system';
 import { impactAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getCalendars, getLocales } from 'expo-localization';
@@ -71,6 +72,8 @@ export function createPhoneDevice(apiUrl: string | undefined): PlatformDevice {
     playTapFeedback: () => void impactAsync(),
     keepScreenAwake,
     photos: phonePhotos,
+    // Without a MIME type filter, because providers label CSV files inconsistently.
+    pickFile: async () => (await File.pickFileAsync({ multipleFiles: false })).result ?? undefined,
     readLocationCell,
     openAppSettings: () => void Linking.openSettings(),
     // Android discards a separate `url`, so the link is part of the message.

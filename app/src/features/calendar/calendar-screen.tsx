@@ -1,5 +1,5 @@
 import { addLocalDays, getWeekStart, type LocalDate } from '@workout/core/model/local-date';
-import { countSets, getDurationMinutes, type Session } from '@workout/core/model/session';
+import { countSets, getDurationMinutes, hasDuration, type Session } from '@workout/core/model/session';
 import { countStreakDays } from '@workout/core/model/streak';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -53,7 +53,7 @@ function SessionRow({ session }: { session: WithId<Session> }): ReactNode {
   const [mainItem] = [...session.items].sort((left, right) => right.sets.length - left.sets.length);
   const facts = [
     formatMessage('plan.state.done'),
-    formatMessage('unit.minutes', { minutes: getDurationMinutes(session) }),
+    ...(hasDuration(session) ? [formatMessage('unit.minutes', { minutes: getDurationMinutes(session) })] : []),
     formatMessage('unit.sets', { count: countSets(session) }),
   ];
   return (

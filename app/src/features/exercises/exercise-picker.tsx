@@ -7,6 +7,7 @@ import { toggleValue } from '../../ui/chip-row';
 import { useLocale } from '../../ui/locale';
 import { StackScreen } from '../../ui/screen';
 import { FieldError } from '../../ui/text-field';
+import { CustomExerciseButton } from './custom-exercise-editor';
 import { ExerciseBrowser } from './exercise-browser';
 
 interface ExercisePickerProps {
@@ -39,6 +40,7 @@ export function ExercisePicker({ purpose = 'add', maxCount, onPick, onClose }: E
     <Modal statusBarTranslucent navigationBarTranslucent animationType="slide" onRequestClose={onClose}>
       <StackScreen
         title={title}
+        headerAction={<CustomExerciseButton onSaved={toggleExercise} />}
         onClose={onClose}
         footer={
           selectedIds.length > 0 && (

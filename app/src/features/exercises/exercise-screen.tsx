@@ -1,3 +1,4 @@
+import { isCustomExercise } from '@workout/core/model/custom-exercise';
 import type { ExerciseSummary } from '@workout/core/model/exercise';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -17,6 +18,7 @@ import { createThemedStyles, layout, RADIUS } from '../../ui/theme';
 import { useRunWrite } from '../../ui/toast';
 import { useRunAsMember } from '../sign-in/member-action';
 import { AddToWorkoutSheet } from './add-to-workout-sheet';
+import { CustomExerciseButton } from './custom-exercise-editor';
 import { DownloadButton } from './download-button';
 import { ExerciseSteps } from './exercise-steps';
 import { ExerciseVideo } from './exercise-video';
@@ -33,7 +35,9 @@ function ExerciseTags({ exercise }: { exercise: ExerciseSummary }): ReactNode {
       {gear.map((kind) => (
         <Tag key={kind} label={formatMessage(`equipment.${kind}`)} />
       ))}
-      <Tag label={formatMessage(`difficulty.${exercise.difficulty}`)} />
+      <Tag
+        label={formatMessage(isCustomExercise(exercise) ? 'customExercise.tag' : `difficulty.${exercise.difficulty}`)}
+      />
     </View>
   );
 }
@@ -84,11 +88,14 @@ export function ExerciseScreen(): ReactNode {
   const isMuted = usePreference('isDetailMuted') ?? false;
   const [isAdding, setIsAdding] = useState(false);
   if (!exercise) return <NotFoundScreen />;
+  const isCustom = isCustomExercise(exercise);
 
   return (
     <StackScreen
       surface="card"
-      headerAction={<DownloadButton exercise={exercise} />}
+      headerAction={
+        isCustom ? <CustomExerciseButton exerciseId={exercise.id} /> : <DownloadButton exercise={exercise} />
+      }
       footer={
         !exercise.isRetired && (
           <Button label={formatMessage('exercise.addToWorkout')} onPress={() => runAsMember(() => setIsAdding(true))} />
@@ -96,17 +103,19 @@ export function ExerciseScreen(): ReactNode {
       }
     >
       <ScrollPage>
-        <ExerciseVideo
-          exercise={exercise}
-          isMuted={isMuted}
-          onMutedChange={(value) => runWrite(() => savePreference(data, 'isDetailMuted', value))}
-        />
+        {!isCustom && (
+          <ExerciseVideo
+            exercise={exercise}
+            isMuted={isMuted}
+            onMutedChange={(value) => runWrite(() => savePreference(data, 'isDetailMuted', value))}
+          />
+        )}
         <Text role="heading" variant="title">
           {exercise.names[language]}
         </Text>
         <ExerciseTags exercise={exercise} />
         <HistoryButton exerciseId={exercise.id} />
-        <ExerciseGuide exerciseId={exercise.id} />
+        {!isCustom && <ExerciseGuide exerciseId={exercise.id} />}
       </ScrollPage>
       {isAdding && <AddToWorkoutSheet exercise={exercise} onClose={() => setIsAdding(false)} />}
     </StackScreen>

@@ -1,4 +1,5 @@
 import { selectItem, startSession, type ActiveItem, type ActiveSession } from '@workout/core/model/active-session';
+import { isCustomExercise } from '@workout/core/model/custom-exercise';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -109,7 +110,7 @@ function Player({ session, item }: PlayerProps): ReactNode {
     >
       <ProgressSegments items={session.items} />
       <ScrollPage>
-        {exercise && (
+        {exercise && !isCustomExercise(exercise) && (
           <ExerciseVideo
             exercise={exercise}
             isMuted={!isSoundOn}

@@ -1,4 +1,4 @@
-import type { SetValues } from '@workout/core/model/session';
+import type { LoggedSet } from '@workout/core/model/session';
 import type { Weight } from '@workout/core/model/weight';
 import type { Locale } from '../../ui/locale';
 
@@ -15,9 +15,14 @@ export function formatWeight(weight: Weight, { formatMessage, formatNumber }: Lo
 }
 
 /** Returns a text such as "12 kg × 10", "10 reps" or "30 s". A weight keeps the unit in which it was logged. */
-export function formatSet({ weight, reps = 0, durationSec }: SetValues, locale: Locale): string {
-  const duration =
-    durationSec === undefined ? undefined : locale.formatMessage('unit.seconds', { seconds: durationSec });
-  if (weight) return `${formatWeight(weight, locale)} × ${duration ?? reps}`;
-  return duration ?? locale.formatMessage('unit.reps', { count: reps });
+export function formatSet({ weight, reps, durationSec, distanceMeters }: LoggedSet, locale: Locale): string {
+  const { formatMessage } = locale;
+  const amounts = [
+    reps && (weight ? reps : formatMessage('unit.reps', { count: reps })),
+    distanceMeters && formatMessage('unit.meters', { meters: Math.round(distanceMeters) }),
+    durationSec && formatMessage('unit.seconds', { seconds: durationSec }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  return weight ? `${formatWeight(weight, locale)} × ${amounts}` : amounts;
 }

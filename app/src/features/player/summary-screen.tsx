@@ -1,9 +1,9 @@
-import { countCompletedItems, countSets, getDurationMinutes } from '@workout/core/model/session';
+import { countCompletedItems, countSets, getDurationMinutes, hasDuration } from '@workout/core/model/session';
 import { countStreakDays } from '@workout/core/model/streak';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { deleteSession, useCompletedSessions } from '../../data/sessions';
+import { deleteSessions, useCompletedSessions } from '../../data/sessions';
 import { Button, IconButton } from '../../ui/button';
 import { ListCard } from '../../ui/card';
 import { showDialog } from '../../ui/dialog';
@@ -28,7 +28,7 @@ function DeleteSessionButton({ sessionId }: { sessionId: string }): ReactNode {
   const actions = [
     {
       label: formatMessage('common.delete'),
-      onPress: () => runAsMember((account) => deleteSession(account, sessionId).then(openCalendar)),
+      onPress: () => runAsMember((account) => deleteSessions(account, [sessionId]).then(openCalendar)),
     },
     { label: formatMessage('common.cancel') },
   ];
@@ -75,7 +75,9 @@ export function SummaryScreen(): ReactNode {
           stats={[
             {
               label: formatMessage('summary.duration'),
-              value: formatMessage('unit.minutes', { minutes: getDurationMinutes(session) }),
+              value: hasDuration(session)
+                ? formatMessage('unit.minutes', { minutes: getDurationMinutes(session) })
+                : '–',
             },
             {
               label: formatMessage('summary.exercisesDone'),
@@ -93,7 +95,9 @@ export function SummaryScreen(): ReactNode {
           ]}
         />
         <NewRecords session={session} />
-        <SessionSharing session={session} streakDays={streakDays} isNew={params.isNew !== undefined} />
+        {hasDuration(session) && (
+          <SessionSharing session={session} streakDays={streakDays} isNew={params.isNew !== undefined} />
+        )}
         <ListCard>
           {session.items.map((item, index) => (
             <ExerciseRow

@@ -106,6 +106,11 @@ export function ProfileScreen(): ReactNode {
             />
           )}
           <ListRow
+            title={formatMessage('import.title')}
+            subtitle="Strong · Hevy · FitNotes"
+            onPress={() => runAsMember(() => router.navigate('/import'))}
+          />
+          <ListRow
             title={formatMessage('support.title')}
             trailing={hasSupportReply && <Tag isAccented label={formatMessage('support.newReply')} />}
             onPress={() => runAsMember(() => router.navigate('/support'))}

@@ -1,0 +1,109 @@
+import type { History } from '@workout/core/history/read-history';
+import { countSets } from '@workout/core/model/session';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAccountRecords } from '../../data/app-data';
+import { planImport, type ImportPlan } from '../../data/import-plan';
+import { runImport } from '../../data/imports';
+import { Button } from '../../ui/button';
+import { ListRow } from '../../ui/list-row';
+import { useLocale } from '../../ui/locale';
+import { ProgressBar } from '../../ui/progress-bar';
+import { StackScreen } from '../../ui/screen';
+import { StatCards } from '../../ui/stat-cards';
+import { Text } from '../../ui/text';
+import { GUTTER } from '../../ui/theme';
+import { VirtualList } from '../../ui/virtual-list';
+import { ExercisePicker } from '../exercises/exercise-picker';
+import { useExerciseNames } from '../exercises/exercise-row';
+import { Thumbnail } from '../exercises/thumbnail';
+import { useRunAsMember } from '../sign-in/member-action';
+import { ProblemList } from './problem-list';
+
+function PlanSummary({ plan, history }: { plan: ImportPlan; history: History }): ReactNode {
+  const { formatMessage, formatNumber } = useLocale();
+  const setCount = [...plan.sessions.values()].reduce((total, session) => total + countSets(session), 0);
+  return (
+    <View style={styles.summary}>
+      <StatCards
+        stats={[
+          { label: formatMessage('import.sessions'), value: formatNumber(plan.sessions.size) },
+          { label: formatMessage('summary.sets'), value: formatNumber(setCount) },
+        ]}
+      />
+      {plan.duplicateCount > 0 && <Text>{formatMessage('import.duplicates', { count: plan.duplicateCount })}</Text>}
+      <ProblemList problems={history.problems} />
+      {plan.sessions.size > 0 && <Text color="mutedText">{formatMessage('import.checkMatches')}</Text>}
+    </View>
+  );
+}
+
+export function ImportPreview({ history, onClose }: { history: History; onClose: () => void }): ReactNode {
+  const { formatMessage } = useLocale();
+  const runAsMember = useRunAsMember();
+  const getExerciseName = useExerciseNames();
+  // A snapshot, so that the plan is not recomputed for every batch that the import writes.
+  const [records] = useState(useAccountRecords((currentRecords) => currentRecords));
+  const [corrections, setCorrections] = useState(new Map<string, string>());
+  const [nameToCorrect, setNameToCorrect] = useState<string>();
+  const [progress, setProgress] = useState<number>();
+  const plan = planImport(history.sessions, {
+    records,
+    corrections,
+    defaultTitle: formatMessage('workouts.freeSession'),
+  });
+  const matches = plan.sessions.size > 0 ? [...plan.exerciseIds] : [];
+
+  function startImport(): void {
+    runAsMember((account) =>
+      runImport(account, plan, setProgress)
+        .then(onClose)
+        .finally(() => setProgress(undefined)),
+    );
+  }
+
+  return (
+    <StackScreen
+      title={formatMessage('import.title')}
+      onClose={onClose}
+      footer={
+        progress === undefined ? (
+          <Button label={formatMessage('import.start')} isDisabled={plan.sessions.size === 0} onPress={startImport} />
+        ) : (
+          <ProgressBar label={formatMessage('import.title')} fraction={progress} />
+        )
+      }
+    >
+      <VirtualList
+        data={matches}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={<PlanSummary plan={plan} history={history} />}
+        renderItem={({ item: [name, exerciseId], index }) => (
+          <ListRow
+            position={{ isFirst: index === 0, isLast: index === matches.length - 1 }}
+            title={name}
+            subtitle={
+              plan.customExercises.has(exerciseId) ? formatMessage('customExercise.new') : getExerciseName(exerciseId)
+            }
+            leading={<Thumbnail exerciseId={exerciseId} />}
+            isDisabled={progress !== undefined}
+            onPress={() => setNameToCorrect(name)}
+          />
+        )}
+      />
+      {nameToCorrect !== undefined && (
+        <ExercisePicker
+          purpose="swap"
+          maxCount={1}
+          onPick={([item]) => item && setCorrections(new Map(corrections).set(nameToCorrect, item.exerciseId))}
+          onClose={() => setNameToCorrect(undefined)}
+        />
+      )}
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
+  summary: { gap: 12, marginBottom: 12 },
+});

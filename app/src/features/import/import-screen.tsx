@@ -1,0 +1,95 @@
+import { HistoryFileError } from '@workout/core/history/errors';
+import { assertFileSize, readHistory, type History } from '@workout/core/history/read-history';
+import { WEIGHT_UNITS, type WeightUnit } from '@workout/core/model/weight';
+import { useState, type ReactNode } from 'react';
+import { useAppData } from '../../data/app-data';
+import { undoImport, useLatestImport, type PastImport } from '../../data/imports';
+import type { PickedFile } from '../../device/device';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { showDialog } from '../../ui/dialog';
+import { useLocale } from '../../ui/locale';
+import { ScrollPage, StackScreen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { FieldError } from '../../ui/text-field';
+import { useRunAsMember } from '../sign-in/member-action';
+import { ImportPreview } from './import-preview';
+
+function LatestImportCard({ pastImport }: { pastImport: PastImport }): ReactNode {
+  const { formatMessage, formatTimestamp } = useLocale();
+  const runAsMember = useRunAsMember();
+  const summary = formatMessage('import.latest', { count: pastImport.sessionIds.length });
+  const actions = [
+    { label: formatMessage('common.delete'), onPress: () => runAsMember((account) => undoImport(account, pastImport)) },
+    { label: formatMessage('common.cancel') },
+  ];
+  return (
+    <Card>
+      <Text variant="strong">{summary}</Text>
+      <Text variant="caption" color="mutedText">
+        {formatTimestamp(pastImport.importedAt)}
+      </Text>
+      <Button
+        variant="secondary"
+        label={formatMessage('import.undo')}
+        onPress={() => showDialog({ title: formatMessage('import.undo'), message: summary, actions })}
+      />
+    </Card>
+  );
+}
+
+export function ImportScreen(): ReactNode {
+  const { device, catalog } = useAppData();
+  const { formatMessage } = useLocale();
+  const latestImport = useLatestImport();
+  const [history, setHistory] = useState<History>();
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const [isReading, setIsReading] = useState(false);
+
+  async function parseFile(file: PickedFile, unit?: WeightUnit): Promise<History> {
+    assertFileSize(file.size);
+    return readHistory(await file.text(), { unit, exercises: catalog.getState().exercises });
+  }
+
+  function handleReadError(error: unknown, file: PickedFile): void {
+    if (!(error instanceof HistoryFileError)) return setErrorMessage(formatMessage('import.unreadable'));
+    if (error.code !== 'unknown_unit')
+      return setErrorMessage(formatMessage(`import.refusal.${error.code}`, { row: error.location?.row ?? 1 }));
+    showDialog({
+      title: formatMessage('import.whichUnit'),
+      isMenu: true,
+      actions: WEIGHT_UNITS.map((unit) => ({
+        label: formatMessage(`unit.${unit}`),
+        onPress: () => readFile(file, unit),
+      })),
+    });
+  }
+
+  function readFile(file: PickedFile, unit?: WeightUnit): void {
+    setErrorMessage(undefined);
+    setIsReading(true);
+    void parseFile(file, unit)
+      .then(setHistory, (error) => handleReadError(error, file))
+      .finally(() => setIsReading(false));
+  }
+
+  if (history) return <ImportPreview history={history} onClose={() => setHistory(undefined)} />;
+  return (
+    <StackScreen
+      title={formatMessage('import.title')}
+      footer={
+        <Button
+          label={formatMessage('import.chooseFile')}
+          isBusy={isReading}
+          onPress={() => void device.pickFile().then((file) => file && readFile(file))}
+        />
+      }
+    >
+      <ScrollPage>
+        <Text>{formatMessage('import.explanation')}</Text>
+        <FieldError message={errorMessage} />
+        {latestImport && <LatestImportCard pastImport={latestImport} />}
+      </ScrollPage>
+    </StackScreen>
+  );
+}
