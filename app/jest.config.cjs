@@ -25,5 +25,8 @@ function createBabelOptions(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: 2,
+  // The app polls until its process ends.
+  forceExit: true,
   projects: [defineProject('ios'), defineProject('android')],
 };
