@@ -54,3 +54,8 @@ test('a pyramid repeats after a change of unit', () => {
     createSet(70, 8),
   );
 });
+
+test('a free session is prefilled from the newest session of any workout', () => {
+  const sessions = [createSession('push', PYRAMID), createSession(null, [createSet(20, 5)])];
+  expect(findPreviousSets(sessions, null, 'bench', 0)).toEqual(PYRAMID);
+});

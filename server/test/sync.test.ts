@@ -84,6 +84,13 @@ test('a stale write does not turn a completed session into an abandoned one', as
   expect(await pullDocuments()).toEqual([session]);
 });
 
+test('an import with fewer sets does not replace an earlier import of the session', async () => {
+  const session = createSessionDocument({ importedAt: '2027-01-05T10:00:00.000Z' });
+  await member.pushDocuments(session);
+  await member.pushDocuments(editDocument(session, { importedAt: '2027-01-06T10:00:00.000Z', items: [] }));
+  expect(await pullDocuments()).toEqual([session]);
+});
+
 test('a completed session can be deleted', async () => {
   const session = createSessionDocument();
   await member.pushDocuments(session);

@@ -25,12 +25,22 @@ interface PlanOptions {
   defaultTitle: string;
 }
 
+function listStoredCorrections(sessions: AccountRecords['session']): [string, string][] {
+  return Object.values(sessions)
+    .sort((left, right) => ((left.importedAt ?? '') < (right.importedAt ?? '') ? -1 : 1))
+    .flatMap(({ items }) => items)
+    .flatMap(({ sourceName, exerciseId }): [string, string][] => (sourceName ? [[sourceName, exerciseId]] : []));
+}
+
 function planExercises(
   sessions: readonly HistorySession[],
   { records, corrections }: PlanOptions,
 ): Pick<ImportPlan, 'customExercises' | 'exerciseIds'> {
   const customExercises = new Map<string, CustomExercise>();
   const exerciseIds = new Map<string, string>();
+  const loggedExerciseIds = new Set(
+    Object.values(records.session).flatMap(({ items }) => items.map((item) => item.exerciseId)),
+  );
   const ownIdsByName = new Map(
     Object.entries(records.customExercise)
       .filter(([, { isRetired }]) => !isRetired)
@@ -42,8 +52,8 @@ function planExercises(
     const knownId = corrections.get(exerciseName) ?? exerciseId ?? ownIdsByName.get(exerciseName.toLowerCase());
     const id = knownId ?? deriveUuid(`exercise/${exerciseName.toLowerCase()}`, ID_NAMESPACE);
     exerciseIds.set(exerciseName, id);
-    // The member may have renamed the exercise of an earlier import.
-    if (knownId || records.customExercise[id]?.isRetired === false) continue;
+    // The member may have edited or retired the exercise of an earlier import.
+    if (knownId || loggedExerciseIds.has(id)) continue;
     const name = truncateCodePoints(exerciseName, CUSTOM_NAME_RANGE.max);
     const isTimed = sets.some((set) => set.durationSec && !set.reps);
     customExercises.set(id, { ...EMPTY_CUSTOM_EXERCISE, name, measure: isTimed ? 'duration' : 'reps' });
@@ -51,7 +61,11 @@ function planExercises(
   return { customExercises, exerciseIds };
 }
 
-function toSession(source: HistorySession, exerciseIds: ReadonlyMap<string, string>, defaultTitle: string): Session {
+function toSession(
+  source: HistorySession,
+  exerciseIds: ReadonlyMap<string, string>,
+  { corrections, defaultTitle }: PlanOptions,
+): Session {
   // A file has wall-clock times, which are taken to be in the time zone of the device.
   const startTime = Date.parse(source.localStart ?? `${source.localDate}T12:00:00`);
   const endTime = source.localEnd ? Math.max(startTime, Date.parse(source.localEnd)) : startTime;
@@ -65,6 +79,7 @@ function toSession(source: HistorySession, exerciseIds: ReadonlyMap<string, stri
     localDate: source.localDate,
     items: source.items.map(({ exerciseName, sets, notes }) => ({
       exerciseId: exerciseIds.get(exerciseName) ?? '',
+      sourceName: corrections.has(exerciseName) ? truncateCodePoints(exerciseName, CUSTOM_NAME_RANGE.max) : undefined,
       sets,
       notes,
     })),
@@ -73,7 +88,17 @@ function toSession(source: HistorySession, exerciseIds: ReadonlyMap<string, stri
 }
 
 /** Returns what importing `sources` would write. A session in the log is replaced only by one with more sets. */
-export function planImport(sources: readonly HistorySession[], options: PlanOptions): ImportPlan {
+export function planImport(
+  fileSessions: readonly HistorySession[],
+  { records, corrections, defaultTitle }: PlanOptions,
+): ImportPlan {
+  // The reader has reported the rows of a session that is left without sets.
+  const sources = fileSessions.filter(({ items }) => items.some(({ sets }) => sets.length > 0));
+  const options = {
+    records,
+    defaultTitle,
+    corrections: new Map([...listStoredCorrections(records.session), ...corrections]),
+  };
   const { customExercises, exerciseIds } = planExercises(sources, options);
   const sessions = new Map<string, Session>();
   const countsByKey = new Map<string, number>();
@@ -84,8 +109,8 @@ export function planImport(sources: readonly HistorySession[], options: PlanOpti
     countsByKey.set(key, occurrenceIndex + 1);
 
     const id = deriveUuid(`session/${key}/${occurrenceIndex}`, ID_NAMESPACE);
-    const session = toSession(source, exerciseIds, options.defaultTitle);
-    const storedSession = options.records.session[id];
+    const session = toSession(source, exerciseIds, options);
+    const storedSession = records.session[id];
     if (!storedSession || !isCompleted(storedSession)) sessions.set(id, session);
     else if (countSets(session) > countSets(storedSession))
       sessions.set(id, { ...session, importedAt: storedSession.importedAt });

@@ -14,6 +14,7 @@ export type WorkoutContent = Pick<Workout, 'title' | 'items'>;
 /** A member's own workout, or a ready-made one in the current language. */
 export interface ListedWorkout extends WorkoutContent {
   id: string;
+  updatedAt?: string;
   readyMade?: { goal: Goal; description: string };
 }
 

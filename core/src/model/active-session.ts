@@ -36,6 +36,8 @@ export interface ActiveSession {
   timer: SetTimer | { kind: 'rest'; endsAt: number } | null;
   /** True once an exercise or a set has been added, removed or swapped. */
   hasChanges: boolean;
+  /** Shows whether the workout has been edited since the start. */
+  workoutUpdatedAt?: string;
 }
 
 /** What a session starts from. `id` is null for a free session, which has no workout. */
@@ -43,6 +45,7 @@ export interface SessionTemplate {
   id: string | null;
   title: string;
   items: readonly WorkoutItem[];
+  updatedAt?: string;
 }
 
 export function createActiveItem(target: WorkoutItem): ActiveItem {
@@ -60,6 +63,7 @@ export function startSession(id: string, workout: SessionTemplate, now: number):
     currentItemIndex: 0,
     timer: null,
     hasChanges: false,
+    workoutUpdatedAt: workout.updatedAt,
   };
 }
 

@@ -50,6 +50,8 @@ export type SetValues = Pick<LoggedSet, 'reps' | 'durationSec' | 'weight'>;
 
 const SessionItemSchema = v.object({
   exerciseId: SlugSchema,
+  /** The name in an imported file, if the member chose its match. Later imports reuse that choice. */
+  sourceName: NotesSchema,
   /** Empty if the exercise was skipped. */
   sets: createArraySchema(LoggedSetSchema, LOG_LIMITS.sets),
   notes: NotesSchema,

@@ -8,7 +8,7 @@ import { EQUIPMENT, MUSCLES } from '@workout/core/model/exercise';
 import { useState, type ReactNode } from 'react';
 import { Modal } from 'react-native';
 import * as v from 'valibot';
-import { useAccountRecords } from '../../data/app-data';
+import { useAccountRecords, useDevice } from '../../data/app-data';
 import { saveDocument } from '../../data/documents';
 import { Button, IconButton } from '../../ui/button';
 import { ChipGroup } from '../../ui/chip-row';
@@ -31,19 +31,25 @@ function CustomExerciseEditor({
 }: CustomExerciseProps & { onClose: () => void }): ReactNode {
   const { formatMessage } = useLocale();
   const runAsMember = useRunAsMember();
-  const storedExercise = useAccountRecords((records) => records.customExercise[exerciseId ?? '']);
+  const { createUuid } = useDevice();
+  const [id] = useState(() => exerciseId ?? createUuid());
+  const storedExercise = useAccountRecords((records) => records.customExercise[id]);
   const [exercise, setExercise] = useState(storedExercise ?? EMPTY_CUSTOM_EXERCISE);
   const [nameError, setNameError] = useState<string>();
 
   function saveExercise(values: CustomExercise): void {
     const result = v.safeParse(CustomExerciseSchema, values);
     if (!result.success) return setNameError(formatMessage('common.lengthRange', CUSTOM_NAME_RANGE));
-    runAsMember(async (account) => {
-      const id = exerciseId ?? account.createUuid();
-      await saveDocument(account, { kind: 'customExercise', id, body: result.output });
-      onClose();
-      onSaved?.(id);
-    });
+    runAsMember((account) =>
+      saveDocument(account, { kind: 'customExercise', id, body: result.output }).then(
+        () => {
+          onClose();
+          onSaved?.(id);
+        },
+        // A toast would appear behind the modal.
+        () => setNameError(formatMessage('common.saveFailed')),
+      ),
+    );
   }
 
   return (

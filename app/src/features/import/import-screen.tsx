@@ -41,6 +41,7 @@ function LatestImportCard({ pastImport }: { pastImport: PastImport }): ReactNode
 export function ImportScreen(): ReactNode {
   const { device, catalog } = useAppData();
   const { formatMessage } = useLocale();
+  const runAsMember = useRunAsMember();
   const latestImport = useLatestImport();
   const [history, setHistory] = useState<History>();
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -81,7 +82,7 @@ export function ImportScreen(): ReactNode {
         <Button
           label={formatMessage('import.chooseFile')}
           isBusy={isReading}
-          onPress={() => void device.pickFile().then((file) => file && readFile(file))}
+          onPress={() => runAsMember(() => device.pickFile().then((file) => file && readFile(file)))}
         />
       }
     >

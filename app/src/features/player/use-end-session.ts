@@ -14,12 +14,14 @@ export function useEndSession(session: ActiveSession): { requestFinish: () => vo
   const discardSession = (): void => runAsMember((account) => endActiveSession(account, session.id, 'discarded'));
 
   const workout = useWorkout(session.workoutId);
+  // An update must not overwrite an edit that was made during the session.
+  const needsCopy = workout?.readyMade !== undefined || workout?.updatedAt !== session.workoutUpdatedAt;
 
-  function finishAndKeepChanges({ id, title, readyMade }: ListedWorkout): void {
+  function finishAndKeepChanges({ id, title }: ListedWorkout): void {
     const items = session.items.map((item) => item.target);
     const copyTitle = createCopyTitle(title, (text) => formatMessage('workout.copyTitle', { title: text }));
     runAsMember(async (account) => {
-      await (readyMade
+      await (needsCopy
         ? saveWorkout(account, { title: copyTitle, items })
         : saveWorkout(account, { title, items }, id));
       await endActiveSession(account, session.id, 'finished');
@@ -32,7 +34,7 @@ export function useEndSession(session: ActiveSession): { requestFinish: () => vo
       title: formatMessage('player.keepChanges', { title: workout.title }),
       actions: [
         {
-          label: formatMessage(workout.readyMade ? 'player.saveAsWorkout' : 'player.updateWorkout'),
+          label: formatMessage(needsCopy ? 'player.saveAsWorkout' : 'player.updateWorkout'),
           onPress: () => finishAndKeepChanges(workout),
         },
         { label: formatMessage('player.onlyThisTime'), onPress: finishSession },

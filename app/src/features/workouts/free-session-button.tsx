@@ -1,5 +1,6 @@
 import { WORKOUT_LIMITS } from '@workout/core/model/workout';
 import { useState, type ReactNode } from 'react';
+import { useActiveSession } from '../../data/active-session';
 import { Button } from '../../ui/button';
 import { useLocale } from '../../ui/locale';
 import { ExercisePicker } from '../exercises/exercise-picker';
@@ -12,6 +13,7 @@ export function FreeSessionButton(): ReactNode {
   const runAsMember = useRunAsMember();
   const startWorkout = useStartWorkout();
   const [isPicking, setIsPicking] = useState(false);
+  if (useActiveSession()) return null;
   return (
     <>
       <Button

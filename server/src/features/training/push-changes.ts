@@ -1,9 +1,13 @@
 import type { Change } from '@workout/core/api/sync';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { revisionCounters, TABLE_BY_KIND } from '../../db/document-tables';
 
 const STORED_EDIT_ID_COUNT = 64;
+
+function countSets(body: SQLWrapper): SQL {
+  return sql`jsonb_array_length(jsonb_path_query_array(${body}, '$.items[*].sets[*]'))`;
+}
 
 export async function pushChanges(database: Database, userId: string, changes: readonly Change[]): Promise<void> {
   await database.transaction(async (transaction) => {
@@ -29,6 +33,10 @@ export async function pushChanges(database: Database, userId: string, changes: r
       const isReplay = sql`excluded.edit_ids[1] = any(${table.editIds})`;
       const isDeleted = sql`${table.body} is null`;
       const abandonsCompleted = sql`(${table.body}->>'state' = 'completed' and excluded.body->>'state' = 'abandoned')`;
+      // The sender imported a session before it had pulled an earlier import of the same one.
+      const repeatsImport = sql`(${table.body}->>'importedAt' <> excluded.body->>'importedAt'
+        and ${table.body}->>'state' = 'completed' and excluded.body->>'state' = 'completed'
+        and ${countSets(sql`excluded.body`)} < ${countSets(table.body)})`;
       await transaction
         .insert(table)
         .values(rows.filter((row) => row.kind === kind))
@@ -37,7 +45,8 @@ export async function pushChanges(database: Database, userId: string, changes: r
           set: {
             // An ignored change also gets a new revision, so that its sender pulls the stored body.
             revision: sql`excluded.revision`,
-            body: sql`case when ${isReplay} or ${isDeleted} or ${abandonsCompleted} then ${table.body} else excluded.body end`,
+            body: sql`case when ${isReplay} or ${isDeleted} or ${abandonsCompleted} or ${repeatsImport}
+              then ${table.body} else excluded.body end`,
             editIds: sql`case when ${isReplay} then ${table.editIds}
               else (excluded.edit_ids || ${table.editIds})[1:${STORED_EDIT_ID_COUNT}] end`,
           },

@@ -1,0 +1,41 @@
+import { readHistory } from '@workout/core/history/read-history';
+import { expect, test } from 'vitest';
+import { planImport } from '../src/data/import-plan';
+
+const JANUARY_ROW = '2025-01-02,My Bench,1,80,5';
+const FEBRUARY_ROW = '2025-02-02,My Bench,1,85,5';
+
+/** Plans the import of `rows` into a log that holds the result of `earlierPlan`. */
+function planRows(rows, { earlierPlan, corrections = [] } = {}) {
+  const { sessions } = readHistory(['Date,Exercise,Set Order,kg,Reps', ...rows].join('\n'), { exercises: [] });
+  const records = {
+    session: Object.fromEntries(earlierPlan?.sessions ?? []),
+    customExercise: Object.fromEntries(earlierPlan?.customExercises ?? []),
+  };
+  return planImport(sessions, { records, corrections: new Map(corrections), defaultTitle: 'Free session' });
+}
+
+test('a newer export adds only its new sessions', () => {
+  const plan = planRows([JANUARY_ROW, FEBRUARY_ROW], { earlierPlan: planRows([JANUARY_ROW]) });
+  expect([...plan.sessions.values()]).toMatchObject([{ localDate: '2025-02-02' }]);
+});
+
+test('a session that has gained sets replaces the stored one', () => {
+  const earlierPlan = planRows([JANUARY_ROW]);
+  expect([...planRows([JANUARY_ROW, JANUARY_ROW], { earlierPlan }).sessions.keys()]).toEqual([
+    ...earlierPlan.sessions.keys(),
+  ]);
+});
+
+test('a later import reuses a corrected match', () => {
+  const earlierPlan = planRows([JANUARY_ROW], { corrections: [['My Bench', 'barbell-bench-press']] });
+  expect(planRows([FEBRUARY_ROW], { earlierPlan }).exerciseIds.get('My Bench')).toBe('barbell-bench-press');
+});
+
+test('a later import does not overwrite the custom exercise of an earlier one', () => {
+  expect(planRows([FEBRUARY_ROW], { earlierPlan: planRows([JANUARY_ROW]) }).customExercises.size).toBe(0);
+});
+
+test('a session with only a note is not imported', () => {
+  expect(planRows(['2025-01-02,My Bench,Note,,']).sessions.size).toBe(0);
+});
