@@ -2,7 +2,9 @@
 const FEATURE_EDGES = {
   exercises: ['sign-in'],
   workouts: ['sign-in', 'exercises', 'drafts'],
-  player: ['sign-in', 'exercises', 'workouts', 'sharing'],
+  player: ['sign-in', 'exercises', 'workouts', 'sharing', 'progress'],
+  progress: ['exercises'],
+  import: ['sign-in', 'exercises'],
   calendar: ['sign-in', 'exercises', 'workouts'],
   sharing: ['sign-in'],
   community: ['sign-in', 'images', 'drafts'],

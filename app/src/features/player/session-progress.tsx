@@ -9,7 +9,7 @@ import { Text } from '../../ui/text';
 import { createThemedStyles, GUTTER, layout, MIN_TARGET_SIZE } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { ExerciseRow } from '../exercises/exercise-row';
-import { formatClock } from './set-format';
+import { formatClock } from '../../ui/set-format';
 import { useSessionUpdate } from './use-session-update';
 
 function ElapsedTime({ startedAt }: { startedAt: number }): string {

@@ -16,7 +16,7 @@ import { ExerciseRow } from '../exercises/exercise-row';
 import { NewRecords } from '../progress/new-records';
 import { SessionSharing } from '../sharing/session-sharing';
 import { useRunAsMember } from '../sign-in/member-action';
-import { formatSet } from './set-format';
+import { formatSet } from '../../ui/set-format';
 
 function openCalendar(): void {
   router.dismissTo('/calendar');

@@ -9,7 +9,7 @@ import { useLocale } from '../../ui/locale';
 import { Text } from '../../ui/text';
 import { createThemedStyles, MIN_TARGET_SIZE } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { formatClock } from './set-format';
+import { formatClock } from '../../ui/set-format';
 import { useSessionUpdate } from './use-session-update';
 
 const REST_STEP_SEC = 15;

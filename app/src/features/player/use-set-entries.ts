@@ -15,7 +15,7 @@ import { useCompletedSessions } from '../../data/sessions';
 import { useWeightUnit } from '../../data/settings';
 import { useLocale } from '../../ui/locale';
 import { createSetEntry, parseSetEntry, type SetDraft, type SetEntry } from './set-entry';
-import { formatSet } from './set-format';
+import { formatSet } from '../../ui/set-format';
 import { useSessionUpdate } from './use-session-update';
 
 /** Has only primitive fields, so that a row renders again only when it has changed. */

@@ -14,7 +14,7 @@ import { StatCards } from '../../ui/stat-cards';
 import { EmptyState, NotFoundScreen } from '../../ui/states';
 import { GUTTER } from '../../ui/theme';
 import { VirtualList } from '../../ui/virtual-list';
-import { formatClock, formatSet } from '../player/set-format';
+import { formatClock, formatSet } from '../../ui/set-format';
 import { BarChart } from './bar-chart';
 import { describeRecord } from './record-format';
 

@@ -1,7 +1,7 @@
 import type { PersonalRecord } from '@workout/core/model/personal-records';
 import type { WeightUnit } from '@workout/core/model/weight';
 import type { Locale } from '../../ui/locale';
-import { formatClock, formatWeight } from '../player/set-format';
+import { formatClock, formatWeight } from '../../ui/set-format';
 
 export function describeRecord(
   { kind, value }: PersonalRecord,

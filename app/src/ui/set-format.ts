@@ -1,6 +1,6 @@
 import type { LoggedSet } from '@workout/core/model/session';
 import type { Weight } from '@workout/core/model/weight';
-import type { Locale } from '../../ui/locale';
+import type { Locale } from './locale';
 
 /** Returns `m:ss`, or `h:mm:ss` from one hour. */
 export function formatClock(totalSeconds: number): string {
