@@ -39,3 +39,14 @@ test('a later import does not overwrite the custom exercise of an earlier one', 
 test('a session with only a note is not imported', () => {
   expect(planRows(['2025-01-02,My Bench,Note,,']).sessions.size).toBe(0);
 });
+
+test('other sets on the same date are added as another session', () => {
+  const earlierPlan = planRows([JANUARY_ROW]);
+  const plan = planRows(['2025-01-02,Row,1,50,8', '2025-01-02,Row,2,50,8'], { earlierPlan });
+  expect(new Set([...earlierPlan.sessions.keys(), ...plan.sessions.keys()]).size).toBe(2);
+});
+
+test('a session that lacks a stored set replaces nothing', () => {
+  const earlierPlan = planRows([JANUARY_ROW, '2025-01-02,Row,1,50,8']);
+  expect(planRows([JANUARY_ROW, JANUARY_ROW, JANUARY_ROW], { earlierPlan }).sessions.size).toBe(0);
+});

@@ -1,7 +1,7 @@
 import type { HistorySession } from '@workout/core/history/session-builder';
 import { CUSTOM_NAME_RANGE, EMPTY_CUSTOM_EXERCISE, type CustomExercise } from '@workout/core/model/custom-exercise';
 import { truncateCodePoints } from '@workout/core/model/fields';
-import { countSets, isCompleted, type Session } from '@workout/core/model/session';
+import { countSets, isCompleted, type LoggedSet, type Session } from '@workout/core/model/session';
 import { v5 as deriveUuid } from 'uuid';
 import type { AccountRecords } from './records';
 
@@ -87,7 +87,31 @@ function toSession(
   };
 }
 
-/** Returns what importing `sources` would write. A session in the log is replaced only by one with more sets. */
+/** Counts the sets of `session` whose values also occur in `other`. */
+function countSharedSets(session: Session, other: Session | HistorySession): number {
+  const getSetKey = ({ reps, durationSec, distanceMeters, weight }: LoggedSet): string =>
+    [reps, durationSec, distanceMeters, weight?.value].join();
+  const otherKeys = new Set(other.items.flatMap(({ sets }) => sets.map(getSetKey)));
+  return session.items.flatMap(({ sets }) => sets).filter((set) => otherKeys.has(getSetKey(set))).length;
+}
+
+function deriveSessionId(
+  source: HistorySession,
+  storedSessions: AccountRecords['session'],
+  usedIds: ReadonlySet<string>,
+): string {
+  // A spreadsheet drops the seconds when it saves a file.
+  const start = source.localStart?.slice(0, 'YYYY-MM-DDTHH:mm'.length) ?? source.localDate;
+  for (let occurrenceIndex = 0; ; occurrenceIndex += 1) {
+    const id = deriveUuid(`session/${start}/${source.title?.toLowerCase() ?? ''}/${occurrenceIndex}`, ID_NAMESPACE);
+    const stored = storedSessions[id];
+    // A date alone does not identify a session.
+    const isOtherSession = !source.localStart && stored && isCompleted(stored) && countSharedSets(stored, source) === 0;
+    if (!usedIds.has(id) && !isOtherSession) return id;
+  }
+}
+
+/** Returns what an import would write. A session in the log is replaced only by one with its sets and more. */
 export function planImport(
   fileSessions: readonly HistorySession[],
   { records, corrections, defaultTitle }: PlanOptions,
@@ -101,18 +125,17 @@ export function planImport(
   };
   const { customExercises, exerciseIds } = planExercises(sources, options);
   const sessions = new Map<string, Session>();
-  const countsByKey = new Map<string, number>();
+  const usedIds = new Set<string>();
   for (const source of sources) {
-    // A spreadsheet drops the seconds when it saves a file.
-    const key = `${source.localStart?.slice(0, 'YYYY-MM-DDTHH:mm'.length) ?? source.localDate}/${source.title?.toLowerCase() ?? ''}`;
-    const occurrenceIndex = countsByKey.get(key) ?? 0;
-    countsByKey.set(key, occurrenceIndex + 1);
-
-    const id = deriveUuid(`session/${key}/${occurrenceIndex}`, ID_NAMESPACE);
     const session = toSession(source, exerciseIds, options);
+    const id = deriveSessionId(source, records.session, usedIds);
+    usedIds.add(id);
     const storedSession = records.session[id];
     if (!storedSession || !isCompleted(storedSession)) sessions.set(id, session);
-    else if (countSets(session) > countSets(storedSession))
+    else if (
+      countSets(session) > countSets(storedSession) &&
+      countSharedSets(storedSession, session) === countSets(storedSession)
+    )
       sessions.set(id, { ...session, importedAt: storedSession.importedAt });
   }
   return { sessions, customExercises, exerciseIds, duplicateCount: sources.length - sessions.size };
