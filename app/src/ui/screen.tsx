@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { useLocale } from './locale';
@@ -99,6 +99,15 @@ export function SectionHeader({ title, action }: { title: string; action?: React
       </Text>
       {action}
     </View>
+  );
+}
+
+/** A full screen above the current route. It is open while it is mounted. */
+export function ModalScreen(props: StackScreenProps & { onClose: () => void }): ReactNode {
+  return (
+    <Modal statusBarTranslucent navigationBarTranslucent animationType="slide" onRequestClose={props.onClose}>
+      <StackScreen {...props} />
+    </Modal>
   );
 }
 

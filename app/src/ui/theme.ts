@@ -87,6 +87,7 @@ export const layout = StyleSheet.create({
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   stack: { gap: 12 },
   page: { padding: GUTTER, paddingTop: 4, gap: 12 },
+  list: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
   textArea: { height: 96, verticalAlign: 'top' },
   centeredText: { textAlign: 'center' },
 });

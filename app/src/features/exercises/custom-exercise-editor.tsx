@@ -6,14 +6,13 @@ import {
 } from '@workout/core/model/custom-exercise';
 import { EQUIPMENT, MUSCLES } from '@workout/core/model/exercise';
 import { useState, type ReactNode } from 'react';
-import { Modal } from 'react-native';
 import * as v from 'valibot';
 import { useAccountRecords, useDevice } from '../../data/app-data';
 import { saveDocument } from '../../data/documents';
 import { Button, IconButton } from '../../ui/button';
 import { ChipGroup } from '../../ui/chip-row';
 import { useLocale } from '../../ui/locale';
-import { ScrollPage, StackScreen } from '../../ui/screen';
+import { ScrollPage, ModalScreen } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { TextField } from '../../ui/text-field';
 import { useRunAsMember } from '../sign-in/member-action';
@@ -53,57 +52,52 @@ function CustomExerciseEditor({
   }
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent animationType="slide" onRequestClose={onClose}>
-      <StackScreen
-        title={formatMessage(storedExercise ? 'common.edit' : 'customExercise.new')}
-        onClose={onClose}
-        footer={
+    <ModalScreen
+      title={formatMessage(storedExercise ? 'common.edit' : 'customExercise.new')}
+      onClose={onClose}
+      footer={
+        <Button label={formatMessage('common.save')} onPress={() => saveExercise({ ...exercise, isRetired: false })} />
+      }
+    >
+      <ScrollPage>
+        <TextField
+          label={formatMessage('editor.name')}
+          value={exercise.name}
+          error={nameError}
+          onChangeText={(name) => setExercise({ ...exercise, name })}
+        />
+        <SegmentedControl
+          label={formatMessage('editor.measure')}
+          values={CustomExerciseSchema.entries.measure.options}
+          getLabel={(measure) =>
+            formatMessage(measure === 'reps' ? 'editor.measure.reps' : 'editor.measure.durationSec')
+          }
+          selectedValue={exercise.measure}
+          onChange={(measure) => setExercise({ ...exercise, measure })}
+        />
+        <ChipGroup
+          label={formatMessage('customExercise.muscle')}
+          values={MUSCLES}
+          getLabel={(muscle) => formatMessage(`muscle.${muscle}`)}
+          selectedValue={exercise.primaryMuscle}
+          onChange={(primaryMuscle) => setExercise({ ...exercise, primaryMuscle })}
+        />
+        <ChipGroup
+          label={formatMessage('customExercise.equipment')}
+          values={EQUIPMENT}
+          getLabel={(kind) => formatMessage(`equipment.${kind}`)}
+          selectedValue={exercise.equipment}
+          onChange={(equipment) => setExercise({ ...exercise, equipment })}
+        />
+        {storedExercise?.isRetired === false && (
           <Button
-            label={formatMessage('common.save')}
-            onPress={() => saveExercise({ ...exercise, isRetired: false })}
+            variant="link"
+            label={formatMessage('customExercise.retire')}
+            onPress={() => saveExercise({ ...storedExercise, isRetired: true })}
           />
-        }
-      >
-        <ScrollPage>
-          <TextField
-            label={formatMessage('editor.name')}
-            value={exercise.name}
-            error={nameError}
-            onChangeText={(name) => setExercise({ ...exercise, name })}
-          />
-          <SegmentedControl
-            label={formatMessage('editor.measure')}
-            values={CustomExerciseSchema.entries.measure.options}
-            getLabel={(measure) =>
-              formatMessage(measure === 'reps' ? 'editor.measure.reps' : 'editor.measure.durationSec')
-            }
-            selectedValue={exercise.measure}
-            onChange={(measure) => setExercise({ ...exercise, measure })}
-          />
-          <ChipGroup
-            label={formatMessage('customExercise.muscle')}
-            values={MUSCLES}
-            getLabel={(muscle) => formatMessage(`muscle.${muscle}`)}
-            selectedValue={exercise.primaryMuscle}
-            onChange={(primaryMuscle) => setExercise({ ...exercise, primaryMuscle })}
-          />
-          <ChipGroup
-            label={formatMessage('customExercise.equipment')}
-            values={EQUIPMENT}
-            getLabel={(kind) => formatMessage(`equipment.${kind}`)}
-            selectedValue={exercise.equipment}
-            onChange={(equipment) => setExercise({ ...exercise, equipment })}
-          />
-          {storedExercise?.isRetired === false && (
-            <Button
-              variant="link"
-              label={formatMessage('customExercise.retire')}
-              onPress={() => saveExercise({ ...storedExercise, isRetired: true })}
-            />
-          )}
-        </ScrollPage>
-      </StackScreen>
-    </Modal>
+        )}
+      </ScrollPage>
+    </ModalScreen>
   );
 }
 

@@ -9,7 +9,7 @@ import { ChipRow } from '../../ui/chip-row';
 import { useLocale } from '../../ui/locale';
 import { SearchField } from '../../ui/search-field';
 import { EmptyState } from '../../ui/states';
-import { GUTTER } from '../../ui/theme';
+import { layout } from '../../ui/theme';
 import { VirtualList } from '../../ui/virtual-list';
 import { describeExercise, ExerciseRow } from './exercise-row';
 
@@ -65,7 +65,7 @@ export function ExerciseBrowser({ picker }: ExerciseBrowserProps): ReactNode {
           data={exercises}
           // Without a keyExtractor, each keystroke updates the rows instead of remounting them.
           drawDistance={60}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={layout.list}
           ListEmptyComponent={
             <EmptyState
               icon="search"
@@ -90,5 +90,4 @@ export function ExerciseBrowser({ picker }: ExerciseBrowserProps): ReactNode {
 
 const styles = StyleSheet.create({
   list: { flex: 1, marginTop: 6 },
-  content: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
 });

@@ -1,11 +1,10 @@
 import { createDefaultItem, WORKOUT_LIMITS, type WorkoutItem } from '@workout/core/model/workout';
 import { useState, type ReactNode } from 'react';
-import { Modal } from 'react-native';
 import { useCatalog } from '../../data/catalog';
 import { Button } from '../../ui/button';
 import { toggleValue } from '../../ui/chip-row';
 import { useLocale } from '../../ui/locale';
-import { StackScreen } from '../../ui/screen';
+import { ModalScreen } from '../../ui/screen';
 import { FieldError } from '../../ui/text-field';
 import { CustomExerciseButton } from './custom-exercise-editor';
 import { ExerciseBrowser } from './exercise-browser';
@@ -37,26 +36,24 @@ export function ExercisePicker({ purpose = 'add', maxCount, onPick, onClose }: E
   }
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent animationType="slide" onRequestClose={onClose}>
-      <StackScreen
-        title={title}
-        headerAction={<CustomExerciseButton onSaved={toggleExercise} />}
-        onClose={onClose}
-        footer={
-          selectedIds.length > 0 && (
-            <>
-              {isOverLimit && <FieldError message={formatMessage('editor.itemRange', WORKOUT_LIMITS.items)} />}
-              <Button
-                label={isSwap ? title : formatMessage('editor.addSelected', { count: selectedIds.length })}
-                isDisabled={isOverLimit}
-                onPress={confirmSelection}
-              />
-            </>
-          )
-        }
-      >
-        <ExerciseBrowser picker={{ selectedIds, onToggle: toggleExercise }} />
-      </StackScreen>
-    </Modal>
+    <ModalScreen
+      title={title}
+      headerAction={<CustomExerciseButton onSaved={toggleExercise} />}
+      onClose={onClose}
+      footer={
+        selectedIds.length > 0 && (
+          <>
+            {isOverLimit && <FieldError message={formatMessage('editor.itemRange', WORKOUT_LIMITS.items)} />}
+            <Button
+              label={isSwap ? title : formatMessage('editor.addSelected', { count: selectedIds.length })}
+              isDisabled={isOverLimit}
+              onPress={confirmSelection}
+            />
+          </>
+        )
+      }
+    >
+      <ExerciseBrowser picker={{ selectedIds, onToggle: toggleExercise }} />
+    </ModalScreen>
   );
 }

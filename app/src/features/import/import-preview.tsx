@@ -12,7 +12,7 @@ import { ProgressBar } from '../../ui/progress-bar';
 import { StackScreen } from '../../ui/screen';
 import { StatCards } from '../../ui/stat-cards';
 import { Text } from '../../ui/text';
-import { GUTTER } from '../../ui/theme';
+import { layout } from '../../ui/theme';
 import { VirtualList } from '../../ui/virtual-list';
 import { ExercisePicker } from '../exercises/exercise-picker';
 import { useExerciseNames } from '../exercises/exercise-row';
@@ -76,7 +76,7 @@ export function ImportPreview({ history, onClose }: { history: History; onClose:
     >
       <VirtualList
         data={matches}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={layout.list}
         ListHeaderComponent={<PlanSummary plan={plan} history={history} />}
         renderItem={({ item: [name, exerciseId], index }) => (
           <ListRow
@@ -104,6 +104,5 @@ export function ImportPreview({ history, onClose }: { history: History; onClose:
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
   summary: { gap: 12, marginBottom: 12 },
 });

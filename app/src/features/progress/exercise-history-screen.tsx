@@ -12,7 +12,7 @@ import { useLocale } from '../../ui/locale';
 import { StackScreen } from '../../ui/screen';
 import { StatCards } from '../../ui/stat-cards';
 import { EmptyState, NotFoundScreen } from '../../ui/states';
-import { GUTTER } from '../../ui/theme';
+import { layout } from '../../ui/theme';
 import { VirtualList } from '../../ui/virtual-list';
 import { formatClock, formatSet } from '../../ui/set-format';
 import { BarChart } from './bar-chart';
@@ -69,7 +69,7 @@ export function ExerciseHistoryScreen(): ReactNode {
       <VirtualList
         data={entries}
         keyExtractor={({ session }) => session.id}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={layout.list}
         ListHeaderComponent={<Progress entries={entries} weightMode={exercise.weightMode} />}
         ListEmptyComponent={<EmptyState icon="exercises" title={locale.formatMessage('record.empty')} />}
         renderItem={({ item: { session, sets }, index }) => (
@@ -86,6 +86,5 @@ export function ExerciseHistoryScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
   progress: { gap: 12, marginBottom: 12 },
 });
