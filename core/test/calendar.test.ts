@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import * as v from 'valibot';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { createPlanDocument, createSessionDocument } from '../../test/harness/documents';
-import { addLocalDays, getWeekStart, LocalDateSchema } from '../src/model/local-date';
+import { addLocalDays, getWeek, LocalDateSchema } from '../src/model/local-date';
 import { getPlanState } from '../src/model/plan';
 import { countStreakDays } from '../src/model/streak';
 
@@ -32,8 +32,8 @@ describe('local dates', () => {
   });
 
   test('a week starts on the given weekday', () => {
-    expect(getWeekStart('2027-01-10', 1)).toBe('2027-01-04');
-    expect(getWeekStart('2027-01-10', 0)).toBe('2027-01-10');
+    expect(getWeek('2027-01-10', 1)).toEqual({ firstDate: '2027-01-04', lastDate: '2027-01-10' });
+    expect(getWeek('2027-01-10', 0)).toEqual({ firstDate: '2027-01-10', lastDate: '2027-01-16' });
   });
 });
 

@@ -56,6 +56,7 @@ describe('samples', () => {
     expect(listItems(readInKilograms(loadSample('fitnotes.csv')))[1]).toEqual({
       exerciseName: 'Row (Wide, Paused)',
       exerciseId: null,
+      primaryMuscle: 'back',
       sets: [{ kind: 'normal', reps: 10, weight: { value: 45, unit: 'kg' } }],
     });
   });

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { BENCH_PRESS_ITEM, PLANK_ITEM } from '../../test/harness/documents';
-import { findPreviousSets, getPrefill } from '../src/model/prefill';
+import { findExerciseNotes, listRecentAttempts } from '../src/model/exercise-history';
+import { getPrefill } from '../src/model/prefill';
 
 const createSet = (value, reps) => ({ reps, weight: { value, unit: 'kg' } });
 const createItem = (firstSet = null) => ({ target: BENCH_PRESS_ITEM, sets: [firstSet, null, null] });
@@ -9,29 +10,32 @@ const createSession = (workoutId, ...setLists) => ({
   items: setLists.map((sets) => ({ exerciseId: 'bench', sets })),
 });
 const PYRAMID = [createSet(60, 12), createSet(70, 8)];
+const WARM_UP = { ...createSet(20, 15), kind: 'warm_up' };
+const getValues = (...parameters) => getPrefill(...parameters).values;
+const findPreviousSets = (...parameters) => listRecentAttempts(...parameters)[0];
 
 test('without history, a set has the target reps and no weight', () => {
-  expect(getPrefill(createItem(), 0, [])).toEqual({ reps: 10 });
+  expect(getValues(createItem(), 0, [])).toEqual({ reps: 10 });
 });
 
 test('without history, a set repeats the one before it', () => {
-  expect(getPrefill(createItem(createSet(50, 9)), 1, [])).toEqual(createSet(50, 9));
+  expect(getValues(createItem(createSet(50, 9)), 1, [])).toEqual(createSet(50, 9));
 });
 
 test('a pyramid repeats while the member follows it', () => {
-  expect(getPrefill(createItem(createSet(60, 12)), 1, PYRAMID)).toEqual(createSet(70, 8));
+  expect(getValues(createItem(createSet(60, 12)), 1, PYRAMID)).toEqual(createSet(70, 8));
 });
 
 test('a changed weight carries over to the later sets', () => {
-  expect(getPrefill(createItem(createSet(65, 10)), 2, PYRAMID)).toEqual(createSet(65, 10));
+  expect(getValues(createItem(createSet(65, 10)), 2, PYRAMID)).toEqual(createSet(65, 10));
 });
 
 test('a set beyond those of last time repeats the last of them', () => {
-  expect(getPrefill(createItem(), 2, PYRAMID)).toEqual(createSet(70, 8));
+  expect(getValues(createItem(), 2, PYRAMID)).toEqual(createSet(70, 8));
 });
 
 test('a timed set starts from its target', () => {
-  expect(getPrefill({ target: PLANK_ITEM, sets: [null, null] }, 0, [{ durationSec: 12 }])).toEqual({ durationSec: 30 });
+  expect(getValues({ target: PLANK_ITEM, sets: [null, null] }, 0, [{ durationSec: 12 }])).toEqual({ durationSec: 30 });
 });
 
 test('the same workout is preferred to a newer session of another', () => {
@@ -50,7 +54,7 @@ test('each occurrence of an exercise in a workout has its own history', () => {
 });
 
 test('a pyramid repeats after a change of unit', () => {
-  expect(getPrefill(createItem({ reps: 12, weight: { value: 132.5, unit: 'lb' } }), 1, PYRAMID)).toEqual(
+  expect(getValues(createItem({ reps: 12, weight: { value: 132.5, unit: 'lb' } }), 1, PYRAMID)).toEqual(
     createSet(70, 8),
   );
 });
@@ -58,4 +62,42 @@ test('a pyramid repeats after a change of unit', () => {
 test('a free session is prefilled from the newest session of any workout', () => {
   const sessions = [createSession('push', PYRAMID), createSession(null, [createSet(20, 5)])];
   expect(findPreviousSets(sessions, null, 'bench', 0)).toEqual(PYRAMID);
+});
+
+test('a warm-up of last time returns before the work sets', () => {
+  const previousSets = [WARM_UP, ...PYRAMID];
+  expect([0, 1, 2].map((setIndex) => getValues(createItem(), setIndex, previousSets))).toEqual(previousSets);
+});
+
+test('a warm-up of last time does not replace a work set', () => {
+  expect(getValues(createItem(), 0, [WARM_UP, ...PYRAMID, createSet(80, 5)])).toEqual(PYRAMID[0]);
+});
+
+test('the weight of a logged warm-up does not carry over to the work sets', () => {
+  expect(getValues(createItem(WARM_UP), 1, PYRAMID)).toEqual(PYRAMID[0]);
+});
+
+test.each([
+  ['drop', 'drop'],
+  ['failure', undefined],
+])('a %s set of last time is prefilled with the kind %s', (kind, expectedKind) => {
+  expect(getValues(createItem(), 2, [...PYRAMID, { ...createSet(40, 9), kind }]).kind).toBe(expectedKind);
+});
+
+const createNotedSession = (notes, importedAt) => ({
+  importedAt,
+  items: [{ exerciseId: 'bench', sets: PYRAMID, notes }],
+});
+
+test.each([
+  ['carries over a session without one', [createNotedSession(), createNotedSession('Seat 4')], 'Seat 4'],
+  ['ends once it is erased', [createNotedSession(''), createNotedSession('Seat 4')], ''],
+  ['of the latest imported session returns', [createNotedSession('Seat 4', 'import')], 'Seat 4'],
+  [
+    'of an older imported session does not',
+    [createNotedSession(undefined, 'import'), createNotedSession('Tired', 'import')],
+    '',
+  ],
+])('a note %s', (_, sessions, expectedNotes) => {
+  expect(findExerciseNotes(sessions, 'bench')).toBe(expectedNotes);
 });

@@ -2,15 +2,14 @@ import fc from 'fast-check';
 import * as v from 'valibot';
 import { expect, test } from 'vitest';
 import { BENCH_PRESS_ITEM, createWorkoutDocument, PLANK_ITEM } from '../../test/harness/documents';
-import { findNextSet, getLoggedSets, logSet, selectItem, startSession } from '../src/model/active-session';
-import { addItems, addSet, removeItem, removeSet, swapItem } from '../src/model/session-changes';
+import { findNextSet, getLoggedSets, listTargets, logSet, selectItem, startSession } from '../src/model/active-session';
+import { addItems, addSet, removeItem, removeSet, swapItem, toggleSuperset } from '../src/model/session-changes';
 import { startTimedSet } from '../src/model/session-timer';
 import { WorkoutSchema } from '../src/model/workout';
 
 const PUSH_UP_ITEM = { exerciseId: 'push-up', sets: 5, reps: 20, restSec: 30 };
 const createSession = () =>
   startSession('id', { id: 'push', title: 'Push day', items: [BENCH_PRESS_ITEM, PLANK_ITEM] }, 0);
-const listTargets = (session) => session.items.map((item) => item.target);
 const listLoggedSets = (session) =>
   session.items.flatMap((item) => getLoggedSets(item).map((set) => [item.target.exerciseId, set]));
 
@@ -23,6 +22,7 @@ const changeArbitrary = fc.constantFrom(
   addSet,
   removeSet,
   removeItem,
+  toggleSuperset,
   (session) => addItems(session, Array(15).fill(PUSH_UP_ITEM)),
   (session) => swapItem(session, PUSH_UP_ITEM),
   (session) => swapItem(session, PLANK_ITEM),

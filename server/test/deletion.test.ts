@@ -42,6 +42,11 @@ async function fillEveryTable() {
     id: share.id,
     body: { ...EMPTY_CUSTOM_EXERCISE, name: MARKER },
   });
+  await member.pushDocuments({
+    kind: 'bodyWeight',
+    id: share.id,
+    body: { date: '2027-01-04', weight: { value: 70, unit: 'kg' } },
+  });
   await server.guest.sendRequest('POST', `/s/${share.id}`, {});
   await member.callApi('updateProfile', { avatarKey: await member.uploadImage() });
   await member.callApi('requestEmailConfirmation');

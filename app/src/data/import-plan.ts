@@ -1,13 +1,9 @@
-import type { HistorySession } from '@workout/core/history/session-builder';
+import type { HistoryItem, HistorySession } from '@workout/core/history/session-builder';
 import { CUSTOM_NAME_RANGE, EMPTY_CUSTOM_EXERCISE, type CustomExercise } from '@workout/core/model/custom-exercise';
 import { truncateCodePoints } from '@workout/core/model/fields';
-import { countSets, isCompleted, type LoggedSet, type Session } from '@workout/core/model/session';
-import { v5 as deriveUuid } from 'uuid';
+import { countSets, isCompleted, type Session } from '@workout/core/model/session';
+import { countSharedSets, createSessionIdResolver, deriveExerciseId } from './import-ids';
 import type { AccountRecords } from './records';
-
-// Ids derive from the file's contents, so that a second import, on any device, addresses the same documents.
-// Changing the namespace or the keys would make it add them again.
-const ID_NAMESPACE = '6f1d3c52-8a47-4b0e-9d26-3e5c7b91a4f8';
 
 export interface ImportPlan {
   sessions: Map<string, Session>;
@@ -32,8 +28,34 @@ function listStoredCorrections(sessions: AccountRecords['session']): [string, st
     .flatMap(({ sourceName, exerciseId }): [string, string][] => (sourceName ? [[sourceName, exerciseId]] : []));
 }
 
+function createExerciseIdResolver({ records, corrections }: PlanOptions): (item: HistoryItem) => string {
+  const customIdsByName = new Map(
+    Object.entries(records.customExercise)
+      .filter(([, { isRetired }]) => !isRetired)
+      .map(([id, { name }]) => [name.toLowerCase(), id]),
+  );
+  return function resolveExerciseId({ exerciseName, exerciseId, customExerciseId }) {
+    const name = exerciseName.toLowerCase();
+    const knownId = corrections.get(exerciseName) ?? exerciseId ?? customExerciseId ?? customIdsByName.get(name);
+    if (knownId) return knownId;
+    const derivedId = deriveExerciseId(name);
+    customIdsByName.set(name, derivedId);
+    return derivedId;
+  };
+}
+
+function toCustomExercise({ exerciseName, primaryMuscle, sets }: HistoryItem): CustomExercise {
+  return {
+    ...EMPTY_CUSTOM_EXERCISE,
+    name: truncateCodePoints(exerciseName, CUSTOM_NAME_RANGE.max),
+    primaryMuscle: primaryMuscle ?? EMPTY_CUSTOM_EXERCISE.primaryMuscle,
+    measure: sets.some((set) => set.durationSec && !set.reps) ? 'duration' : 'reps',
+  };
+}
+
 function planExercises(
   sessions: readonly HistorySession[],
+  resolveExerciseId: (item: HistoryItem) => string,
   { records, corrections }: PlanOptions,
 ): Pick<ImportPlan, 'customExercises' | 'exerciseIds'> {
   const customExercises = new Map<string, CustomExercise>();
@@ -41,102 +63,80 @@ function planExercises(
   const loggedExerciseIds = new Set(
     Object.values(records.session).flatMap(({ items }) => items.map((item) => item.exerciseId)),
   );
-  const ownIdsByName = new Map(
-    Object.entries(records.customExercise)
-      .filter(([, { isRetired }]) => !isRetired)
-      .map(([id, { name }]) => [name.toLowerCase(), id]),
-  );
 
-  for (const { exerciseName, exerciseId, sets } of sessions.flatMap(({ items }) => items)) {
-    if (exerciseIds.has(exerciseName)) continue;
-    const knownId = corrections.get(exerciseName) ?? exerciseId ?? ownIdsByName.get(exerciseName.toLowerCase());
-    const id = knownId ?? deriveUuid(`exercise/${exerciseName.toLowerCase()}`, ID_NAMESPACE);
-    exerciseIds.set(exerciseName, id);
+  for (const item of sessions.flatMap(({ items }) => items)) {
+    const id = resolveExerciseId(item);
+    exerciseIds.set(item.exerciseName, id);
     // The member may have edited or retired the exercise of an earlier import.
-    if (knownId || loggedExerciseIds.has(id)) continue;
-    const name = truncateCodePoints(exerciseName, CUSTOM_NAME_RANGE.max);
-    const isTimed = sets.some((set) => set.durationSec && !set.reps);
-    customExercises.set(id, { ...EMPTY_CUSTOM_EXERCISE, name, measure: isTimed ? 'duration' : 'reps' });
+    const isStored = loggedExerciseIds.has(id) || records.customExercise[id]?.isRetired === false;
+    const isMatched = item.exerciseId !== null || corrections.has(item.exerciseName);
+    if (!isMatched && !isStored && !customExercises.has(id)) customExercises.set(id, toCustomExercise(item));
   }
   return { customExercises, exerciseIds };
 }
 
 function toSession(
   source: HistorySession,
-  exerciseIds: ReadonlyMap<string, string>,
+  resolveExerciseId: (item: HistoryItem) => string,
   { corrections, defaultTitle }: PlanOptions,
 ): Session {
-  // A file has wall-clock times, which are taken to be in the time zone of the device.
+  // The other apps write wall-clock times, which are taken to be in the time zone of the device.
   const startTime = Date.parse(source.localStart ?? `${source.localDate}T12:00:00`);
   const endTime = source.localEnd ? Math.max(startTime, Date.parse(source.localEnd)) : startTime;
   return {
-    workoutId: null,
+    workoutId: source.origin?.workoutId ?? null,
     workoutTitle: source.title ?? defaultTitle,
     state: 'completed',
     isDiscarded: false,
-    startedAt: new Date(startTime).toISOString(),
-    endedAt: new Date(endTime).toISOString(),
+    startedAt: source.origin?.startedAt ?? new Date(startTime).toISOString(),
+    endedAt: source.origin?.endedAt ?? new Date(endTime).toISOString(),
     localDate: source.localDate,
-    items: source.items.map(({ exerciseName, sets, notes }) => ({
-      exerciseId: exerciseIds.get(exerciseName) ?? '',
-      sourceName: corrections.has(exerciseName) ? truncateCodePoints(exerciseName, CUSTOM_NAME_RANGE.max) : undefined,
-      sets,
-      notes,
+    items: source.items.map((item, index) => ({
+      exerciseId: resolveExerciseId(item),
+      sourceName: corrections.has(item.exerciseName)
+        ? truncateCodePoints(item.exerciseName, CUSTOM_NAME_RANGE.max)
+        : undefined,
+      sets: item.sets,
+      notes: item.notes,
+      isSupersetWithNext:
+        (item.supersetId !== undefined && item.supersetId === source.items[index + 1]?.supersetId) || undefined,
     })),
     notes: source.notes,
   };
 }
 
-/** Counts the sets of `session` whose values also occur in `other`. */
-function countSharedSets(session: Session, other: Session | HistorySession): number {
-  const getSetKey = ({ reps, durationSec, distanceMeters, weight }: LoggedSet): string =>
-    [reps, durationSec, distanceMeters, weight?.value].join();
-  const otherKeys = new Set(other.items.flatMap(({ sets }) => sets.map(getSetKey)));
-  return session.items.flatMap(({ sets }) => sets).filter((set) => otherKeys.has(getSetKey(set))).length;
+/** Returns true if `session` is a later export of the imported `storedSession`, with all its sets and more. */
+function extendsImport(session: Session, storedSession: Session): boolean {
+  if (!storedSession.importedAt || storedSession.isEdited) return false;
+  const storedSetCount = countSets(storedSession);
+  return countSets(session) > storedSetCount && countSharedSets(storedSession, session) === storedSetCount;
 }
 
-function deriveSessionId(
-  source: HistorySession,
-  storedSessions: AccountRecords['session'],
-  usedIds: ReadonlySet<string>,
-): string {
-  // A spreadsheet drops the seconds when it saves a file.
-  const start = source.localStart?.slice(0, 'YYYY-MM-DDTHH:mm'.length) ?? source.localDate;
-  for (let occurrenceIndex = 0; ; occurrenceIndex += 1) {
-    const id = deriveUuid(`session/${start}/${source.title?.toLowerCase() ?? ''}/${occurrenceIndex}`, ID_NAMESPACE);
-    const stored = storedSessions[id];
-    // A date alone does not identify a session.
-    const isOtherSession = !source.localStart && stored && isCompleted(stored) && countSharedSets(stored, source) === 0;
-    if (!usedIds.has(id) && !isOtherSession) return id;
-  }
-}
-
-/** Returns what an import would write. A session in the log is replaced only by one with its sets and more. */
+/** Returns what an import would write. */
 export function planImport(
   fileSessions: readonly HistorySession[],
   { records, corrections, defaultTitle }: PlanOptions,
 ): ImportPlan {
-  // The reader has reported the rows of a session that is left without sets.
-  const sources = fileSessions.filter(({ items }) => items.some(({ sets }) => sets.length > 0));
-  const options = {
-    records,
-    defaultTitle,
-    corrections: new Map([...listStoredCorrections(records.session), ...corrections]),
-  };
-  const { customExercises, exerciseIds } = planExercises(sources, options);
+  // The reader has reported the rows of another app's session that is left without sets.
+  const sources = fileSessions.filter(({ items, origin }) => origin ?? items.some(({ sets }) => sets.length > 0));
+  // This app's own export has ids, which earlier corrections of a name must not override.
+  const storedCorrections = sources.some(({ origin }) => origin) ? [] : listStoredCorrections(records.session);
+  const options = { records, defaultTitle, corrections: new Map([...storedCorrections, ...corrections]) };
+  const resolveExerciseId = createExerciseIdResolver(options);
+  const resolveSessionId = createSessionIdResolver(records.session);
+
   const sessions = new Map<string, Session>();
-  const usedIds = new Set<string>();
   for (const source of sources) {
-    const session = toSession(source, exerciseIds, options);
-    const id = deriveSessionId(source, records.session, usedIds);
-    usedIds.add(id);
+    const session = toSession(source, resolveExerciseId, options);
+    const id = resolveSessionId(source);
     const storedSession = records.session[id];
     if (!storedSession || !isCompleted(storedSession)) sessions.set(id, session);
-    else if (
-      countSets(session) > countSets(storedSession) &&
-      countSharedSets(storedSession, session) === countSets(storedSession)
-    )
+    else if (extendsImport(session, storedSession))
       sessions.set(id, { ...session, importedAt: storedSession.importedAt });
   }
-  return { sessions, customExercises, exerciseIds, duplicateCount: sources.length - sessions.size };
+  return {
+    sessions,
+    ...planExercises(sources, resolveExerciseId, options),
+    duplicateCount: sources.length - sessions.size,
+  };
 }

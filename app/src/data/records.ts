@@ -2,8 +2,10 @@
 import type { ActiveSession } from '@workout/core/model/active-session';
 import type { DocumentBodies, DocumentKind } from '@workout/core/model/document';
 import type { Audience } from '@workout/core/model/photo';
+import type { BarSetup } from '@workout/core/model/plates';
 import type { Settings } from '@workout/core/model/settings';
 import type { User } from '@workout/core/model/user';
+import type { WeightUnit } from '@workout/core/model/weight';
 import type { PreparedImage } from '../device/device';
 import type { RecordStore, RecordTransaction } from './record-store';
 
@@ -41,6 +43,7 @@ export const EMPTY_ACCOUNT_RECORDS: AccountRecords = {
   session: {},
   plan: {},
   customExercise: {},
+  bodyWeight: {},
   share: {},
   setting: {},
   draft: {},
@@ -57,6 +60,8 @@ export interface Preferences extends Settings {
   isDetailMuted?: boolean;
   isVoiceOn?: boolean;
   hasRequestedAlerts?: boolean;
+  areRemindersOn?: boolean;
+  barSetups?: Record<WeightUnit, BarSetup>;
   isLibraryDownloaded?: boolean;
   downloadedExerciseIds?: string[];
 }

@@ -2,7 +2,7 @@ import type { WeightUnit } from '../model/weight';
 import { splitWords } from '../model/words';
 import { parseMetersPerUnit, parseWeightUnit } from './units';
 
-const COLUMN_HEADERS = {
+export const COLUMN_HEADERS = {
   start: ['Date', 'Datum', '日期', 'start_time'],
   end: ['end_time'],
   sessionNumber: ['Workout #'],
@@ -21,6 +21,14 @@ const COLUMN_HEADERS = {
   setDuration: ['Seconds', 'Sekunden', 'Secondes', '秒', 'duration_seconds', 'Time'],
   rpe: ['RPE'],
   setNotes: ['Comment'],
+  supersetId: ['Superset ID'],
+  // Only `writeHistory` writes the following columns.
+  itemNumber: ['Exercise Order'],
+  exerciseId: ['Exercise ID'],
+  sessionId: ['Session ID'],
+  workoutId: ['Workout ID'],
+  startedAt: ['Started At'],
+  endedAt: ['Ended At'],
 };
 export type Column = keyof typeof COLUMN_HEADERS;
 
@@ -29,6 +37,8 @@ export interface Layout {
   columns: (Column | undefined)[];
   weightUnit?: WeightUnit;
   metersPerUnit?: number;
+  /** True for a file of `writeHistory`. */
+  isOwnExport: boolean;
 }
 
 const COLUMNS_BY_HEADER = new Map(
@@ -60,5 +70,6 @@ export function parseLayout(cells: string[]): Layout | undefined {
     columns: columns.map((column, index) => (columns.indexOf(column) === index ? column : undefined)),
     weightUnit: headers[columns.indexOf('weight')]?.weightUnit,
     metersPerUnit: headers[columns.indexOf('distance')]?.metersPerUnit,
+    isOwnExport: columns.includes('sessionId'),
   };
 }

@@ -3,8 +3,8 @@ import { splitWords } from '../model/words';
 
 export type MatchableExercise = Pick<ExerciseDefinition, 'id' | 'names' | 'aliases' | 'needs' | 'weightMode'>;
 
-/** Returns the catalog id for `name`, or null unless exactly one exercise has that name. */
-export type ExerciseMatcher = (name: string) => string | null;
+/** Returns `fileId` if the catalog has it, else the id for `name`, or null unless exactly one exercise has that name. */
+export type ExerciseMatcher = (name: string, fileId?: string) => string | null;
 
 const EQUIPMENT_WORDS = ['barbell', 'dumbbell', 'kettlebell', 'band', 'cable', 'smith', 'machine', 'bodyweight'];
 /** These link a movement to its equipment: "à la barre" and "(Barre)" are equivalent. */
@@ -61,7 +61,8 @@ export function createExerciseMatcher(exercises: readonly MatchableExercise[]): 
     return idsByTranslation.get(key)?.concat(idsByMovement.get(key) ?? []);
   }
 
-  return (name) => {
+  return (name, fileId) => {
+    if (fileId && exercises.some((exercise) => exercise.id === fileId)) return fileId;
     const qualifierFirstName = name.replace(/^([^(]+)\(([^)]+)\)$/, '$2 $1');
     const [id, otherId] = new Set(findIds(name) ?? findIds(qualifierFirstName));
     return id && !otherId ? id : null;

@@ -29,13 +29,18 @@ export function assertFileSize(byteCount: number): void {
   if (byteCount > MAX_FILE_BYTES) throw new HistoryFileError('file_too_large');
 }
 
-/** Reads a Strong, Hevy or FitNotes export. Throws a `HistoryFileError` if `text` is unsupported or ambiguous. */
+/** Reads an export of Strong, Hevy, FitNotes or this app. Throws a `HistoryFileError` if it is unsupported or ambiguous. */
 export function readHistory(text: string, { unit, exercises }: HistoryOptions): History {
   // The length is a lower bound of the size in bytes.
   assertFileSize(text.length);
   const { layout, rows, problems } = readTable(text);
   const readNumber = createNumberReader(rows);
-  const format: SetFormat = { readNumber, weightUnit: layout.weightUnit ?? unit, metersPerUnit: layout.metersPerUnit };
+  const format: SetFormat = {
+    readNumber,
+    weightUnit: layout.weightUnit ?? unit,
+    metersPerUnit: layout.metersPerUnit,
+    keepsZeroWeight: layout.isOwnExport,
+  };
   const builder = new SessionBuilder(parseDates(rows), readNumber, createExerciseMatcher(exercises));
 
   const contentRows = rows.filter((row) => !REST_TIMER_PATTERN.test(row.setType ?? ''));

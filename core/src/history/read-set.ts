@@ -19,6 +19,8 @@ export interface SetFormat {
   readNumber: NumberReader;
   weightUnit?: WeightUnit;
   metersPerUnit?: number;
+  /** The other apps write 0 for a weight that was not logged. */
+  keepsZeroWeight: boolean;
 }
 
 /** Returns undefined for 0, which the apps write for a value that was not logged. */
@@ -71,7 +73,8 @@ export function readSet(row: Row, format: SetFormat): LoggedSet {
 
   if (reps) set.reps = reps;
   if (durationSec) set.durationSec = durationSec;
-  if (weightValue) set.weight = { value: weightValue, unit: readWeightUnit(row, 'weight', format) };
+  if (weightValue || (format.keepsZeroWeight && row.weight))
+    set.weight = { value: weightValue ?? 0, unit: readWeightUnit(row, 'weight', format) };
   if (distanceMeters) set.distanceMeters = distanceMeters;
   if (rpe) set.rpe = rpe;
   return set;

@@ -1,4 +1,6 @@
-import { truncateCodePoints } from '../model/fields';
+import * as v from 'valibot';
+import { MUSCLES, type Muscle } from '../model/exercise';
+import { SlugSchema, TimestampSchema, truncateCodePoints, UuidSchema } from '../model/fields';
 import { LOG_LIMITS, type LoggedSet } from '../model/session';
 import { splitWords } from '../model/words';
 import { WORKOUT_LIMITS } from '../model/workout';
@@ -10,10 +12,26 @@ import type { NumberReader } from './numbers';
 import { createSessionTimes, getSecondsBetween, type SessionTimes } from './session-times';
 import type { Row } from './table';
 
-interface HistoryItem {
+/** What only this app's own export says about a session. */
+const OriginSchema = v.pipe(
+  v.object({
+    sessionId: UuidSchema,
+    workoutId: v.optional(SlugSchema),
+    startedAt: TimestampSchema,
+    endedAt: TimestampSchema,
+  }),
+  v.check(({ startedAt, endedAt }) => endedAt >= startedAt),
+);
+
+export interface HistoryItem {
   /** As spelled in the file. */
   exerciseName: string;
+  /** Null if the catalog has no match. */
   exerciseId: string | null;
+  /** Only this app's own export has it. */
+  customExerciseId?: string;
+  primaryMuscle?: Muscle;
+  supersetId?: string;
   sets: LoggedSet[];
   notes?: string;
 }
@@ -22,6 +40,7 @@ export interface HistorySession extends SessionTimes {
   title: string | null;
   items: HistoryItem[];
   notes?: string;
+  origin?: v.InferOutput<typeof OriginSchema>;
 }
 
 /** Groups rows into sessions and items within `LOG_LIMITS`. */
@@ -29,7 +48,8 @@ export class SessionBuilder {
   /** The problems of rows that were still read. */
   readonly warnings: HistoryProblem[] = [];
   private readonly sessionsByKey = new Map<string, HistorySession>();
-  private readonly exerciseIdsByName = new Map<string, string | null>();
+  private readonly catalogIdsByKey = new Map<string, string | null>();
+  private readonly keysByItem = new Map<HistoryItem, string>();
   private readonly lastNoteByOwner = new Map<object, string>();
 
   constructor(
@@ -40,16 +60,19 @@ export class SessionBuilder {
 
   /** Adds the notes of `row`, and `set` if the row has one. Throws a `RowError` if the row cannot be added. */
   addRow(row: Row, set?: LoggedSet): void {
-    if (!row.exercise) throw new RowError('missing_exercise');
+    if (!row.exercise && (set || !row.sessionId)) throw new RowError('missing_exercise');
     const session = this.getOrCreateSession(row);
-    const item = this.getOrCreateItem(session, row.exercise);
+    if (row.sessionId) this.readOrigin(session, row);
+    this.appendNote(session, row.sessionNotes, row);
+    if (!row.exercise) return;
+
+    const item = this.getOrCreateItem(session, row.exercise, row);
     if (set) {
       if (item.sets.length >= LOG_LIMITS.sets.max) throw new RowError('too_many_sets');
       item.sets.push(set);
       this.appendNote(set, row.setNotes, row);
     }
     this.appendNote(item, row.exerciseNotes, row);
-    this.appendNote(session, row.sessionNotes, row);
   }
 
   /** Returns the sessions, oldest first. */
@@ -80,25 +103,39 @@ export class SessionBuilder {
     return end ? getSecondsBetween(start, end) : NaN;
   }
 
-  private getOrCreateItem({ items }: HistorySession, exerciseName: string): HistoryItem {
-    const lowerCaseName = exerciseName.toLowerCase();
-    const existingItem = items.findLast((item) => item.exerciseName.toLowerCase() === lowerCaseName);
+  private readOrigin(session: HistorySession, row: Row): void {
+    const result = v.safeParse(OriginSchema, row);
+    if (result.success) session.origin = result.output;
+    else this.warnings.push({ row: row.rowNumber, cause: 'invalid_session_end' });
+  }
+
+  private getOrCreateItem({ items }: HistorySession, exerciseName: string, row: Row): HistoryItem {
+    const key = `${row.itemNumber}|${exerciseName.toLowerCase()}`;
+    const existingItem = items.findLast((item) => this.keysByItem.get(item) === key);
     if (existingItem) return existingItem;
     if (items.length >= LOG_LIMITS.items.max) throw new RowError('too_many_exercises');
 
-    if (!this.exerciseIdsByName.has(lowerCaseName)) {
-      this.exerciseIdsByName.set(lowerCaseName, this.matchExercise(exerciseName));
-    }
-    const item: HistoryItem = { exerciseName, exerciseId: this.exerciseIdsByName.get(lowerCaseName) ?? null, sets: [] };
+    const item: HistoryItem = { exerciseName, exerciseId: null, sets: [] };
+    if (row.exerciseId && v.is(UuidSchema, row.exerciseId)) item.customExerciseId = row.exerciseId.toLowerCase();
+    else item.exerciseId = this.findCatalogId(exerciseName, row.exerciseId);
+    if (!item.exerciseId) item.primaryMuscle = MUSCLES.find((muscle) => muscle === row.category?.toLowerCase());
+    item.supersetId = row.supersetId;
     items.push(item);
+    this.keysByItem.set(item, key);
     return item;
+  }
+
+  private findCatalogId(name: string, fileId: string | undefined): string | null {
+    const key = `${fileId}|${name.toLowerCase()}`;
+    if (!this.catalogIdsByKey.has(key)) this.catalogIdsByKey.set(key, this.matchExercise(name, fileId));
+    return this.catalogIdsByKey.get(key) ?? null;
   }
 
   private appendNote(owner: { notes?: string }, note: string | undefined, row: Row): void {
     // Hevy repeats the notes of a session and of an exercise in each of their rows.
     if (!note || this.lastNoteByOwner.get(owner) === note) return;
     this.lastNoteByOwner.set(owner, note);
-    const notes = `${owner.notes ?? ''}\n${note.replaceAll('\\n', '\n')}`.trim();
+    const notes = `${owner.notes ?? ''}\n${note}`.trim();
     owner.notes = this.truncateText(notes, LOG_LIMITS.notes.max, row);
   }
 

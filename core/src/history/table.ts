@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { unescapeCell } from './cell-escaping';
 import { parseLayout, type Column, type Layout } from './columns';
 import { HistoryFileError, type HistoryProblem } from './errors';
 import { parseMetersPerUnit, parseWeightUnit } from './units';
@@ -57,11 +58,17 @@ function joinExerciseName(cells: string[], { columns }: Layout): string[] {
   return [...cells.slice(0, nameIndex), cells.slice(nameIndex, categoryIndex).join(','), ...cells.slice(categoryIndex)];
 }
 
-function createRow(cells: string[], rowNumber: number, { columns }: Layout): Row {
+function decodeCell(cell: string, column: Column, { isOwnExport }: Layout): string {
+  if (isOwnExport) return unescapeCell(cell);
+  // Strong and Hevy write a line break in a note as a backslash and an n.
+  return column.endsWith('Notes') ? cell.replaceAll('\\n', '\n') : cell;
+}
+
+function createRow(cells: string[], rowNumber: number, layout: Layout): Row {
   const row: Row = { rowNumber };
-  columns.forEach((column, index) => {
+  layout.columns.forEach((column, index) => {
     const cell = cells[index]?.trim();
-    if (column && cell) row[column] = cell;
+    if (column && cell) row[column] = decodeCell(cell, column, layout);
   });
   return row;
 }

@@ -1,5 +1,6 @@
 import { toLocalDate, type LocalDate } from './local-date';
 import type { LoggedSet, Session, SetValues } from './session';
+import { listSupersetIndexes } from './superset';
 import type { WorkoutItem } from './workout';
 
 const SESSION_TIMEOUT_MS = 6 * 60 * 60 * 1000;
@@ -13,6 +14,8 @@ export interface ActiveItem {
   target: WorkoutItem;
   /** One entry per planned set; null until that set is logged. */
   sets: (LoggedSet | null)[];
+  /** Undefined unless the member has changed the note in this session. */
+  notes?: string;
 }
 
 export interface SetTimer {
@@ -34,7 +37,7 @@ export interface ActiveSession {
   items: ActiveItem[];
   currentItemIndex: number;
   timer: SetTimer | { kind: 'rest'; endsAt: number } | null;
-  /** True once an exercise or a set has been added, removed or swapped. */
+  /** True once an exercise or a set has been added, removed, swapped or linked. */
   hasChanges: boolean;
   /** Shows whether the workout has been edited since the start. */
   workoutUpdatedAt?: string;
@@ -79,13 +82,30 @@ export function countRemainingSets(session: ActiveSession): number {
   return session.items.flatMap((item) => item.sets).length - countLoggedSets(session);
 }
 
-/** Returns the first set that is not logged, from the current item on. Skipped items are not revisited. */
-export function findNextSet(session: ActiveSession): SetPosition | undefined {
-  for (const [itemIndex, item] of session.items.entries()) {
-    const setIndex = item.sets.indexOf(null);
-    if (itemIndex >= session.currentItemIndex && setIndex !== -1) return { itemIndex, setIndex };
-  }
-  return undefined;
+export function listTargets(session: ActiveSession): WorkoutItem[] {
+  return session.items.map((item) => item.target);
+}
+
+function listCurrentSuperset(session: ActiveSession): number[] {
+  return listSupersetIndexes(listTargets(session), session.currentItemIndex);
+}
+
+/**
+ * Returns the first set that is not logged in the current item or its superset, else in a later item.
+ * Skipped items are not revisited.
+ *
+ * @param startIndex The item at which the rotation through a superset starts.
+ */
+export function findNextSet(session: ActiveSession, startIndex = session.currentItemIndex): SetPosition | undefined {
+  const supersetIndexes = listCurrentSuperset(session);
+  const itemIndexes = [
+    ...supersetIndexes.filter((index) => index >= startIndex),
+    ...supersetIndexes,
+    ...[...session.items.keys()].slice(session.currentItemIndex),
+  ];
+  return itemIndexes
+    .map((itemIndex) => ({ itemIndex, setIndex: session.items[itemIndex]?.sets.indexOf(null) ?? -1 }))
+    .find(({ setIndex }) => setIndex !== -1);
 }
 
 function getSet(session: ActiveSession, position: SetPosition): LoggedSet | null | undefined {
@@ -116,15 +136,21 @@ export function logSet(session: ActiveSession, position: SetPosition, values: Se
   if (!item || getSet(session, position) !== null) return session;
 
   const loggedSession: ActiveSession = {
-    ...replaceSet(session, position, { kind: 'normal', ...values, loggedAt: new Date(now).toISOString() }),
+    ...replaceSet(session, position, {
+      ...values,
+      kind: values.kind ?? 'normal',
+      loggedAt: new Date(now).toISOString(),
+    }),
     lastActivity: { at: now, localDate: toLocalDate(now) },
     currentItemIndex: position.itemIndex,
     timer: findOtherSetTimer(session, position),
   };
-  const nextSet = findNextSet(loggedSession);
+  const nextSet = findNextSet(loggedSession, position.itemIndex + 1);
   if (!nextSet || loggedSession.timer) return loggedSession;
 
-  const { restSec } = item.target;
+  const isSameRound =
+    nextSet.itemIndex > position.itemIndex && listCurrentSuperset(loggedSession).includes(nextSet.itemIndex);
+  const restSec = isSameRound ? 0 : item.target.restSec;
   return {
     ...loggedSession,
     currentItemIndex: nextSet.itemIndex,
@@ -132,17 +158,21 @@ export function logSet(session: ActiveSession, position: SetPosition, values: Se
   };
 }
 
-/** Corrects a logged set, or the weight of a timed set that is running. */
+/** Corrects a logged set, or a timed set that is running, except for its duration. */
 export function editSet(session: ActiveSession, position: SetPosition, values: SetValues): ActiveSession {
   const { timer } = session;
   if (timer?.kind === 'set' && isTimedAt(session, position))
-    return { ...session, timer: { ...timer, values: { ...timer.values, weight: values.weight } } };
+    return { ...session, timer: { ...timer, values: { ...values, durationSec: timer.values.durationSec } } };
   const set = getSet(session, position);
   return set ? replaceSet(session, position, { ...set, ...values }) : session;
 }
 
 export function undoSet(session: ActiveSession, position: SetPosition): ActiveSession {
   return { ...replaceSet(session, position, null), timer: findOtherSetTimer(session, position) };
+}
+
+export function setItemNotes(session: ActiveSession, itemIndex: number, notes: string): ActiveSession {
+  return { ...session, items: session.items.map((item, index) => (index === itemIndex ? { ...item, notes } : item)) };
 }
 
 /** Shows the item at `itemIndex`. A rest keeps running; a timed set is cancelled. */
@@ -169,6 +199,11 @@ export function endSession(session: ActiveSession, outcome: SessionOutcome, now:
     // The device clock can be set back during a session.
     endedAt: new Date(Math.max(end.at, session.startedAt)).toISOString(),
     localDate: end.localDate,
-    items: session.items.map((item) => ({ exerciseId: item.target.exerciseId, sets: getLoggedSets(item) })),
+    items: session.items.map((item) => ({
+      exerciseId: item.target.exerciseId,
+      sets: getLoggedSets(item),
+      notes: item.notes,
+      isSupersetWithNext: item.target.isSupersetWithNext,
+    })),
   };
 }

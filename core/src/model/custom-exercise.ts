@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { EQUIPMENT, MUSCLES, type ExerciseSummary } from './exercise';
+import { EQUIPMENT, MUSCLES, type Equipment, type ExerciseSummary, type Gear } from './exercise';
 import { createTextSchema, TimestampSchema } from './fields';
 
 export const CUSTOM_NAME_RANGE = { min: 1, max: 100 };
@@ -24,6 +24,11 @@ export const EMPTY_CUSTOM_EXERCISE: CustomExercise = {
   isRetired: false,
 };
 
+function listNeededGear(equipment: Equipment): Gear[] {
+  if (equipment === 'none') return [];
+  return [equipment === 'ball' ? 'stability_ball' : equipment];
+}
+
 /** Gives a custom exercise the shape of a catalog exercise whose media URLs are empty. */
 export function toExerciseSummary(id: string, { name, importedAt, ...fields }: CustomExercise): ExerciseSummary {
   return {
@@ -32,7 +37,7 @@ export function toExerciseSummary(id: string, { name, importedAt, ...fields }: C
     names: { en: name, fr: name, de: name, it: name, ru: name, 'zh-Hans': name, es: name },
     aliases: [],
     secondaryMuscles: [],
-    needs: [],
+    needs: listNeededGear(fields.equipment),
     difficulty: 1,
     movementPattern: 'isolation',
     weightMode: 'total',

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { BodyWeightSchema } from './body-weight';
 import { CustomExerciseSchema } from './custom-exercise';
 import { UuidSchema } from './fields';
 import { PlanSchema } from './plan';
@@ -13,6 +14,7 @@ export const DocumentSchema = v.variant('kind', [
   v.object({ kind: v.literal('session'), id: UuidSchema, body: v.nullable(SessionSchema) }),
   v.object({ kind: v.literal('plan'), id: UuidSchema, body: v.nullable(PlanSchema) }),
   v.object({ kind: v.literal('customExercise'), id: UuidSchema, body: CustomExerciseSchema }),
+  v.object({ kind: v.literal('bodyWeight'), id: UuidSchema, body: v.nullable(BodyWeightSchema) }),
   v.object({ kind: v.literal('share'), id: UuidSchema, body: v.nullable(ShareSchema) }),
   v.object({ kind: v.literal('setting'), id: v.keyof(SettingsSchema), body: SettingsSchema }),
 ]);

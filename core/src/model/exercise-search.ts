@@ -1,4 +1,4 @@
-import type { Equipment, ExerciseSummary, Muscle } from './exercise';
+import { listMissingGear, type Equipment, type ExerciseSummary, type Gear, type Muscle } from './exercise';
 import type { Language } from './language';
 import { splitWords } from './words';
 
@@ -8,6 +8,8 @@ export interface ExerciseFilter {
   muscles: readonly Muscle[];
   /** An empty list matches all equipment. */
   equipment: readonly Equipment[];
+  /** If set, only exercises that need nothing else match. */
+  ownGear?: readonly Gear[];
 }
 
 interface IndexedName {
@@ -80,6 +82,7 @@ export function searchExercises(index: SearchIndex, filter: ExerciseFilter): Exe
   return index
     .filter(({ exercise }) => matchesSelection(filter.muscles, exercise.primaryMuscle))
     .filter(({ exercise }) => matchesSelection(filter.equipment, exercise.equipment))
+    .filter(({ exercise }) => !filter.ownGear || listMissingGear(exercise, filter.ownGear).length === 0)
     .map((entry) => ({ exercise: entry.exercise, score: scoreEntry(entry, terms) }))
     .filter(({ score }) => score > 0)
     .sort((left, right) => right.score - left.score)

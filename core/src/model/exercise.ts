@@ -37,6 +37,11 @@ export const GEAR = [
   'dip_bars',
   'jump_rope',
 ] as const;
+export type Gear = (typeof GEAR)[number];
+
+export function listMissingGear({ needs }: { needs: readonly Gear[] }, ownGear: readonly Gear[]): Gear[] {
+  return needs.filter((gear) => !ownGear.includes(gear));
+}
 
 export const MOVEMENT_PATTERNS = [
   'squat',

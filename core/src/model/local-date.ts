@@ -1,10 +1,9 @@
 import type { Day } from 'date-fns';
-import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
+import { millisecondsInDay } from 'date-fns/constants';
 import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { startOfWeek } from 'date-fns/startOfWeek';
 import * as v from 'valibot';
 
 /** A wall-clock date, `YYYY-MM-DD`. It has no time zone, and sorts chronologically as a string. */
@@ -22,7 +21,8 @@ export function toLocalDate(instant: Date | number): LocalDate {
 }
 
 export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
-  return toLocalDate(addDays(parseISO(date), dayCount));
+  // A date without a time is parsed as UTC, in which all days have the same length.
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, date.length);
 }
 
 export function addLocalMonths(date: LocalDate, monthCount: number): LocalDate {
@@ -33,6 +33,28 @@ export function getMonthStart(date: LocalDate): LocalDate {
   return `${date.slice(0, -2)}01`;
 }
 
-export function getWeekStart(date: LocalDate, firstWeekday: Day): LocalDate {
-  return toLocalDate(startOfWeek(parseISO(date), { weekStartsOn: firstWeekday }));
+/** 0 is Sunday. */
+export function getWeekday(date: LocalDate): number {
+  return new Date(date).getUTCDay();
+}
+
+/** Includes both `firstDate` and `lastDate`. */
+export interface DateRange {
+  firstDate: LocalDate;
+  lastDate: LocalDate;
+}
+
+export function isInDateRange(date: LocalDate, { firstDate, lastDate }: DateRange): boolean {
+  return date >= firstDate && date <= lastDate;
+}
+
+export function listDates({ firstDate, lastDate }: DateRange): LocalDate[] {
+  const dates: LocalDate[] = [];
+  for (let date = firstDate; date <= lastDate; date = addLocalDays(date, 1)) dates.push(date);
+  return dates;
+}
+
+export function getWeek(date: LocalDate, firstWeekday: Day): DateRange {
+  const firstDate = addLocalDays(date, -((getWeekday(date) - firstWeekday + 7) % 7));
+  return { firstDate, lastDate: addLocalDays(firstDate, 6) };
 }

@@ -1,5 +1,5 @@
 import type { WeightMode } from './exercise';
-import type { LoggedSet, Session } from './session';
+import { isWorkSet, type LoggedSet } from './session';
 import { convertWeight, type WeightUnit } from './weight';
 
 export type RecordKind = 'weight' | 'oneRepMax' | 'reps' | 'durationSec';
@@ -29,15 +29,11 @@ function estimateOneRepMax(weight: number, reps: number): number {
 
 /** Returns 0 if `set` does not count for `kind`. */
 function measureSet(set: LoggedSet, kind: RecordKind, unit: WeightUnit): number {
-  if (set.kind === 'warm_up') return 0;
+  if (!isWorkSet(set)) return 0;
   if (kind === 'reps' || kind === 'durationSec') return set[kind] ?? 0;
   const weight = set.weight ? convertWeight(set.weight, unit).value : 0;
   if (kind === 'weight') return weight;
   return set.reps && set.reps <= MAX_ESTIMATE_REPS ? estimateOneRepMax(weight, set.reps) : 0;
-}
-
-export function listExerciseSets(items: Session['items'], exerciseId: string): LoggedSet[] {
-  return items.filter((item) => item.exerciseId === exerciseId).flatMap((item) => item.sets);
 }
 
 export function findBestValue(sets: readonly LoggedSet[], kind: RecordKind, unit: WeightUnit): number {

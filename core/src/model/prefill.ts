@@ -1,51 +1,45 @@
 import type { ActiveItem } from './active-session';
-import type { LoggedSet, Session, SetValues } from './session';
-import { convertWeight } from './weight';
+import { isWorkSet, type LoggedSet, type SetValues } from './session';
+import { haveEqualWeight } from './weight';
 
-/**
- * Returns the sets, without warm-ups, of the previous time that the member did an exercise.
- * A session of the same workout is preferred, since another workout can have a different rep range.
- *
- * @param completedSessions Sorted newest first.
- * @param occurrenceIndex Distinguishes repeats of `exerciseId` in one workout, such as a warm-up and the work sets.
- */
-export function findPreviousSets(
-  completedSessions: readonly Session[],
-  workoutId: string | null,
-  exerciseId: string,
-  occurrenceIndex: number,
-): LoggedSet[] {
-  let fallbackSets: LoggedSet[] | undefined;
-  for (const session of completedSessions) {
-    const items = session.items
-      .filter((item) => item.exerciseId === exerciseId)
-      .map(({ sets }) => ({ sets: sets.filter((set) => set.kind !== 'warm_up') }));
-    const isSameWorkout = workoutId === null || session.workoutId === workoutId;
-    const sameItemSets = isSameWorkout ? items[occurrenceIndex]?.sets : undefined;
-    if (sameItemSets?.length) return sameItemSets;
-    fallbackSets ??= items.findLast((item) => item.sets.length > 0)?.sets;
-  }
-  return fallbackSets ?? [];
+/** An open set is a warm-up if it was one last time, provided that the item also has room for all work sets. */
+function isWarmUpAt({ sets }: ActiveItem, setIndex: number, previousSets: readonly LoggedSet[]): boolean {
+  const loggedSet = sets[setIndex];
+  if (loggedSet) return !isWorkSet(loggedSet);
+  const warmUpCount = Math.min(sets.length, previousSets.length) - previousSets.filter(isWorkSet).length;
+  return setIndex < warmUpCount && !sets.slice(0, setIndex).some((set) => set && isWorkSet(set));
 }
 
-function haveEqualWeight(left: SetValues, right: SetValues): boolean {
-  if (!left.weight || !right.weight) return left.weight === right.weight;
-  return left.weight.value === convertWeight(right.weight, left.weight.unit).value;
+export interface Prefill {
+  values: SetValues;
+  /** The corresponding set of last time. */
+  previousSet: LoggedSet | undefined;
 }
 
 /**
- * Returns the initial values of the set at `setIndex`. They follow `previousSets`, so that a pyramid repeats,
+ * Returns the initial values of the set at `setIndex`. They follow `allPreviousSets`, so that a pyramid repeats,
  * until the member logs a different weight; from then on they follow the latest logged set.
+ * Warm-ups follow only warm-ups, and work sets only work sets.
  */
-export function getPrefill(item: ActiveItem, setIndex: number, previousSets: readonly LoggedSet[]): SetValues {
-  const latestIndex = item.sets.findLastIndex((set, index) => set !== null && index < setIndex);
-  const latestSet = item.sets[latestIndex];
+export function getPrefill(item: ActiveItem, setIndex: number, allPreviousSets: readonly LoggedSet[]): Prefill {
+  const isWarmUp = isWarmUpAt(item, setIndex, allPreviousSets);
+  const previousSets = allPreviousSets.filter((set) => isWorkSet(set) !== isWarmUp);
+  const earlierSets = item.sets.filter(
+    (_set, index) => index < setIndex && isWarmUpAt(item, index, allPreviousSets) === isWarmUp,
+  );
+  const previousSet = previousSets[earlierSets.length];
+
+  const latestIndex = earlierSets.findLastIndex((set) => set !== null);
+  const latestSet = earlierSets[latestIndex];
   const counterpart = previousSets[latestIndex];
   const followsPrevious = !latestSet || (counterpart !== undefined && haveEqualWeight(latestSet, counterpart));
-  const source = followsPrevious ? (previousSets[setIndex] ?? latestSet ?? previousSets.at(-1)) : latestSet;
+  const source = followsPrevious ? (previousSet ?? latestSet ?? previousSets.at(-1)) : latestSet;
 
   // A duration always starts from the target: a set that was stopped early must not shorten the next countdown.
-  return item.target.durationSec === undefined
-    ? { reps: source?.reps ?? item.target.reps, weight: source?.weight }
-    : { durationSec: item.target.durationSec, weight: source?.weight };
+  const { reps, durationSec } = item.target;
+  const values: SetValues = durationSec === undefined ? { reps: source?.reps ?? reps } : { durationSec };
+  values.weight = source?.weight;
+  if (isWarmUp) values.kind = 'warm_up';
+  else if (source === previousSet && previousSet?.kind === 'drop') values.kind = 'drop';
+  return { values, previousSet };
 }

@@ -1,11 +1,16 @@
 // Changes to the exercises and sets of a session in progress. None of them removes a logged set, and the targets
 // always remain the items of a valid workout. A change that is not possible returns the session as it is.
-import { createActiveItem, getLoggedSets, type ActiveItem, type ActiveSession } from './active-session';
+import { createActiveItem, getLoggedSets, listTargets, type ActiveItem, type ActiveSession } from './active-session';
 import { isInRange } from './fields';
-import { WORKOUT_LIMITS, type WorkoutItem } from './workout';
+import { filterLinkedItems, listSupersetIndexes } from './superset';
+import { swapItemExercise, WORKOUT_LIMITS, type WorkoutItem } from './workout';
 
-function createItem(target: WorkoutItem, sets: ActiveItem['sets']): ActiveItem {
-  return { target: { ...target, sets: sets.length }, sets };
+function replaceSets(item: ActiveItem, sets: ActiveItem['sets']): ActiveItem {
+  return { ...item, target: { ...item.target, sets: sets.length }, sets };
+}
+
+function replaceLink(item: ActiveItem, isSupersetWithNext: boolean | undefined): ActiveItem {
+  return { ...item, target: { ...item.target, isSupersetWithNext: isSupersetWithNext || undefined } };
 }
 
 function replaceItems(
@@ -28,7 +33,7 @@ function spliceCurrentItem(session: ActiveSession, replacements: ActiveItem[]): 
 export function addSet(session: ActiveSession): ActiveSession {
   const item = session.items[session.currentItemIndex];
   if (!item) return session;
-  return replaceItems(session, spliceCurrentItem(session, [createItem(item.target, [...item.sets, null])]));
+  return replaceItems(session, spliceCurrentItem(session, [replaceSets(item, [...item.sets, null])]));
 }
 
 /** Removes the last set of the current item that is not logged. */
@@ -36,7 +41,7 @@ export function removeSet(session: ActiveSession): ActiveSession {
   const item = session.items[session.currentItemIndex];
   if (!item?.sets.includes(null)) return session;
   const sets = item.sets.filter((_set, setIndex) => setIndex !== item.sets.lastIndexOf(null));
-  return replaceItems(session, spliceCurrentItem(session, [createItem(item.target, sets)]));
+  return replaceItems(session, spliceCurrentItem(session, [replaceSets(item, sets)]));
 }
 
 export function addItems(session: ActiveSession, targets: readonly WorkoutItem[]): ActiveSession {
@@ -46,21 +51,29 @@ export function addItems(session: ActiveSession, targets: readonly WorkoutItem[]
 export function removeItem(session: ActiveSession): ActiveSession {
   const item = session.items[session.currentItemIndex];
   if (!item || getLoggedSets(item).length > 0) return session;
-  return replaceItems(session, spliceCurrentItem(session, []));
+  const targets = filterLinkedItems(listTargets(session), (index) => index !== session.currentItemIndex);
+  return replaceItems(
+    session,
+    spliceCurrentItem(session, []).map((other, index) => replaceLink(other, targets[index]?.isSupersetWithNext)),
+  );
+}
+
+/** Links the current item to the next one, or unlinks them. */
+export function toggleSuperset(session: ActiveSession): ActiveSession {
+  const item = session.items[session.currentItemIndex];
+  if (!item || item === session.items.at(-1)) return session;
+  return replaceItems(session, spliceCurrentItem(session, [replaceLink(item, !item.target.isSupersetWithNext)]));
 }
 
 /** Moves the sets of the current item that are not logged to the exercise of `defaultTarget`. */
 export function swapItem(session: ActiveSession, defaultTarget: WorkoutItem): ActiveSession {
   const item = session.items[session.currentItemIndex];
   if (!item?.sets.includes(null)) return session;
-  const hasSameMeasure = (item.target.reps === undefined) === (defaultTarget.reps === undefined);
-  const target = hasSameMeasure ? { ...item.target, exerciseId: defaultTarget.exerciseId } : defaultTarget;
   const loggedSets = getLoggedSets(item);
-  const keptItems = loggedSets.length > 0 ? [createItem(item.target, loggedSets)] : [];
-  const newItem = createItem(
-    target,
-    item.sets.filter((set) => set === null),
-  );
+  const isInSuperset = listSupersetIndexes(listTargets(session), session.currentItemIndex).length > 1;
+  const keptItems = loggedSets.length > 0 ? [replaceLink(replaceSets(item, loggedSets), isInSuperset)] : [];
+  const openSetCount = item.sets.length - loggedSets.length;
+  const newItem = createActiveItem({ ...swapItemExercise(item.target, defaultTarget), sets: openSetCount });
   return replaceItems(
     session,
     spliceCurrentItem(session, [...keptItems, newItem]),

@@ -22,11 +22,15 @@ export const LOG_LIMITS = {
   sets: { min: 0, max: 100 },
 };
 
-const NotesSchema = v.optional(createTextSchema(LOG_LIMITS.notes));
+export const SET_KINDS = ['normal', 'warm_up', 'drop', 'failure'] as const;
+export type SetKind = (typeof SET_KINDS)[number];
+
+export const NotesTextSchema = createTextSchema(LOG_LIMITS.notes);
+const NotesSchema = v.optional(NotesTextSchema);
 
 const LoggedSetSchema = v.pipe(
   v.object({
-    kind: v.picklist(['normal', 'warm_up', 'drop', 'failure']),
+    kind: v.picklist(SET_KINDS),
     reps: v.optional(createIntegerSchema(LOG_LIMITS.reps)),
     durationSec: v.optional(createIntegerSchema(LOG_LIMITS.durationSec)),
     weight: v.optional(WeightSchema),
@@ -46,7 +50,11 @@ const LoggedSetSchema = v.pipe(
 export type LoggedSet = v.InferOutput<typeof LoggedSetSchema>;
 
 /** The values that a member enters for a set. */
-export type SetValues = Pick<LoggedSet, 'reps' | 'durationSec' | 'weight'>;
+export type SetValues = Partial<Pick<LoggedSet, 'kind' | 'reps' | 'durationSec' | 'weight' | 'rpe'>>;
+
+export function isWorkSet({ kind }: SetValues): boolean {
+  return kind !== 'warm_up';
+}
 
 const SessionItemSchema = v.object({
   exerciseId: SlugSchema,
@@ -54,8 +62,11 @@ const SessionItemSchema = v.object({
   sourceName: NotesSchema,
   /** Empty if the exercise was skipped. */
   sets: createArraySchema(LoggedSetSchema, LOG_LIMITS.sets),
+  /** An empty text ends the note that earlier sessions carried over. */
   notes: NotesSchema,
+  isSupersetWithNext: v.optional(v.boolean()),
 });
+export type SessionItem = v.InferOutput<typeof SessionItemSchema>;
 
 /** An ended session. One that is in progress is an `ActiveSession`, and stays on its device. */
 export const SessionSchema = v.pipe(
@@ -74,6 +85,8 @@ export const SessionSchema = v.pipe(
     notes: NotesSchema,
     /** Identifies the import that added the session. */
     importedAt: v.optional(TimestampSchema),
+    /** An import never replaces a session that the member has edited. */
+    isEdited: v.optional(v.boolean()),
   }),
   v.forward(
     v.check((session) => session.endedAt >= session.startedAt, 'Expected endedAt to be at or after startedAt'),
@@ -94,9 +107,9 @@ export function countSets(session: Session): number {
   return session.items.reduce((setCount, item) => setCount + item.sets.length, 0);
 }
 
-/** A file can lack the times of a session. */
+/** An imported or manually entered session can lack a duration. */
 export function hasDuration(session: Session): boolean {
-  return session.importedAt === undefined || session.endedAt > session.startedAt;
+  return session.endedAt > session.startedAt || (session.importedAt === undefined && !session.isEdited);
 }
 
 export function getDurationMinutes(session: Session): number {

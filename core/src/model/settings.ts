@@ -1,6 +1,10 @@
 import * as v from 'valibot';
+import { GEAR } from './exercise';
+import { createArraySchema, createIntegerSchema } from './fields';
 import { LanguageSchema } from './language';
 import { WeightUnitSchema } from './weight';
+
+export const WEEKLY_GOAL_RANGE = { min: 1, max: 7 };
 
 /** Each field syncs as its own document, whose id is the field name, so that settings merge by field. */
 export const SettingsSchema = v.object({
@@ -8,6 +12,10 @@ export const SettingsSchema = v.object({
   language: v.optional(v.nullable(LanguageSchema)),
   units: v.optional(WeightUnitSchema),
   autoShareFacebook: v.optional(v.boolean()),
+  /** The gear that the member has. */
+  gear: v.optional(createArraySchema(v.picklist(GEAR), { min: 0, max: GEAR.length })),
+  /** Sessions per week; null for no goal. */
+  weeklyGoal: v.optional(v.nullable(createIntegerSchema(WEEKLY_GOAL_RANGE))),
 });
 export type Settings = v.InferOutput<typeof SettingsSchema>;
 
@@ -17,5 +25,7 @@ export function mergeSettings(documents: Record<string, Settings>): Settings {
     language: documents.language?.language,
     units: documents.units?.units,
     autoShareFacebook: documents.autoShareFacebook?.autoShareFacebook,
+    gear: documents.gear?.gear,
+    weeklyGoal: documents.weeklyGoal?.weeklyGoal,
   };
 }

@@ -26,9 +26,14 @@ export function parseWeightValue(text: string): number | undefined {
   return isInRange(value, WEIGHT_RANGE) ? value : undefined;
 }
 
-/** Returns `weight` in `unit`. A converted value is rounded to 0.5, so that it can be loaded on a bar. */
-export function convertWeight(weight: Weight, unit: WeightUnit): Weight {
+/** Returns `weight` in `unit`. By default, a converted value is rounded to halves, so that it can be loaded on a bar. */
+export function convertWeight(weight: Weight, unit: WeightUnit, stepsPerUnit = 2): Weight {
   if (weight.unit === unit) return weight;
   const exactValue = (weight.value * KILOGRAMS_PER_UNIT[weight.unit]) / KILOGRAMS_PER_UNIT[unit];
-  return { value: Math.round(exactValue * 2) / 2, unit };
+  return { value: Math.round(exactValue * stepsPerUnit) / stepsPerUnit, unit };
+}
+
+export function haveEqualWeight(left: { weight?: Weight }, right: { weight?: Weight }): boolean {
+  if (!left.weight || !right.weight) return left.weight === right.weight;
+  return left.weight.value === convertWeight(right.weight, left.weight.unit).value;
 }

@@ -31,6 +31,7 @@ export const WorkoutItemSchema = v.pipe(
     reps: v.optional(createIntegerSchema(WORKOUT_LIMITS.reps)),
     durationSec: v.optional(createIntegerSchema(WORKOUT_LIMITS.durationSec)),
     restSec: createIntegerSchema(WORKOUT_LIMITS.restSec),
+    isSupersetWithNext: v.optional(v.boolean()),
   }),
   v.forward(
     v.check(
@@ -69,6 +70,14 @@ export function createDefaultItem(exercise: ExerciseSummary): WorkoutItem {
     : { exerciseId: exercise.id, sets: 3, durationSec: 30, restSec: 30 };
 }
 
+/** Returns `item` with the exercise of `defaultItem`, and with its target and rest if the measure differs. */
+export function swapItemExercise(item: WorkoutItem, defaultItem: WorkoutItem): WorkoutItem {
+  const hasSameMeasure = (item.reps === undefined) === (defaultItem.reps === undefined);
+  return hasSameMeasure
+    ? { ...item, exerciseId: defaultItem.exerciseId }
+    : { ...defaultItem, sets: item.sets, isSupersetWithNext: item.isSupersetWithNext };
+}
+
 /** Returns `formatCopyTitle(title)`, with `title` truncated so that the result fits the title limit. */
 export function createCopyTitle(title: string, formatCopyTitle: (title: string) => string): string {
   const maxLength = WORKOUT_LIMITS.title.max - countCodePoints(formatCopyTitle(''));
@@ -93,7 +102,8 @@ export function estimateWorkoutMinutes(
   for (const item of items) {
     const secondsPerSide = item.durationSec ?? (item.reps ?? 0) * SECONDS_PER_REP;
     const sideCount = isPerSide(item.exerciseId) ? 2 : 1;
-    totalSeconds += item.sets * (SETUP_SECONDS_PER_SET + secondsPerSide * sideCount + item.restSec);
+    const restSec = item.isSupersetWithNext ? 0 : item.restSec;
+    totalSeconds += item.sets * (SETUP_SECONDS_PER_SET + secondsPerSide * sideCount + restSec);
   }
   return Math.max(1, Math.round(totalSeconds / 60));
 }

@@ -40,6 +40,7 @@ export const workouts = pgTable('workouts', documentColumns, defineDocumentKeys)
 export const sessions = pgTable('sessions', documentColumns, defineDocumentKeys);
 export const plans = pgTable('plans', documentColumns, defineDocumentKeys);
 export const customExercises = pgTable('custom_exercises', documentColumns, defineDocumentKeys);
+export const bodyWeights = pgTable('body_weights', documentColumns, defineDocumentKeys);
 export const settings = pgTable('settings', documentColumns, defineDocumentKeys);
 
 /** A link has only the id. It belongs to the first member who synced that id, so that nobody can take it over. */
@@ -53,6 +54,7 @@ export const TABLE_BY_KIND = {
   session: sessions,
   plan: plans,
   customExercise: customExercises,
+  bodyWeight: bodyWeights,
   share: shares,
   setting: settings,
 };

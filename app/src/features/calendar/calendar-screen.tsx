@@ -1,4 +1,4 @@
-import { addLocalDays, getWeekStart, type LocalDate } from '@workout/core/model/local-date';
+import { addLocalDays, getWeek, type LocalDate } from '@workout/core/model/local-date';
 import { countSets, getDurationMinutes, hasDuration, type Session } from '@workout/core/model/session';
 import { countStreakDays } from '@workout/core/model/streak';
 import { router } from 'expo-router';
@@ -24,7 +24,7 @@ function CalendarStats({ today }: { today: LocalDate }): ReactNode {
   const { formatMessage } = useLocale();
   const days = useCalendarDays();
   const streakDays = countStreakDays(useCompletedSessions(), today);
-  const weekStart = getWeekStart(today, useDevice().locale.firstWeekday);
+  const weekStart = getWeek(today, useDevice().locale.firstWeekday).firstDate;
   const weekDays = [0, 1, 2, 3, 4, 5, 6].flatMap((offset) => days[addLocalDays(weekStart, offset)] ?? []);
   const doneCount = weekDays.flatMap((day) => day.sessions).length;
   const openCount = weekDays.flatMap((day) => day.openPlans).length;

@@ -1,10 +1,4 @@
-import {
-  addLocalDays,
-  addLocalMonths,
-  getMonthStart,
-  getWeekStart,
-  type LocalDate,
-} from '@workout/core/model/local-date';
+import { addLocalDays, addLocalMonths, getMonthStart, getWeek, type LocalDate } from '@workout/core/model/local-date';
 import type { PlanState } from '@workout/core/model/plan';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -84,7 +78,7 @@ export function MonthGrid({ selectedDate, minDate = '', onSelect }: MonthGridPro
 
   const monthStart = addLocalMonths(getMonthStart(selectedDate), monthOffset);
   const nextMonthStart = addLocalMonths(monthStart, 1);
-  const gridStart = getWeekStart(monthStart, firstWeekday);
+  const gridStart = getWeek(monthStart, firstWeekday).firstDate;
   const dates = Array.from({ length: DAYS_PER_WEEK * MAX_WEEKS_PER_MONTH }, (_, index) =>
     addLocalDays(gridStart, index),
   ).filter((date) => date < nextMonthStart);

@@ -34,7 +34,7 @@ export function createSetEntry(
   formatNumber: (value: number) => string,
 ): SetEntry {
   const loggedSet = item.sets[setIndex];
-  const values = loggedSet ?? getPrefill(item, setIndex, previousSets);
+  const values = loggedSet ?? getPrefill(item, setIndex, previousSets).values;
   const unit = loggedSet?.weight?.unit ?? preferredUnit;
   const countField = getCountField(item);
   return {

@@ -6,7 +6,7 @@ import {
   type ActiveSession,
   type SetPosition,
 } from '@workout/core/model/active-session';
-import { findPreviousSets } from '@workout/core/model/prefill';
+import { listRecentAttempts } from '@workout/core/model/exercise-history';
 import { startTimedSet } from '@workout/core/model/session-timer';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -90,7 +90,12 @@ export function useSetRows(session: ActiveSession, item: ActiveItem, drafts: Set
   const occurrenceIndex = session.items
     .slice(0, itemIndex)
     .filter((other) => other.target.exerciseId === exerciseId).length;
-  const previousSets = findPreviousSets(useCompletedSessions(), session.workoutId, exerciseId, occurrenceIndex);
+  const [previousSets = []] = listRecentAttempts(
+    useCompletedSessions(),
+    session.workoutId,
+    exerciseId,
+    occurrenceIndex,
+  );
 
   return item.sets.map((set, setIndex) => ({
     itemIndex,

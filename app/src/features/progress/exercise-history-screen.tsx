@@ -1,5 +1,6 @@
 import type { WeightMode } from '@workout/core/model/exercise';
-import { findBestValue, listExerciseSets, listRecords } from '@workout/core/model/personal-records';
+import { listExerciseSets } from '@workout/core/model/exercise-history';
+import { findBestValue, listRecords } from '@workout/core/model/personal-records';
 import type { LoggedSet, Session } from '@workout/core/model/session';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -60,7 +61,7 @@ export function ExerciseHistoryScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const exercise = useExercise(id);
   const entries = useCompletedSessions()
-    .map((session) => ({ session, sets: listExerciseSets(session.items, id) }))
+    .map((session) => ({ session, sets: listExerciseSets(session, id) }))
     .filter(({ sets }) => sets.length > 0);
   if (!exercise) return <NotFoundScreen />;
 

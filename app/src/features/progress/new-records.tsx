@@ -1,4 +1,5 @@
-import { listExerciseSets, listNewRecords } from '@workout/core/model/personal-records';
+import { listExerciseEntries, listExerciseSets } from '@workout/core/model/exercise-history';
+import { listNewRecords } from '@workout/core/model/personal-records';
 import type { Session } from '@workout/core/model/session';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -15,16 +16,14 @@ export function NewRecords({ session }: { session: Session }): ReactNode {
   const locale = useLocale();
   const unit = useWeightUnit();
   const { exercisesById } = useCatalog();
-  const earlierItems = useCompletedSessions()
-    .filter(({ endedAt }) => endedAt < session.endedAt)
-    .flatMap(({ items }) => items);
+  const earlierSessions = useCompletedSessions().filter(({ endedAt }) => endedAt < session.endedAt);
   const exerciseIds = new Set(session.items.filter(({ sets }) => sets.length > 0).map(({ exerciseId }) => exerciseId));
 
   const rows = [...exerciseIds].flatMap((exerciseId) => {
     const weightMode = exercisesById.get(exerciseId)?.weightMode ?? 'total';
     const lines = listNewRecords(
-      listExerciseSets(session.items, exerciseId),
-      listExerciseSets(earlierItems, exerciseId),
+      listExerciseSets(session, exerciseId),
+      listExerciseEntries(earlierSessions, exerciseId).flatMap(({ sets }) => sets),
       weightMode,
       unit,
     )

@@ -1,0 +1,65 @@
+// All functions take the completed sessions, newest first.
+import { isWorkSet, type LoggedSet, type Session } from './session';
+
+export interface ExerciseEntry<Source extends Session = Session> {
+  session: Source;
+  sets: LoggedSet[];
+}
+
+export function listExerciseSets({ items }: Session, exerciseId: string): LoggedSet[] {
+  return items.filter((item) => item.exerciseId === exerciseId).flatMap((item) => item.sets);
+}
+
+export function hasExerciseSets({ items }: Session, exerciseId: string): boolean {
+  return items.some((item) => item.exerciseId === exerciseId && item.sets.length > 0);
+}
+
+export function listExerciseEntries<Source extends Session>(
+  sessions: readonly Source[],
+  exerciseId: string,
+): ExerciseEntry<Source>[] {
+  return sessions
+    .filter((session) => hasExerciseSets(session, exerciseId))
+    .map((session) => ({ session, sets: listExerciseSets(session, exerciseId) }));
+}
+
+const RECENT_ATTEMPT_COUNT = 2;
+
+/**
+ * Returns the sets of the last two times that the member did an exercise, newest first.
+ * Sessions of the same workout are preferred, since another workout can have a different rep range.
+ *
+ * @param occurrenceIndex Distinguishes repeats of `exerciseId` in one workout.
+ */
+export function listRecentAttempts(
+  sessions: readonly Session[],
+  workoutId: string | null,
+  exerciseId: string,
+  occurrenceIndex: number,
+): LoggedSet[][] {
+  const sameWorkoutAttempts: LoggedSet[][] = [];
+  const anyWorkoutAttempts: LoggedSet[][] = [];
+  for (const session of sessions) {
+    if (sameWorkoutAttempts.length === RECENT_ATTEMPT_COUNT) break;
+    if (!hasExerciseSets(session, exerciseId)) continue;
+    const attempts = session.items.filter((item) => item.exerciseId === exerciseId).map((item) => item.sets);
+    const sameAttempt = workoutId === null || session.workoutId === workoutId ? attempts[occurrenceIndex] : undefined;
+    if (sameAttempt?.some(isWorkSet)) sameWorkoutAttempts.push(sameAttempt);
+    const lastAttempt = attempts.findLast((sets) => sets.some(isWorkSet));
+    if (lastAttempt) anyWorkoutAttempts.push(lastAttempt);
+  }
+  return sameWorkoutAttempts.length > 0 ? sameWorkoutAttempts : anyWorkoutAttempts.slice(0, RECENT_ATTEMPT_COUNT);
+}
+
+/**
+ * Returns the latest note on an exercise, or an empty text. The search ends at an imported session, because
+ * other apps repeat a note in every session for as long as it applies.
+ */
+export function findExerciseNotes(sessions: readonly Session[], exerciseId: string): string {
+  for (const session of sessions) {
+    const notes = session.items.findLast((item) => item.exerciseId === exerciseId && item.notes !== undefined)?.notes;
+    if (notes !== undefined) return notes;
+    if (session.importedAt && hasExerciseSets(session, exerciseId)) break;
+  }
+  return '';
+}
