@@ -9,6 +9,7 @@ import { sendCode } from './features/accounts/codes';
 import { purgeAccount } from './features/accounts/deletion';
 import { createAccountHandlers } from './features/accounts/routes';
 import { createTokens, type Tokens } from './features/accounts/tokens';
+import { createArchiveHandlers } from './features/archive/routes';
 import { createCatalogHandlers } from './features/catalog/routes';
 import { createMemberHandlers } from './features/members/routes';
 import { createModerationHandlers } from './features/moderation/routes';
@@ -39,6 +40,7 @@ export interface ServerDependencies extends Omit<Services, 'consumeRateLimit'> {
 function createHandlers(services: Services, tokens: Tokens): Handlers {
   return {
     ...createAccountHandlers(services, tokens),
+    ...createArchiveHandlers(services),
     ...createCatalogHandlers(services.database),
     ...createTrainingHandlers(services.database),
     ...createUploadHandlers(services),

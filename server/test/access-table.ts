@@ -43,6 +43,7 @@ export const ROUTE_ACCESS = {
   getCurrentUser: [MEMBERS, selectNothing],
   updateProfile: [OWNER, ({ uploadKey }) => ({ avatarKey: uploadKey, displayName: 'Renamed', bio: 'Bio' })],
   deleteAccount: [MEMBERS, selectNothing],
+  getArchive: [MEMBERS, selectNothing],
   pushChanges: [MEMBERS, () => ({ changes: [{ document: createWorkoutDocument(), editIds: [randomUUID()] }] })],
   pullDocuments: [MEMBERS, selectNothing],
   uploadImage: [MEMBERS, selectNothing],

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { ACCOUNT_ROUTES } from './accounts';
+import { ARCHIVE_ROUTES } from './archive';
 import { CATALOG_ROUTES } from './catalog';
 import { MEMBER_ROUTES } from './members';
 import { MODERATION_ROUTES } from './moderation';
@@ -14,6 +15,7 @@ import { UPLOAD_ROUTES } from './uploads';
 /** The source of the client's types, the server's validation and the OpenAPI document. */
 export const ROUTES = {
   ...ACCOUNT_ROUTES,
+  ...ARCHIVE_ROUTES,
   ...CATALOG_ROUTES,
   ...SYNC_ROUTES,
   ...UPLOAD_ROUTES,

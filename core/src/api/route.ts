@@ -13,7 +13,7 @@ export interface Route {
   output: v.GenericSchema;
   /** Both default to JSON. */
   requestType?: 'multipart/form-data' | 'application/x-www-form-urlencoded';
-  responseType?: 'text/html' | 'image/jpeg' | 'image/png';
+  responseType?: 'text/html' | 'image/jpeg' | 'image/png' | 'application/zip';
 }
 
 export const ID_FIELD = { id: UuidSchema };

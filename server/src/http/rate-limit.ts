@@ -17,6 +17,7 @@ export const HOURLY_LIMITS = {
   reportsPerMember: 30,
   supportMessagesPerMember: 60,
   nearbyPagesPerMember: 200,
+  archivesPerMember: 5,
   cheersPerIpAndMember: 5,
   shareCardsPerIp: 600,
 };

@@ -1,0 +1,46 @@
+import type { ARCHIVE_ROUTES } from '@workout/core/api/archive';
+import { makeZip } from 'client-zip';
+import type { Handlers } from '../../http/routes';
+import type { FileStore } from '../../outside/files';
+import type { Services } from '../../services';
+import { getFileName } from '../uploads/uploads';
+import { readAccountData, readCommunityData, readImageKeys } from './member-data';
+import { formatTrainingLog, readTrainingData } from './training-data';
+
+/** Reads one image at a time, as the client consumes the archive. */
+async function* generateEntries(
+  files: FileStore,
+  textsByName: Record<string, string>,
+  imageKeys: readonly string[],
+): AsyncGenerator<{ name: string; input: string | Uint8Array }> {
+  for (const [name, input] of Object.entries(textsByName)) yield { name, input };
+  for (const key of imageKeys)
+    yield { name: `images/${key}.jpg`, input: await files.readFile(getFileName(key, 'full')) };
+}
+
+function formatJson(value: object): string {
+  return JSON.stringify(value, undefined, '\t');
+}
+
+export function createArchiveHandlers({
+  database,
+  files,
+  consumeRateLimit,
+}: Services): Handlers<keyof typeof ARCHIVE_ROUTES> {
+  return {
+    async getArchive({ caller: { userId }, reply }) {
+      await consumeRateLimit('archivesPerMember', userId);
+      const account = await readAccountData(database, userId);
+      const training = await readTrainingData(database, userId);
+      const textsByName = {
+        'account.json': formatJson(account),
+        'community.json': formatJson(await readCommunityData(database, userId)),
+        'training.json': formatJson(training),
+        'training-log.csv': await formatTrainingLog(database, training, account.language),
+      };
+      const imageKeys = await readImageKeys(database, userId);
+      reply.header('Content-Disposition', 'attachment; filename="workout-exercise.zip"');
+      return makeZip(generateEntries(files, textsByName, imageKeys));
+    },
+  };
+}

@@ -1,0 +1,68 @@
+import { readSnapshot } from '@workout/catalog/snapshot';
+import { readHistory } from '@workout/core/history/read-history';
+import { strFromU8, unzipSync } from 'fflate';
+import { afterAll, expect, test } from 'vitest';
+import { createSessionDocument, createWorkoutDocument } from '../../test/harness/documents';
+import { startTestServer } from '../../test/harness/test-server';
+
+const server = await startTestServer();
+afterAll(server.close);
+
+const [member, stranger] = await server.createMembers(2);
+const session = createSessionDocument();
+const workout = createWorkoutDocument();
+await member.pushDocuments(session, workout);
+const privatePhoto = await member.postPhoto({ audience: 'only_me', caption: 'Week one' });
+const screenshotKey = await member.uploadImage();
+await member.askSupport('My knee hurts', screenshotKey);
+await member.postComment((await stranger.postPhoto({ caption: 'stranger-marker' })).id, 'Well done');
+await stranger.pushDocuments(createWorkoutDocument({ title: 'stranger-marker' }));
+await stranger.askSupport('stranger-marker');
+
+const archiveBytes = (await member.sendRequest('GET', '/me/archive')).body;
+const files = unzipSync(archiveBytes);
+const readJson = (name) => JSON.parse(strFromU8(files[name]));
+const allText = Object.values(files)
+  .map((bytes) => strFromU8(bytes))
+  .join();
+
+test('the archive has the profile', () => {
+  expect(readJson('account.json')).toMatchObject({ id: member.id, email: member.email });
+});
+
+test('the archive has the documents', () => {
+  expect(readJson('training.json')).toMatchObject({
+    session: [{ id: session.id, ...session.body }],
+    workout: [workout.body],
+  });
+});
+
+test('the archive has a log that the importer reads', () => {
+  const { sessions } = readHistory(strFromU8(files['training-log.csv']), readSnapshot());
+  expect(sessions).toMatchObject([{ items: session.body.items }]);
+});
+
+test('the archive has captions, comments and support messages', () => {
+  expect(readJson('community.json')).toMatchObject({
+    photos: [{ caption: 'Week one' }],
+    comments: [{ text: 'Well done' }],
+    supportMessages: [{ text: 'My knee hurts' }],
+  });
+});
+
+test("the archive has exactly the member's images", async () => {
+  const expectedFiles = {};
+  for (const key of [privatePhoto.mediaKey, screenshotKey])
+    expectedFiles[`images/${key}.jpg`] = new Uint8Array((await member.sendRequest('GET', `/files/${key}`)).body);
+  expect(unzipSync(new Uint8Array(archiveBytes), { filter: ({ name }) => name.startsWith('images/') })).toEqual(
+    expectedFiles,
+  );
+});
+
+test("the archive has none of another member's data", () => {
+  expect(allText).not.toMatch(new RegExp(`stranger-marker|${stranger.email}`));
+});
+
+test('the archive has no password hash', () => {
+  expect(allText).not.toContain('$2b$');
+});
