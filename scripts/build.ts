@@ -1,32 +1,16 @@
 // Builds dist/: the server bundle, and beside it the migrations, the exercise media, the console and the web app.
-import { cp, rm } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { MEDIA_DIRECTORY } from '@workout/catalog/media-manifest';
-import { build } from 'esbuild';
 import { build as buildWithVite } from 'vite';
 import { generateSW } from 'workbox-build';
-import serverPackage from '../server/package.json';
+import { buildServer } from './build-server';
 import { exportApp, ROOT_DIRECTORY } from './expo-cli';
 
 const outputDirectory = join(ROOT_DIRECTORY, 'dist');
 const webAppDirectory = join(outputDirectory, 'app');
 await rm(outputDirectory, { recursive: true, force: true });
 
-await build({
-  absWorkingDir: ROOT_DIRECTORY,
-  entryPoints: { server: 'server/src/main.ts', 'agent-role': 'server/src/agent-role.ts' },
-  outdir: outputDirectory,
-  outExtension: { '.js': '.mjs' },
-  bundle: true,
-  platform: 'node',
-  format: 'esm',
-  charset: 'utf8',
-  sourcemap: true,
-  // The workspaces are TypeScript and get bundled; packages load from node_modules.
-  external: Object.keys(serverPackage.dependencies).filter((name) => !name.startsWith('@workout/')),
-});
-await cp(join(ROOT_DIRECTORY, 'server/migrations'), join(outputDirectory, 'migrations'), { recursive: true });
-await cp(MEDIA_DIRECTORY, join(outputDirectory, 'media'), { recursive: true });
+await buildServer(outputDirectory);
 
 await buildWithVite({
   root: join(ROOT_DIRECTORY, 'console'),
