@@ -13,18 +13,27 @@ import { defineUserReference } from './account-tables';
 import { CREATION_COLUMN } from './columns';
 
 /**
- * The latest revision of each member. A write increments it in its own transaction, and the row lock makes
- * revisions commit in order. A timestamp or a sequence would let a pull skip a slow transaction.
+ * The latest revision of each member. A push advances it in its own transaction, and the row lock makes
+ * revisions commit in order. A bare timestamp or a sequence would let a pull skip a slow transaction.
  */
 export const revisionCounters = pgTable('revision_counters', {
   userId: defineUserReference().primaryKey(),
   revision: bigint({ mode: 'number' }).notNull(),
 });
 
+/** Every value that a member's counter has had. A device that knows another value has seen writes that were lost. */
+export const revisionHistory = pgTable(
+  'revision_history',
+  { userId: defineUserReference('user_id'), revision: bigint({ mode: 'number' }).notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.revision] })],
+);
+
 const documentColumns = {
   userId: defineUserReference('user_id'),
   id: text().notNull(),
   revision: bigint({ mode: 'number' }).notNull(),
+  /** The revision at which `body` was first accepted. Unlike `revision`, it survives being sent again. */
+  version: bigint({ mode: 'number' }).notNull().default(0),
   /** Null is a tombstone. */
   body: jsonb(),
   /** The most recently applied edits, newest first. */

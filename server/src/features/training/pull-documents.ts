@@ -1,29 +1,50 @@
-import type { RouteOutput } from '@workout/core/api/contract';
-import { SYNC_LIMITS } from '@workout/core/api/sync';
+import type { ParsedRouteInput, RouteOutput } from '@workout/core/api/contract';
+import { createNotFoundError } from '@workout/core/api/errors';
+import { getDocumentKey, SYNC_LIMITS } from '@workout/core/api/sync';
 import type { MemberDocument } from '@workout/core/model/document';
-import { sql } from 'drizzle-orm';
+import { getTableName } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { TABLE_BY_KIND } from '../../db/document-tables';
+import { IS_REVISION_IN_HISTORY } from './revision-history';
+
+interface PullRow {
+  latestRevision: string;
+  page: (MemberDocument & { revision: number; version: number })[] | null;
+}
+
+const FIRST_PAGE = `order by revision limit ${SYNC_LIMITS.pullPageSize}`;
+const TABLE_QUERIES = Object.entries(TABLE_BY_KIND).map(
+  ([kind, table]) => `(
+    select '${kind}' as kind, id, body, revision, version from ${getTableName(table)}
+    where user_id = $1 and revision > $3 ${FIRST_PAGE}
+  )`,
+);
+
+// One statement reads all tables from one snapshot, so no revision is skipped. An idle poll reads only the counter.
+const PULL_STATEMENT = {
+  name: 'pull_documents',
+  text: `
+    select counter.revision as "latestRevision", case when counter.revision > $3::bigint then (
+      select json_agg(page order by revision) from (${TABLE_QUERIES.join(' union all ')} ${FIRST_PAGE}) page
+    ) end as page
+    from (select coalesce(max(revision), 0) as revision from revision_counters where user_id = $1::uuid) counter
+    where ${IS_REVISION_IN_HISTORY}`,
+};
 
 export async function pullDocuments(
   database: Database,
   userId: string,
-  since: number,
+  { since, knownRevision }: ParsedRouteInput<'pullDocuments'>,
 ): Promise<RouteOutput<'pullDocuments'>> {
-  const { pullPageSize } = SYNC_LIMITS;
-  const branches = Object.entries(TABLE_BY_KIND).map(
-    ([kind, table]) => sql`(
-      select ${kind}::text as kind, id, body, revision from ${table}
-      where user_id = ${userId} and revision > ${since} order by revision limit ${pullPageSize}
-    )`,
-  );
-  // One statement reads all tables from one snapshot, so no revision is skipped.
-  const { rows } = await database.execute<MemberDocument & { revision: string }>(
-    sql`${sql.join(branches, sql` union all `)} order by revision limit ${pullPageSize}`,
-  );
+  const values = [userId, knownRevision, since];
+  const [row] = (await database.$client.query<PullRow>({ ...PULL_STATEMENT, values })).rows;
+  if (!row) throw createNotFoundError('knownRevision');
+  const page = row.page ?? [];
   return {
-    documents: rows.map(({ revision, ...document }) => document),
-    revision: Number(rows.at(-1)?.revision ?? since),
-    hasMore: rows.length === pullPageSize,
+    documents: page.map(({ revision, version, ...document }) => document),
+    versions: Object.fromEntries(page.map((document) => [getDocumentKey(document), document.version])),
+    latestRevision: Number(row.latestRevision),
+    revision: page.at(-1)?.revision ?? since,
+    hasMore: page.length === SYNC_LIMITS.pullPageSize,
   };
 }

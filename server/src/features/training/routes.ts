@@ -6,9 +6,7 @@ import { pushChanges } from './push-changes';
 
 export function createTrainingHandlers(database: Database): Handlers<keyof typeof SYNC_ROUTES> {
   return {
-    async pushChanges({ caller, input }) {
-      await pushChanges(database, caller.userId, input.changes);
-    },
-    pullDocuments: ({ caller, input }) => pullDocuments(database, caller.userId, input.since),
+    pushChanges: ({ caller, input }) => pushChanges(database, caller.userId, input),
+    pullDocuments: ({ caller, input }) => pullDocuments(database, caller.userId, input),
   };
 }
