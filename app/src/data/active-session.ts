@@ -60,5 +60,7 @@ export function endActiveSession(account: Account, sessionId: string, outcome: S
 
 export async function abandonTimedOutSession(account: Account): Promise<void> {
   const session = getActiveSession(account);
-  if (session && hasTimedOut(session, Date.now())) await endActiveSession(account, session.id, 'timed_out');
+  if (!session || !hasTimedOut(session, Date.now())) return;
+  // If the storage is full, the session stays in progress until a later start or resume.
+  await endActiveSession(account, session.id, 'timed_out').catch(() => undefined);
 }

@@ -63,7 +63,7 @@ export async function openAppData(device: Device): Promise<AppData> {
   const unsubscribeFromResume = device.subscribeToResume(resumeTasks);
   watchAccount(data.account.getState());
   void catalogTask.requestRun();
-  void recoverPickedPhoto(data);
+  recoverPickedPhoto(data).catch(console.error);
 
   return {
     ...data,
