@@ -21,11 +21,11 @@
       #root {
         display: flex;
       }
+      textarea {
+        field-sizing: content;
+      }
     </style>
-    <script>
-      // The service worker caches the app, so that it reloads without a connection.
-      addEventListener('load', () => navigator.serviceWorker?.register('/app/service-worker.js'));
-    </script>
+    <script src="/app/register-service-worker.js" defer></script>
   </head>
   <body>
     <div id="root"></div>

@@ -15,11 +15,15 @@ export const test = baseTest.extend({
 
   member: async ({ server }, use) => use(await server.createMember()),
 
-  /** Returns a function that wraps a page. An uncaught error in any wrapped page fails the test. */
+  /** Returns a function that wraps a page. An uncaught error or a policy violation in any wrapped page fails the test. */
   wrapPage: async ({ server }, use) => {
     const pageErrors = [];
     await use((page) => {
       page.on('pageerror', (error) => pageErrors.push(error));
+      page.on(
+        'console',
+        (message) => /Content.Security.Policy/.test(message.text()) && pageErrors.push(message.text()),
+      );
       // No test may reach an outside host, such as the one that serves Google's sign-in script.
       void page.route(/^https:/, (route) => route.abort());
       return new AppPage(page, server.url);
