@@ -2,8 +2,10 @@
 const FEATURE_EDGES = {
   exercises: ['sign-in'],
   workouts: ['sign-in', 'exercises', 'drafts'],
-  player: ['sign-in', 'exercises', 'workouts', 'sharing', 'progress'],
-  progress: ['exercises'],
+  player: ['sign-in', 'exercises', 'workouts', 'sets'],
+  history: ['sign-in', 'exercises', 'workouts', 'sets', 'calendar', 'sharing', 'progress', 'drafts'],
+  progress: ['sign-in', 'exercises', 'calendar'],
+  export: ['sign-in'],
   import: ['sign-in', 'exercises'],
   calendar: ['sign-in', 'exercises', 'workouts'],
   sharing: ['sign-in'],
@@ -11,8 +13,8 @@ const FEATURE_EDGES = {
   members: ['sign-in', 'images', 'community', 'sharing'],
   support: ['sign-in', 'images', 'drafts'],
   account: ['sign-in', 'images', 'drafts'],
-  profile: ['sign-in', 'community', 'members'],
-  shell: ['player', 'profile'],
+  profile: ['sign-in', 'community', 'members', 'calendar', 'exercises'],
+  shell: ['player', 'profile', 'calendar'],
 };
 
 const DEVICE_TYPES = '^app/src/device/(device|storage)\\.ts$';

@@ -1,29 +1,50 @@
-import type { Plan } from '@workout/core/model/plan';
+import { toLocalDate, type LocalDate } from '@workout/core/model/local-date';
+import { removeOccurrence, truncatePlan, type Plan } from '@workout/core/model/plan';
 import memoizeOne from 'memoize-one';
 import { useAccountRecords, type Account } from './app-data';
-import { resolveDocumentId, saveDocument, writeDocument } from './documents';
+import { writeDocument } from './documents';
 import { listWithIds, type AccountRecords, type WithId } from './records';
 
-function getSortKey(plan: Plan): string {
-  return `${plan.date} ${plan.time ?? '24:00'}`;
-}
+const listPlans = memoizeOne((records: AccountRecords['plan']) => listWithIds(records));
 
-const listPlans = memoizeOne((records: AccountRecords['plan']) =>
-  listWithIds(records).sort((left, right) => (getSortKey(left) < getSortKey(right) ? -1 : 1)),
-);
-
-/** In chronological order; a plan without a time is the last of its day. */
 export function usePlans(): WithId<Plan>[] {
   return useAccountRecords((records) => listPlans(records.plan));
 }
 
-export function savePlan(account: Account, plan: Plan, existingId?: string): Promise<void> {
+/** One day of a plan, or the days of a series from `date` on. */
+export interface PlanSelection {
+  id: string;
+  date: LocalDate;
+  scope: 'day' | 'series';
+}
+
+function removeSelection(plan: Plan, { date, scope }: PlanSelection): Plan | null {
+  if (scope === 'day') return removeOccurrence(plan, date);
+  // The past days of a series never change.
+  const today = toLocalDate(Date.now());
+  return truncatePlan(plan, date > today ? date : today);
+}
+
+export function savePlan(account: Account, plan: Plan, replacedDays?: PlanSelection): Promise<void> {
   return account.store.runTransaction(async (transaction) => {
-    const id = await resolveDocumentId(account, transaction, 'plan', existingId);
-    await writeDocument(account, transaction, { kind: 'plan', id, body: plan });
+    const writePlan = (id: string, body: Plan): Promise<void> =>
+      writeDocument(account, transaction, { kind: 'plan', id, body });
+    const storedPlan = replacedDays && (await transaction.get('plan', replacedDays.id));
+    if (!storedPlan) return writePlan(account.createUuid(), plan);
+    const remainder = removeSelection(storedPlan, replacedDays);
+    await writePlan(replacedDays.id, remainder ?? plan);
+    if (remainder) await writePlan(account.createUuid(), plan);
   });
 }
 
-export function deletePlan(account: Account, id: string): Promise<void> {
-  return saveDocument(account, { kind: 'plan', id, body: null });
+export function removePlannedDays(account: Account, selection: PlanSelection): Promise<void> {
+  return account.store.runTransaction(async (transaction) => {
+    const plan = await transaction.get('plan', selection.id);
+    if (plan)
+      await writeDocument(account, transaction, {
+        kind: 'plan',
+        id: selection.id,
+        body: removeSelection(plan, selection),
+      });
+  });
 }

@@ -1,7 +1,7 @@
 import { isCompleted, isRecoverable, type Session } from '@workout/core/model/session';
 import memoizeOne from 'memoize-one';
 import { useAccountRecords, type Account } from './app-data';
-import { writeDocument } from './documents';
+import { resolveDocumentId, writeDocument } from './documents';
 import { listWithIds, type AccountRecords, type WithId } from './records';
 
 const indexSessions = memoizeOne((records: AccountRecords['session']) => {
@@ -25,6 +25,14 @@ export function resolveRecoverableSession(account: Account, id: string, choice: 
     if (!session || !isRecoverable(session)) return;
     const body: Session = choice === 'save' ? { ...session, state: 'completed' } : { ...session, isDiscarded: true };
     await writeDocument(account, transaction, { kind: 'session', id, body });
+  });
+}
+
+/** Stores a session that the member has entered or edited. */
+export function saveSession(account: Account, session: Session, existingId?: string): Promise<void> {
+  return account.store.runTransaction(async (transaction) => {
+    const id = await resolveDocumentId(account, transaction, 'session', existingId);
+    await writeDocument(account, transaction, { kind: 'session', id, body: { ...session, isEdited: true } });
   });
 }
 

@@ -2,7 +2,7 @@ import { resolveLanguage, type Language } from '@workout/core/model/language';
 import { mergeSettings, type Settings } from '@workout/core/model/settings';
 import type { WeightUnit } from '@workout/core/model/weight';
 import { useStore } from 'zustand';
-import { useAccountRecords, useAppData, useDevice, type BaseData } from './app-data';
+import { useAccountRecords, useAppData, useDevice, type Account, type BaseData } from './app-data';
 import { saveDocument } from './documents';
 import type { Preferences } from './records';
 
@@ -18,6 +18,18 @@ export function savePreference<Name extends keyof Preferences>(
   return data.deviceStore.runTransaction((transaction) => transaction.put('preferences', name, value));
 }
 
+export function saveAccountSetting<Name extends keyof Settings>(
+  account: Account,
+  name: Name,
+  value: Settings[Name],
+): Promise<void> {
+  return saveDocument(account, { kind: 'setting', id: name, body: { [name]: value } });
+}
+
+export function useAccountSetting<Name extends keyof Settings>(name: Name): Settings[Name] {
+  return useAccountRecords((records) => mergeSettings(records.setting)[name]);
+}
+
 /** Saves to the account, and also to the device, so that the choice still applies after sign-out. */
 export async function saveSetting<Name extends keyof Settings>(
   data: BaseData,
@@ -25,13 +37,13 @@ export async function saveSetting<Name extends keyof Settings>(
   value: Preferences[Name],
 ): Promise<void> {
   const account = data.account.getState();
-  if (account) await saveDocument(account, { kind: 'setting', id: name, body: { [name]: value } });
+  if (account) await saveAccountSetting(account, name, value);
   await savePreference(data, name, value);
 }
 
 /** Returns the account's choice, else the device's, else undefined. */
 export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {
-  const accountValue = useAccountRecords((records) => mergeSettings(records.setting)[name]);
+  const accountValue = useAccountSetting(name);
   const deviceValue = usePreference(name);
   return accountValue === undefined ? deviceValue : accountValue;
 }

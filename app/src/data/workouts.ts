@@ -1,6 +1,6 @@
 import type { Language } from '@workout/core/model/language';
 import { toLocalDate } from '@workout/core/model/local-date';
-import { getPlanState } from '@workout/core/model/plan';
+import { getPlanState, truncatePlan, type Plan } from '@workout/core/model/plan';
 import { GOALS, WORKOUT_LIMITS, type Goal, type Workout, type WorkoutItem } from '@workout/core/model/workout';
 import memoizeOne from 'memoize-one';
 import { useAccountRecords, type Account, type LoadedCatalog } from './app-data';
@@ -76,19 +76,25 @@ export function addWorkoutItem(account: Account, workoutId: string, item: Workou
   });
 }
 
-export function findFuturePlanIds(records: Pick<AccountRecords, 'plan' | 'session'>, workoutId: string): string[] {
+/** Returns what remains of each plan that has open days from today on. */
+export function truncateFuturePlans(
+  records: Pick<AccountRecords, 'plan' | 'session'>,
+  workoutId: string,
+): { id: string; body: Plan | null }[] {
   const today = toLocalDate(Date.now());
   const recentSessions = Object.values(records.session).filter((session) => session.localDate >= today);
-  return listWithIds(records.plan)
-    .filter((plan) => plan.workoutId === workoutId && getPlanState(plan, recentSessions, today) === 'planned')
-    .map((plan) => plan.id);
+  return Object.entries(records.plan)
+    .filter(([, plan]) => plan.workoutId === workoutId)
+    .filter(([, plan]) => plan.repeat !== undefined || getPlanState(plan, recentSessions, today) === 'planned')
+    .map(([id, plan]) => ({ id, body: truncatePlan(plan, today) }))
+    .filter(({ id, body }) => body !== records.plan[id]);
 }
 
 /** Deletes a workout and its future plans. Sessions, and plans that are done or missed, stay. */
 export function deleteWorkout(account: Account, workoutId: string): Promise<void> {
   return account.store.runTransaction(async (transaction) => {
-    for (const id of findFuturePlanIds(account.store.state.getState(), workoutId)) {
-      await writeDocument(account, transaction, { kind: 'plan', id, body: null });
+    for (const plan of truncateFuturePlans(account.store.state.getState(), workoutId)) {
+      await writeDocument(account, transaction, { kind: 'plan', ...plan });
     }
     await writeDocument(account, transaction, { kind: 'workout', id: workoutId, body: null });
   });

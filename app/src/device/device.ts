@@ -28,11 +28,17 @@ export interface ScheduledAlert {
   body: string;
 }
 
-/** System notifications that appear while the app is not visible. */
+/** A timer alert appears only while the app is not visible, because a visible app plays its own cue. */
+export type AlertChannel = 'timer' | 'reminder';
+
+/** System notifications. */
 export interface Alerts {
-  requestPermission: () => Promise<boolean>;
-  /** Replaces all pending alerts. */
-  scheduleAlerts: (alerts: readonly ScheduledAlert[]) => Promise<void>;
+  /** @param channelName Names `channel` in the system settings. */
+  requestPermission: (channel: AlertChannel, channelName: string) => Promise<boolean>;
+  /** Replaces all pending alerts of `channel`. */
+  scheduleAlerts: (channel: AlertChannel, alerts: readonly ScheduledAlert[]) => Promise<void>;
+  /** True if no alert appears once the app is closed. */
+  needsOpenApp: boolean;
   /** Present where punctual alerts need a separate system permission. */
   openExactAlarmSettings?: () => Promise<void>;
 }
@@ -105,6 +111,12 @@ export interface PickedFile {
   text: () => Promise<string>;
 }
 
+export interface ExportedFile {
+  name: string;
+  mimeType: string;
+  content: string | ReadableStream<Uint8Array>;
+}
+
 export interface GoogleButtonProps {
   clientId: string;
   language: Language;
@@ -139,6 +151,8 @@ export interface Device {
   photos: Photos;
   /** Resolves to undefined if the member cancels. */
   pickFile: () => Promise<PickedFile | undefined>;
+  /** Lets the member keep or send `file`. */
+  saveFile: (file: ExportedFile) => Promise<void>;
   /** Returns the geohash of the position, or null without permission. The app never receives coordinates. */
   readLocationCell: (mayAsk: boolean) => Promise<string | null>;
   openAppSettings?: () => void;

@@ -5,7 +5,7 @@ import { Text } from './text';
 import { createThemedStyles, MIN_TARGET_SIZE, RADIUS, useColors, type ColorName } from './theme';
 import { Touchable } from './touchable';
 
-const CONTENT_COLORS = { primary: 'onStrong', secondary: 'text', link: 'accentText' } as const;
+const CONTENT_COLORS = { primary: 'onStrong', secondary: 'text', field: 'text', link: 'accentText' } as const;
 type ButtonVariant = keyof typeof CONTENT_COLORS;
 
 const DOUBLE_TAP_MS = 400;
@@ -61,14 +61,15 @@ interface IconButtonProps {
   icon: IconName;
   onPress: () => void;
   color?: ColorName;
+  size?: number;
   style?: StyleProp<ViewStyle>;
   isDisabled?: boolean;
 }
 
-export function IconButton({ label, icon, onPress, color, isDisabled, style }: IconButtonProps): ReactNode {
+export function IconButton({ label, icon, onPress, color, size, isDisabled, style }: IconButtonProps): ReactNode {
   return (
     <Touchable aria-label={label} disabled={isDisabled} onPress={onPress} style={[useStyles().iconButton, style]}>
-      <Icon name={icon} color={color} />
+      <Icon name={icon} color={color} size={size} />
     </Touchable>
   );
 }
@@ -79,6 +80,7 @@ const useStyles = createThemedStyles((colors) => ({
   button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   primary: { ...FILLED_BUTTON, backgroundColor: colors.accent },
   secondary: { ...FILLED_BUTTON, backgroundColor: colors.strongFill },
+  field: { ...FILLED_BUTTON, minHeight: MIN_TARGET_SIZE, borderRadius: RADIUS.control, backgroundColor: colors.fill },
   link: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE },
   locked: { pointerEvents: 'none' },
   label: { flexShrink: 1, textAlign: 'center' },

@@ -11,7 +11,7 @@ interface ChipProps {
   onPress: () => void;
 }
 
-function Chip({ role = 'checkbox', label, isSelected, onPress }: ChipProps): ReactNode {
+export function Chip({ role = 'checkbox', label, isSelected, onPress }: ChipProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable role={role} aria-checked={isSelected} onPress={onPress} style={styles.target}>
@@ -31,6 +31,8 @@ interface ChipRowProps<Value> {
   getLabel: (value: Value) => string;
   selection: readonly Value[];
   onChange: (selection: Value[]) => void;
+  /** A chip before all others. */
+  leading?: ReactNode;
 }
 
 export function toggleValue<Value>(selection: readonly Value[], value: Value): Value[] {
@@ -43,6 +45,7 @@ export function ChipRow<Value extends string>({
   getLabel,
   selection,
   onChange,
+  leading,
 }: ChipRowProps<Value>): ReactNode {
   const styles = useStyles();
   return (
@@ -53,6 +56,7 @@ export function ChipRow<Value extends string>({
       style={styles.row}
       contentContainerStyle={styles.content}
     >
+      {leading}
       <Chip label={anyLabel} isSelected={selection.length === 0} onPress={() => onChange([])} />
       {values.map((value) => (
         <Chip
@@ -67,34 +71,37 @@ export function ChipRow<Value extends string>({
 }
 
 interface ChipGroupProps<Value> {
+  /** Checkboxes select any number of values, and radio buttons one. */
+  role?: ChipProps['role'];
   label: string;
   values: readonly Value[];
   getLabel: (value: Value) => string;
-  selectedValue: Value;
-  onChange: (value: Value) => void;
+  selection: readonly Value[];
+  onPress: (value: Value) => void;
 }
 
-/** A form field that selects exactly one value. */
-export function ChipGroup<Value extends string>({
+/** A form field. */
+export function ChipGroup<Value>({
+  role = 'radio',
   label,
   values,
   getLabel,
-  selectedValue,
-  onChange,
+  selection,
+  onPress,
 }: ChipGroupProps<Value>): ReactNode {
   return (
     <View>
       <Text aria-hidden variant="label" color="mutedText">
         {label}
       </Text>
-      <View role="radiogroup" aria-label={label} style={useStyles().group}>
+      <View role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={label} style={useStyles().group}>
         {values.map((value) => (
           <Chip
-            key={value}
-            role="radio"
+            key={String(value)}
+            role={role}
             label={getLabel(value)}
-            isSelected={value === selectedValue}
-            onPress={() => onChange(value)}
+            isSelected={selection.includes(value)}
+            onPress={() => onPress(value)}
           />
         ))}
       </View>
@@ -107,6 +114,15 @@ const useStyles = createThemedStyles((colors) => ({
   content: { paddingHorizontal: GUTTER, gap: 8 },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   target: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
-  chip: { paddingHorizontal: 14, paddingVertical: 8, borderRadius: 999, backgroundColor: colors.card },
-  selectedChip: { backgroundColor: colors.text },
+  chip: {
+    minWidth: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    paddingHorizontal: 13,
+    paddingVertical: 7,
+    borderRadius: 999,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selectedChip: { borderColor: colors.text, backgroundColor: colors.text },
 }));

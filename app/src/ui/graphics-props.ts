@@ -17,3 +17,12 @@ export interface PictureProps {
   fit?: 'cover' | 'contain';
   onError?: () => void;
 }
+
+/** Decorative strokes that scale to fill their parent. */
+export interface DrawingProps {
+  width: number;
+  height: number;
+  paths: { d: string; stroke: string; strokeWidth: number }[];
+}
+
+export const ROUND_STROKE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;

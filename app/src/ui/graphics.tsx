@@ -2,8 +2,8 @@ import { buildLucideSvg } from '@lucide/icons/build';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SvgXml } from 'react-native-svg';
-import type { IconShapeProps, PictureProps } from './graphics-props';
+import Svg, { Path, SvgXml } from 'react-native-svg';
+import { ROUND_STROKE, type DrawingProps, type IconShapeProps, type PictureProps } from './graphics-props';
 import { createTileStyle } from './theme';
 
 export function IconShape({ icon, color, size, isFilled }: IconShapeProps): ReactNode {
@@ -33,5 +33,15 @@ export function Picture({ uri, token, fit, tileSize, onError }: PictureProps): R
       onError={onError}
       style={tileSize ? createTileStyle(tileSize) : StyleSheet.absoluteFill}
     />
+  );
+}
+
+export function Drawing({ width, height, paths }: DrawingProps): ReactNode {
+  return (
+    <Svg aria-hidden viewBox={`0 0 ${width} ${height}`} width="100%" height="100%">
+      {paths.map((path, index) => (
+        <Path key={index} {...ROUND_STROKE} {...path} />
+      ))}
+    </Svg>
   );
 }

@@ -1,6 +1,6 @@
 // Plain elements, because the browser builds of react-native-svg and expo-image are too slow for list rows.
 import { createElement, useEffect, useState, type ReactNode } from 'react';
-import type { IconShapeProps, PictureProps } from './graphics-props';
+import { ROUND_STROKE, type DrawingProps, type IconShapeProps, type PictureProps } from './graphics-props';
 import { createTileStyle } from './theme';
 
 const ICON_STYLE = { flexShrink: 0 };
@@ -55,11 +55,20 @@ export function Picture({ uri, token, fit = 'cover', tileSize, onError }: Pictur
       key={uri}
       alt=""
       src={uri}
-
       decoding="async"
       draggable={false}
       onError={onError}
       style={{ ...(tileSize ? createTileStyle(tileSize) : PICTURE_STYLE), objectFit: fit }}
     />
+  );
+}
+
+export function Drawing({ width, height, paths }: DrawingProps): ReactNode {
+  return (
+    <svg aria-hidden viewBox={`0 0 ${width} ${height}`} style={PICTURE_STYLE}>
+      {paths.map((path, index) => (
+        <path key={index} {...ROUND_STROKE} {...path} />
+      ))}
+    </svg>
   );
 }

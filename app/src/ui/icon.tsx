@@ -1,8 +1,11 @@
 // Imported one by one, because Metro would otherwise bundle the whole icon set.
+import ArrowLeftRight from '@lucide/icons/icons/arrow-left-right';
 import AudioLines from '@lucide/icons/icons/audio-lines';
 import Bell from '@lucide/icons/icons/bell';
+import Calculator from '@lucide/icons/icons/calculator';
 import Calendar from '@lucide/icons/icons/calendar';
 import Camera from '@lucide/icons/icons/camera';
+import ChartLine from '@lucide/icons/icons/chart-line';
 import Check from '@lucide/icons/icons/check';
 import ChevronDown from '@lucide/icons/icons/chevron-down';
 import ChevronLeft from '@lucide/icons/icons/chevron-left';
@@ -21,6 +24,8 @@ import GripVertical from '@lucide/icons/icons/grip-vertical';
 import Heart from '@lucide/icons/icons/heart';
 import Image from '@lucide/icons/icons/image';
 import Info from '@lucide/icons/icons/info';
+import Link2 from '@lucide/icons/icons/link-2';
+import List from '@lucide/icons/icons/list';
 import MapPin from '@lucide/icons/icons/map-pin';
 import Maximize from '@lucide/icons/icons/maximize';
 import MessageCircle from '@lucide/icons/icons/message-circle';
@@ -35,6 +40,7 @@ import Share2 from '@lucide/icons/icons/share-2';
 import SkipForward from '@lucide/icons/icons/skip-forward';
 import Square from '@lucide/icons/icons/square';
 import Trash from '@lucide/icons/icons/trash';
+import TrendingUp from '@lucide/icons/icons/trending-up';
 import User from '@lucide/icons/icons/user';
 import Users from '@lucide/icons/icons/users';
 import Volume2 from '@lucide/icons/icons/volume-2';
@@ -49,8 +55,10 @@ const ICONS = {
   activity: Bell,
   add: Plus,
   back: ChevronLeft,
+  calculator: Calculator,
   calendar: Calendar,
   camera: Camera,
+  chart: ChartLine,
   check: Check,
   cheer: PartyPopper,
   close: X,
@@ -67,6 +75,7 @@ const ICONS = {
   forward: ChevronRight,
   fullscreen: Maximize,
   hide: EyeOff,
+  history: List,
   image: Image,
   like: Heart,
   location: MapPin,
@@ -84,6 +93,9 @@ const ICONS = {
   soundOn: Volume2,
   stop: Square,
   streak: Flame,
+  suggestion: TrendingUp,
+  superset: Link2,
+  swap: ArrowLeftRight,
   up: ChevronUp,
   voice: AudioLines,
   warning: Info,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon } from './icon';
+import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { createThemedStyles, GUTTER, layout, RADIUS } from './theme';
 import { Touchable } from './touchable';
@@ -11,6 +11,8 @@ export interface ListRowProps {
   leading?: ReactNode;
   /** Shown before the chevron or the check mark. */
   trailing?: ReactNode;
+  /** Replaces the chevron. */
+  actionIcon?: IconName;
   /** Makes the row an option, with a check mark in place of the chevron. */
   selection?: { role: 'radio' | 'checkbox'; isSelected: boolean };
   isDisabled?: boolean;
@@ -24,6 +26,7 @@ export function ListRow({
   subtitle,
   leading,
   trailing,
+  actionIcon = 'forward',
   selection,
   isDisabled,
   position,
@@ -50,7 +53,7 @@ export function ListRow({
         )}
       </Text>
       {trailing}
-      {!selection && <Icon name="forward" color="mutedText" size={18} />}
+      {!selection && <Icon name={actionIcon} color="mutedText" size={18} />}
       {selection?.isSelected && <Icon name="check" color="accentText" />}
       {selection?.role === 'checkbox' && !selection.isSelected && <Icon name="add" color="mutedText" />}
     </Touchable>

@@ -10,6 +10,7 @@ export interface Locale {
   formatMessage: (id: MessageId, values?: Record<string, string | number>) => string;
   /** Never groups digits, so that the result is also valid input. */
   formatNumber: (value: number) => string;
+  formatGroupedNumber: (value: number) => string;
   formatDate: (date: LocalDate, options: Intl.DateTimeFormatOptions) => string;
   /** @param time `HH:mm`. */
   formatTime: (time: string) => string;
@@ -26,6 +27,7 @@ export function createLocale(language: Language, deviceLocale: DeviceLocale): Lo
     language,
     formatMessage: (id, values) => (values ? intl.formatMessage({ id }, values) : MESSAGES[language][id]),
     formatNumber: (value) => intl.formatNumber(value, { useGrouping: false, maximumFractionDigits: 2 }),
+    formatGroupedNumber: (value) => intl.formatNumber(value),
     // Formatters are cached, and would keep the time zone in which they were created; UTC avoids that.
     formatDate: (date, options) => intl.formatDate(new Date(`${date}T00:00Z`), { ...options, timeZone: 'UTC' }),
     formatTime: (time) => intl.formatTime(new Date(`2000-01-01T${time}Z`), { hourCycle, timeZone: 'UTC' }),

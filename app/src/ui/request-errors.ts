@@ -1,4 +1,4 @@
-import { ApiError, type ErrorCode } from '@workout/core/api/errors';
+import { ApiError, hasErrorCode, type ErrorCode } from '@workout/core/api/errors';
 import type { MessageId } from '@workout/core/messages/messages';
 
 /** The codes that a member can act on. Each has the message `apiError.<code>`. */
@@ -24,5 +24,8 @@ export function findErrorExplanation(error: unknown): MessageId | undefined {
 
 /** Any failure without an answer from the server counts as being offline. */
 export function getRequestErrorId(error: unknown): MessageId {
-  return findErrorExplanation(error) ?? (error instanceof ApiError ? 'apiError.other' : 'sync.offline');
+  if (!(error instanceof ApiError)) return 'sync.offline';
+  return (
+    findErrorExplanation(error) ?? (hasErrorCode(error, 'unavailable') ? 'apiError.unavailable' : 'apiError.other')
+  );
 }

@@ -1,33 +1,38 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { IconButton } from './button';
 import { Card } from './card';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { layout } from './theme';
 
-interface Stat {
+export interface Stat {
   label: string;
   value: string;
   icon?: IconName;
+  editAction?: { label: string; onPress: () => void };
 }
 
 /** Shows two cards per row. */
 export function StatCards({ stats }: { stats: readonly Stat[] }): ReactNode {
   return (
     <View style={styles.grid}>
-      {stats.map(({ label, value, icon }) => (
-        <Card key={label} style={styles.card}>
+      {stats.map(({ label, value, icon, editAction }, index) => (
+        <Card key={index} style={styles.card}>
           <View accessible role="group" aria-label={`${label}: ${value}`}>
             <View style={styles.value}>
               {icon && <Icon name={icon} color="accentText" />}
-              <Text variant="title" style={layout.shrink}>
+              <Text variant="title" maxFontSizeMultiplier={1.4} style={layout.shrink}>
                 {value}
               </Text>
             </View>
-            <Text variant="caption" color="mutedText">
+            <Text variant="caption" color="mutedText" maxFontSizeMultiplier={1.4}>
               {label}
             </Text>
           </View>
+          {editAction && (
+            <IconButton icon="edit" color="mutedText" size={15} style={styles.editButton} {...editAction} />
+          )}
         </Card>
       ))}
     </View>
@@ -38,4 +43,15 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
   card: { flexGrow: 1, flexBasis: '40%', paddingVertical: 14 },
   value: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  // Covers the card, with its icon in the corner.
+  editButton: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: '100%',
+    height: '100%',
+    padding: 8,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-start',
+  },
 });

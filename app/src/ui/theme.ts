@@ -88,6 +88,7 @@ export const layout = StyleSheet.create({
   stack: { gap: 12 },
   page: { padding: GUTTER, paddingTop: 4, gap: 12 },
   list: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
+  listHeader: { gap: 12, marginBottom: 12 },
   textArea: { height: 96, verticalAlign: 'top' },
   centeredText: { textAlign: 'center' },
 });

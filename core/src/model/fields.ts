@@ -48,6 +48,17 @@ export function createIntegerTextSchema(range: Range): v.GenericSchema<string, n
   );
 }
 
+/** Accepts either decimal separator. Three decimals are invalid, because "1,000" can mean 1 or 1000. */
+export function createDecimalTextSchema(range: Range): v.GenericSchema<string, number> {
+  return v.pipe(
+    v.string(),
+    v.transform((text) => text.normalize('NFKC').trim().replace(/[,。]/, '.')),
+    v.regex(/^(\d+\.?|\d*\.\d{1,2})$/),
+    v.transform(Number),
+    createNumberSchema(range),
+  );
+}
+
 /** Checks the length before the items, so that an oversized array is refused without being validated. */
 export function createArraySchema<Input, Output>(
   itemSchema: v.GenericSchema<Input, Output>,

@@ -13,7 +13,6 @@ export interface Suggestion {
   setCount: number;
   achieved: SetValues;
   next: SetValues;
-  change: 'weight' | 'count';
 }
 
 function getWeightStep({ value, unit }: Weight, { equipment }: ProgressingExercise): number {
@@ -50,7 +49,7 @@ export function suggestNextStep(
 
   const reason = { setCount: Math.min(...attempts.map(({ length }) => length)), achieved: { [field]: achievedCount } };
   if (!firstSet.weight?.value || exercise.weightMode === 'none')
-    return { ...reason, change: 'count', next: { [field]: achievedCount + COUNT_STEPS[field] } };
+    return { ...reason, next: { [field]: achievedCount + COUNT_STEPS[field] } };
   const weight = stepWeight(convertWeight(firstSet.weight, unit), exercise);
-  return { ...reason, change: 'weight', next: { [field]: target[field], weight } };
+  return { ...reason, next: { [field]: target[field], weight } };
 }

@@ -14,6 +14,7 @@ export const SettingsSchema = v.object({
   autoShareFacebook: v.optional(v.boolean()),
   /** The gear that the member has. */
   gear: v.optional(createArraySchema(v.picklist(GEAR), { min: 0, max: GEAR.length })),
+  isGearFilterOn: v.optional(v.boolean()),
   /** Sessions per week; null for no goal. */
   weeklyGoal: v.optional(v.nullable(createIntegerSchema(WEEKLY_GOAL_RANGE))),
 });
@@ -26,6 +27,7 @@ export function mergeSettings(documents: Record<string, Settings>): Settings {
     units: documents.units?.units,
     autoShareFacebook: documents.autoShareFacebook?.autoShareFacebook,
     gear: documents.gear?.gear,
+    isGearFilterOn: documents.isGearFilterOn?.isGearFilterOn,
     weeklyGoal: documents.weeklyGoal?.weeklyGoal,
   };
 }

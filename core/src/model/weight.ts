@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { createNumberSchema, isInRange } from './fields';
+import { createDecimalTextSchema, createNumberSchema } from './fields';
 
 export const WEIGHT_UNITS = ['kg', 'lb'] as const;
 export const WeightUnitSchema = v.picklist(WEIGHT_UNITS);
@@ -15,15 +15,12 @@ export const WeightSchema = v.object({
 });
 export type Weight = v.InferOutput<typeof WeightSchema>;
 
-/**
- * Parses `text` with either decimal separator; returns undefined if it is invalid.
- * Three decimals are invalid, because "1,000" can mean 1 or 1000.
- */
+const WeightTextSchema = createDecimalTextSchema(WEIGHT_RANGE);
+
+/** Returns undefined if `text` is invalid. */
 export function parseWeightValue(text: string): number | undefined {
-  const normalizedText = text.normalize('NFKC').trim().replace(/[,。]/, '.');
-  if (!/^(\d+\.?|\d*\.\d{1,2})$/.test(normalizedText)) return undefined;
-  const value = Number(normalizedText);
-  return isInRange(value, WEIGHT_RANGE) ? value : undefined;
+  const result = v.safeParse(WeightTextSchema, text);
+  return result.success ? result.output : undefined;
 }
 
 /** Returns `weight` in `unit`. By default, a converted value is rounded to halves, so that it can be loaded on a bar. */

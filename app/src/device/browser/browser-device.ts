@@ -8,6 +8,7 @@ import { openIndexedDbStorage } from './indexed-db-storage';
 import { readLocationCell } from './location';
 import { browserPhotos } from './photos';
 import { pickFile } from './pick-file';
+import { saveFile } from './save-file';
 import { browserSpeechEngine } from './speech';
 import { BrowserTimeField } from './time-field';
 import { createBrowserTimerCue } from './timer-cue';
@@ -74,6 +75,7 @@ export function createBrowserDevice(apiUrl: string | undefined): PlatformDevice 
     declareLanguage: (language) => document.documentElement.setAttribute('lang', language),
     photos: browserPhotos,
     pickFile,
+    saveFile,
     readLocationCell,
     openShareSheet,
     copyText: navigator.clipboard?.writeText.bind(navigator.clipboard),

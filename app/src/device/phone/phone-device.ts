@@ -15,6 +15,7 @@ import { createPhoneAlerts } from './alerts';
 import { createPhoneFileCache } from './file-cache';
 import { readLocationCell } from './location';
 import { phonePhotos } from './photos';
+import { saveFile } from './save-file';
 import { phoneSpeechEngine } from './speech';
 import { openSqlStorage } from './sql-storage';
 import { PhoneTimeField } from './time-field';
@@ -74,6 +75,7 @@ export function createPhoneDevice(apiUrl: string | undefined): PlatformDevice {
     photos: phonePhotos,
     // Without a MIME type filter, because providers label CSV files inconsistently.
     pickFile: async () => (await File.pickFileAsync({ multipleFiles: false })).result ?? undefined,
+    saveFile,
     readLocationCell,
     openAppSettings: () => void Linking.openSettings(),
     // Android discards a separate `url`, so the link is part of the message.

@@ -1,13 +1,12 @@
-import type { LocalDate } from '@workout/core/model/local-date';
-import { getPlanState, type Plan, type PlanState } from '@workout/core/model/plan';
+import { isInDateRange, type DateRange, type LocalDate } from '@workout/core/model/local-date';
+import { getPlanState, listOccurrences, type Plan, type PlanState } from '@workout/core/model/plan';
 import type { Session } from '@workout/core/model/session';
-import memoizeOne from 'memoize-one';
 import { useToday } from '../../data/clock';
 import { usePlans } from '../../data/plans';
 import type { WithId } from '../../data/records';
 import { useCompletedSessions } from '../../data/sessions';
 
-export interface CalendarDay {
+interface CalendarDay {
   /** Oldest first. */
   sessions: WithId<Session>[];
   /** The plans that no session has fulfilled. A plan that is done appears as its session. */
@@ -16,7 +15,11 @@ export interface CalendarDay {
   states: PlanState[];
 }
 
-const groupByDate = memoizeOne((sessions: WithId<Session>[], plans: WithId<Plan>[], today: LocalDate) => {
+function groupByDate(
+  sessions: WithId<Session>[],
+  occurrences: WithId<Plan>[],
+  today: LocalDate,
+): Record<LocalDate, CalendarDay> {
   const days: Record<LocalDate, CalendarDay> = {};
   function markDay(date: LocalDate, state: PlanState): CalendarDay {
     const day = (days[date] ??= { sessions: [], openPlans: [], states: [] });
@@ -25,13 +28,15 @@ const groupByDate = memoizeOne((sessions: WithId<Session>[], plans: WithId<Plan>
   }
 
   for (const session of sessions) markDay(session.localDate, 'done').sessions.unshift(session);
-  for (const plan of plans) {
+  for (const plan of occurrences) {
     const state = getPlanState(plan, days[plan.date]?.sessions ?? [], today);
     if (state !== 'done') markDay(plan.date, state).openPlans.push(plan);
   }
   return days;
-});
+}
 
-export function useCalendarDays(): Record<LocalDate, CalendarDay> {
-  return groupByDate(useCompletedSessions(), usePlans(), useToday());
+/** Omits the days that have no entry. */
+export function useCalendarDays(range: DateRange): Record<LocalDate, CalendarDay> {
+  const sessions = useCompletedSessions().filter((session) => isInDateRange(session.localDate, range));
+  return groupByDate(sessions, listOccurrences(usePlans(), range), useToday());
 }

@@ -1,70 +1,19 @@
-import { addLocalDays, getWeek, type LocalDate } from '@workout/core/model/local-date';
-import { countSets, getDurationMinutes, hasDuration, type Session } from '@workout/core/model/session';
-import { countStreakDays } from '@workout/core/model/streak';
+import type { LocalDate } from '@workout/core/model/local-date';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useDevice } from '../../data/app-data';
 import { useToday } from '../../data/clock';
-import type { WithId } from '../../data/records';
-import { useCompletedSessions } from '../../data/sessions';
-import { Button } from '../../ui/button';
+import { Button, IconButton } from '../../ui/button';
 import { ListCard } from '../../ui/card';
-import { ListRow } from '../../ui/list-row';
 import { useLocale } from '../../ui/locale';
 import { ScrollPage, SectionHeader, TabScreen } from '../../ui/screen';
-import { StatCards } from '../../ui/stat-cards';
 import { EmptyState } from '../../ui/states';
-import { Thumbnail } from '../exercises/thumbnail';
 import { useRunAsMember } from '../sign-in/member-action';
 import { useCalendarDays } from './calendar-days';
+import { CalendarStats } from './calendar-stats';
+import { LogSessionButton } from './log-session-button';
 import { MonthGrid } from './month-grid';
 import { PlanRow } from './plan-row';
-
-function CalendarStats({ today }: { today: LocalDate }): ReactNode {
-  const { formatMessage } = useLocale();
-  const days = useCalendarDays();
-  const streakDays = countStreakDays(useCompletedSessions(), today);
-  const weekStart = getWeek(today, useDevice().locale.firstWeekday).firstDate;
-  const weekDays = [0, 1, 2, 3, 4, 5, 6].flatMap((offset) => days[addLocalDays(weekStart, offset)] ?? []);
-  const doneCount = weekDays.flatMap((day) => day.sessions).length;
-  const openCount = weekDays.flatMap((day) => day.openPlans).length;
-  return (
-    <StatCards
-      stats={[
-        {
-          label: formatMessage('calendar.streak'),
-          icon: 'streak',
-          value: formatMessage('unit.days', { count: streakDays }),
-        },
-        {
-          label: formatMessage('calendar.thisWeek'),
-          value:
-            openCount === 0
-              ? String(doneCount)
-              : formatMessage('common.fraction', { number: doneCount, count: doneCount + openCount }),
-        },
-      ]}
-    />
-  );
-}
-
-function SessionRow({ session }: { session: WithId<Session> }): ReactNode {
-  const { formatMessage } = useLocale();
-  const [mainItem] = [...session.items].sort((left, right) => right.sets.length - left.sets.length);
-  const facts = [
-    formatMessage('plan.state.done'),
-    ...(hasDuration(session) ? [formatMessage('unit.minutes', { minutes: getDurationMinutes(session) })] : []),
-    formatMessage('unit.sets', { count: countSets(session) }),
-  ];
-  return (
-    <ListRow
-      title={session.workoutTitle}
-      subtitle={facts.join(' · ')}
-      leading={<Thumbnail exerciseId={mainItem?.exerciseId} />}
-      onPress={() => router.navigate(`/session/${session.id}`)}
-    />
-  );
-}
+import { SessionRow } from './session-row';
 
 export function CalendarScreen(): ReactNode {
   const { formatMessage, formatDate } = useLocale();
@@ -72,12 +21,28 @@ export function CalendarScreen(): ReactNode {
   const today = useToday();
   const [selectedDate, setSelectedDate] = useState<LocalDate>();
   const date = selectedDate ?? today;
-  const day = useCalendarDays()[date];
+  const day = useCalendarDays({ firstDate: date, lastDate: date })[date];
 
   return (
-    <TabScreen title={formatMessage('calendar.title')}>
+    <TabScreen
+      title={formatMessage('calendar.title')}
+      headerAction={
+        <>
+          <IconButton
+            icon="history"
+            label={formatMessage('history.title')}
+            onPress={() => router.navigate('/history')}
+          />
+          <IconButton
+            icon="chart"
+            label={formatMessage('progress.title')}
+            onPress={() => router.navigate('/progress')}
+          />
+        </>
+      }
+    >
       <ScrollPage>
-        <CalendarStats today={today} />
+        <CalendarStats />
         <MonthGrid selectedDate={date} onSelect={setSelectedDate} />
         <SectionHeader
           title={formatDate(date, { weekday: 'long', month: 'short', day: 'numeric' })}
@@ -95,16 +60,17 @@ export function CalendarScreen(): ReactNode {
             <EmptyState
               icon="calendar"
               title={formatMessage(date < today ? 'calendar.restDay' : 'calendar.nothingPlanned')}
-              message={formatMessage('calendar.emptyHint')}
+              message={date < today ? undefined : formatMessage('calendar.emptyHint')}
             />
           )}
           {day?.sessions.map((session) => (
-            <SessionRow key={session.id} session={session} />
+            <SessionRow key={session.id} session={session} caption={formatMessage('plan.state.done')} />
           ))}
           {day?.openPlans.map((plan) => (
             <PlanRow key={plan.id} plan={plan} isMissed={day.states.includes('missed')} />
           ))}
         </ListCard>
+        {date <= today && <LogSessionButton date={date} />}
       </ScrollPage>
     </TabScreen>
   );

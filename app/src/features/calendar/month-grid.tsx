@@ -1,4 +1,11 @@
-import { addLocalDays, addLocalMonths, getMonthStart, getWeek, type LocalDate } from '@workout/core/model/local-date';
+import {
+  addLocalDays,
+  addLocalMonths,
+  getMonthStart,
+  getWeek,
+  listDates,
+  type LocalDate,
+} from '@workout/core/model/local-date';
 import type { PlanState } from '@workout/core/model/plan';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,7 +20,6 @@ import { Touchable } from '../../ui/touchable';
 import { useCalendarDays } from './calendar-days';
 
 const DAYS_PER_WEEK = 7;
-const MAX_WEEKS_PER_MONTH = 6;
 
 interface DayCellProps {
   date: LocalDate;
@@ -61,27 +67,28 @@ function DayCell({ date, states = [], isToday, isSelected, isDisabled, onSelect 
 
 interface MonthGridProps {
   selectedDate: LocalDate;
-  /** Earlier days cannot be selected. */
+  /** Days outside these cannot be selected. */
   minDate?: LocalDate;
+  maxDate?: LocalDate;
   onSelect: (date: LocalDate) => void;
 }
 
-export function MonthGrid({ selectedDate, minDate = '', onSelect }: MonthGridProps): ReactNode {
+export function MonthGrid({ selectedDate, minDate = '', maxDate, onSelect }: MonthGridProps): ReactNode {
   const styles = useStyles();
   const { formatDate, formatMessage } = useLocale();
   const { firstWeekday } = useDevice().locale;
   const today = useToday();
-  const days = useCalendarDays();
   // Paging applies only while the selection stays; a new selection shows its own month.
   const [paging, setPaging] = useState({ selectedDate, monthOffset: 0 });
   const monthOffset = paging.selectedDate === selectedDate ? paging.monthOffset : 0;
 
   const monthStart = addLocalMonths(getMonthStart(selectedDate), monthOffset);
-  const nextMonthStart = addLocalMonths(monthStart, 1);
-  const gridStart = getWeek(monthStart, firstWeekday).firstDate;
-  const dates = Array.from({ length: DAYS_PER_WEEK * MAX_WEEKS_PER_MONTH }, (_, index) =>
-    addLocalDays(gridStart, index),
-  ).filter((date) => date < nextMonthStart);
+  const range = {
+    firstDate: getWeek(monthStart, firstWeekday).firstDate,
+    lastDate: addLocalDays(addLocalMonths(monthStart, 1), -1),
+  };
+  const dates = listDates(range);
+  const days = useCalendarDays(range);
 
   function selectDate(date: LocalDate): void {
     setPaging({ selectedDate: date, monthOffset: 0 });
@@ -123,7 +130,7 @@ export function MonthGrid({ selectedDate, minDate = '', onSelect }: MonthGridPro
               states={days[date]?.states}
               isToday={date === today}
               isSelected={date === selectedDate}
-              isDisabled={date < minDate}
+              isDisabled={date < minDate || (maxDate !== undefined && date > maxDate)}
               onSelect={selectDate}
             />
           ),

@@ -79,15 +79,15 @@ function CustomExerciseEditor({
           label={formatMessage('customExercise.muscle')}
           values={MUSCLES}
           getLabel={(muscle) => formatMessage(`muscle.${muscle}`)}
-          selectedValue={exercise.primaryMuscle}
-          onChange={(primaryMuscle) => setExercise({ ...exercise, primaryMuscle })}
+          selection={[exercise.primaryMuscle]}
+          onPress={(primaryMuscle) => setExercise({ ...exercise, primaryMuscle })}
         />
         <ChipGroup
           label={formatMessage('customExercise.equipment')}
           values={EQUIPMENT}
           getLabel={(kind) => formatMessage(`equipment.${kind}`)}
-          selectedValue={exercise.equipment}
-          onChange={(equipment) => setExercise({ ...exercise, equipment })}
+          selection={[exercise.equipment]}
+          onPress={(equipment) => setExercise({ ...exercise, equipment })}
         />
         {storedExercise?.isRetired === false && (
           <Button

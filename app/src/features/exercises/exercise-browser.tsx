@@ -4,14 +4,18 @@ import { createSearchIndex, searchExercises } from '@workout/core/model/exercise
 import memoizeOne from 'memoize-one';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAppData } from '../../data/app-data';
 import { useCatalog } from '../../data/catalog';
+import { saveSetting, useSetting } from '../../data/settings';
 import { ChipRow } from '../../ui/chip-row';
 import { useLocale } from '../../ui/locale';
 import { SearchField } from '../../ui/search-field';
 import { EmptyState } from '../../ui/states';
 import { layout } from '../../ui/theme';
+import { useRunWrite } from '../../ui/toast';
 import { VirtualList } from '../../ui/virtual-list';
 import { describeExercise, ExerciseRow } from './exercise-row';
+import { GearFilterChip } from './own-gear';
 
 const getSearchIndex = memoizeOne(createSearchIndex);
 
@@ -21,21 +25,31 @@ interface ExerciseBrowserProps {
 }
 
 export function ExerciseBrowser({ picker }: ExerciseBrowserProps): ReactNode {
+  const data = useAppData();
+  const runWrite = useRunWrite();
   const locale = useLocale();
   const { formatMessage } = locale;
   const [query, setQuery] = useState('');
   const [muscles, setMuscles] = useState<Muscle[]>([]);
   const [equipment, setEquipment] = useState<Equipment[]>([]);
+  const isGearFilterOn = useSetting('isGearFilterOn');
+  const ownGear = useSetting('gear');
   const searchIndex = getSearchIndex(useCatalog().exercises, locale.language);
-  const exercises = searchExercises(searchIndex, { query, muscles, equipment });
+  const exercises = searchExercises(searchIndex, {
+    query,
+    muscles,
+    equipment,
+    ownGear: isGearFilterOn ? (ownGear ?? []) : undefined,
+  });
 
   const listRef = useRef<FlashListRef<ExerciseSummary>>(null);
-  useEffect(() => listRef.current?.scrollToTop(), [query, muscles, equipment]);
+  useEffect(() => listRef.current?.scrollToTop(), [query, muscles, equipment, isGearFilterOn]);
 
   function clearFilters(): void {
     setQuery('');
     setMuscles([]);
     setEquipment([]);
+    if (isGearFilterOn) runWrite(() => saveSetting(data, 'isGearFilterOn', false));
   }
 
   return (
@@ -58,6 +72,7 @@ export function ExerciseBrowser({ picker }: ExerciseBrowserProps): ReactNode {
         getLabel={(kind) => formatMessage(`equipment.${kind}`)}
         selection={equipment}
         onChange={setEquipment}
+        leading={<GearFilterChip />}
       />
       <View style={styles.list}>
         <VirtualList

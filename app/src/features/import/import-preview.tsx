@@ -1,7 +1,7 @@
 import type { History } from '@workout/core/history/read-history';
 import { countSets } from '@workout/core/model/session';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useAccountRecords } from '../../data/app-data';
 import { planImport, type ImportPlan } from '../../data/import-plan';
 import { runImport } from '../../data/imports';
@@ -24,7 +24,7 @@ function PlanSummary({ plan, history }: { plan: ImportPlan; history: History }):
   const { formatMessage, formatNumber } = useLocale();
   const setCount = [...plan.sessions.values()].reduce((total, session) => total + countSets(session), 0);
   return (
-    <View style={styles.summary}>
+    <View style={layout.listHeader}>
       <StatCards
         stats={[
           { label: formatMessage('import.sessions'), value: formatNumber(plan.sessions.size) },
@@ -102,7 +102,3 @@ export function ImportPreview({ history, onClose }: { history: History; onClose:
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { gap: 12, marginBottom: 12 },
-});

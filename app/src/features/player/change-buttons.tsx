@@ -1,13 +1,40 @@
-import { addItems, addSet, removeItem, removeSet, swapItem } from '@workout/core/model/session-changes';
+import { addItems, addSet, removeItem, removeSet, swapItem, toggleSuperset } from '@workout/core/model/session-changes';
 import { WORKOUT_LIMITS } from '@workout/core/model/workout';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/button';
 import { useLocale } from '../../ui/locale';
+import { SwitchRow } from '../../ui/switch-row';
 import { ExercisePicker } from '../exercises/exercise-picker';
+import { PlateCalculator } from './plate-calculator';
 import { useSessionUpdate } from './use-session-update';
+import type { SetActions, SetRowData } from './use-set-entries';
 
-export function SetButtons({ setCount, hasOpenSet }: { setCount: number; hasOpenSet: boolean }): ReactNode {
+export function PlatesButton({ row, actions }: { row: SetRowData; actions: SetActions }): ReactNode {
+  const { formatMessage } = useLocale();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button variant="link" icon="calculator" label={formatMessage('plates.open')} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <PlateCalculator
+          initialText={row.weightText}
+          unit={row.unit}
+          onUse={(weightText) => actions.changeRow(row, { weightText })}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface SetButtonsProps {
+  setCount: number;
+  hasOpenSet: boolean;
+  children: ReactNode;
+}
+
+export function SetButtons({ setCount, hasOpenSet, children }: SetButtonsProps): ReactNode {
   const { formatMessage } = useLocale();
   const updateSession = useSessionUpdate();
   return (
@@ -20,6 +47,7 @@ export function SetButtons({ setCount, hasOpenSet }: { setCount: number; hasOpen
           onPress={() => updateSession(addSet)}
         />
       )}
+      {children}
       {setCount > 1 && hasOpenSet && (
         <Button variant="link" label={formatMessage('player.removeSet')} onPress={() => updateSession(removeSet)} />
       )}
@@ -31,9 +59,17 @@ interface ExerciseButtonsProps {
   itemCount: number;
   hasOpenSet: boolean;
   hasLoggedSet: boolean;
+  isLast: boolean;
+  isSupersetWithNext: boolean;
 }
 
-export function ExerciseButtons({ itemCount, hasOpenSet, hasLoggedSet }: ExerciseButtonsProps): ReactNode {
+export function ExerciseButtons({
+  itemCount,
+  hasOpenSet,
+  hasLoggedSet,
+  isLast,
+  isSupersetWithNext,
+}: ExerciseButtonsProps): ReactNode {
   const { formatMessage } = useLocale();
   const updateSession = useSessionUpdate();
   const [pickerPurpose, setPickerPurpose] = useState<'add' | 'swap'>();
@@ -41,15 +77,24 @@ export function ExerciseButtons({ itemCount, hasOpenSet, hasLoggedSet }: Exercis
   const freeItemCount = WORKOUT_LIMITS.items.max - itemCount;
   return (
     <>
+      {!isLast && (
+        <SwitchRow
+          label={formatMessage('superset.withNext')}
+          isOn={isSupersetWithNext}
+          onChange={() => updateSession(toggleSuperset)}
+        />
+      )}
       {hasOpenSet && (
         <Button
           variant="secondary"
+          icon="swap"
           label={formatMessage('player.swapExercise')}
           onPress={() => setPickerPurpose('swap')}
         />
       )}
       <Button
         variant="secondary"
+        icon="add"
         label={formatMessage('editor.addExercises')}
         onPress={() => setPickerPurpose('add')}
       />

@@ -50,6 +50,7 @@ function RunningTimers({ session }: { session: ActiveSession }): null {
     const events = listTimerEvents(session);
     const futureEvents = events.filter((event) => event.at > Date.now());
     void device.alerts?.scheduleAlerts(
+      'timer',
       futureEvents.filter((event) => event.kind !== 'work_start').map((event) => createAlert(event)),
     );
     // The events that end a timer are also handled when overdue, because they change the session.
@@ -58,7 +59,7 @@ function RunningTimers({ session }: { session: ActiveSession }): null {
       .map((event) => setTimeout(() => handleEvent(event), event.at - Date.now()));
     return () => timeouts.forEach((timeout) => clearTimeout(timeout));
   }, [device, session]);
-  useEffect(() => () => void device.alerts?.scheduleAlerts([]), [device]);
+  useEffect(() => () => void device.alerts?.scheduleAlerts('timer', []), [device]);
 
   const exerciseId = session.items[session.currentItemIndex]?.target.exerciseId;
   const announcedExerciseId = useRef(exerciseId);

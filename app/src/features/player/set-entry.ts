@@ -1,9 +1,9 @@
 import type { ActiveItem } from '@workout/core/model/active-session';
 import { createIntegerTextSchema } from '@workout/core/model/fields';
-import { getPrefill } from '@workout/core/model/prefill';
-import { LOG_LIMITS, type LoggedSet, type SetValues } from '@workout/core/model/session';
+import { LOG_LIMITS, type SetValues } from '@workout/core/model/session';
 import { convertWeight, parseWeightValue, type WeightUnit } from '@workout/core/model/weight';
 import * as v from 'valibot';
+import type { SetOptions } from '../sets/set-options';
 
 const COUNT_SCHEMAS = {
   reps: createIntegerTextSchema(LOG_LIMITS.reps),
@@ -11,7 +11,7 @@ const COUNT_SCHEMAS = {
 };
 
 /** The contents of one row of the set table. */
-export interface SetEntry {
+export interface SetEntry extends SetOptions {
   weightText: string;
   unit: WeightUnit;
   countText: string;
@@ -29,12 +29,12 @@ function getCountField(item: ActiveItem): SetEntry['countField'] {
 export function createSetEntry(
   item: ActiveItem,
   setIndex: number,
-  previousSets: readonly LoggedSet[],
+  prefilledValues: SetValues,
   preferredUnit: WeightUnit,
   formatNumber: (value: number) => string,
 ): SetEntry {
   const loggedSet = item.sets[setIndex];
-  const values = loggedSet ?? getPrefill(item, setIndex, previousSets).values;
+  const values = loggedSet ?? prefilledValues;
   const unit = loggedSet?.weight?.unit ?? preferredUnit;
   const countField = getCountField(item);
   return {
@@ -42,19 +42,23 @@ export function createSetEntry(
     unit,
     countText: String(values[countField] ?? ''),
     countField,
+    kind: values.kind ?? 'normal',
+    rpe: values.rpe,
   };
 }
 
 type ParsedSetEntry =
   { values: SetValues; invalidField?: undefined } | { values?: undefined; invalidField: 'weight' | 'count' };
 
-export function parseSetEntry({ weightText, unit, countText, countField }: SetEntry): ParsedSetEntry {
+export function parseSetEntry({ weightText, unit, countText, countField, kind, rpe }: SetEntry): ParsedSetEntry {
   const weightValue = parseWeightValue(weightText);
   if (weightValue === undefined && weightText.trim() !== '') return { invalidField: 'weight' };
   const count = v.safeParse(COUNT_SCHEMAS[countField], countText);
   if (!count.success) return { invalidField: 'count' };
   return {
     values: {
+      kind,
+      rpe,
       [countField]: count.output,
       weight: weightValue === undefined ? undefined : { value: weightValue, unit },
     },

@@ -13,6 +13,7 @@ import { FieldError, Input } from '../../ui/text-field';
 import { createThemedStyles, MIN_TARGET_SIZE, RADIUS } from '../../ui/theme';
 import { useRunWrite } from '../../ui/toast';
 import { Touchable } from '../../ui/touchable';
+import { SetOptionsButton } from '../sets/set-options';
 import { parseSetEntry } from './set-entry';
 import type { SetActions, SetRowData } from './use-set-entries';
 
@@ -78,9 +79,12 @@ const SetRow = memo(function SetRow({
   return (
     <>
       <View style={[styles.row, isLogged && styles.loggedRow]}>
-        <Text variant="strong" style={styles.numberCell}>
-          {number}
-        </Text>
+        <SetOptionsButton
+          number={number}
+          kind={row.kind}
+          rpe={row.rpe}
+          onChange={(options) => actions.changeRow(row, options)}
+        />
         <Text variant="caption" color="mutedText" style={styles.previousCell}>
           {row.previousText ?? '–'}
         </Text>
@@ -165,7 +169,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.control + 2,
   },
   loggedRow: { backgroundColor: colors.successFill },
-  numberCell: { width: 42, textAlign: 'center' },
+  numberCell: { width: MIN_TARGET_SIZE, textAlign: 'center' },
   previousCell: { flex: 1, minWidth: 0, textAlign: 'center' },
   valueCell: { flex: 1, minWidth: 0, maxWidth: 72 },
   centered: { textAlign: 'center' },

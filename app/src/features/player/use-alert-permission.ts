@@ -15,7 +15,7 @@ export function useAlertPermission(): void {
   const requestPermissions = useEffectEvent(async () => {
     const { alerts } = data.device;
     if (!alerts || hasRequested) return;
-    const isGranted = await alerts.requestPermission();
+    const isGranted = await alerts.requestPermission('timer', formatMessage('alerts.channel'));
     await savePreference(data, 'hasRequestedAlerts', true);
     if (!isGranted || !alerts.openExactAlarmSettings) return;
     showDialog({

@@ -1,14 +1,20 @@
-import { countLoggedSets, countRemainingSets, type ActiveSession } from '@workout/core/model/active-session';
-import { createCopyTitle } from '@workout/core/model/workout';
+import {
+  countLoggedSets,
+  countRemainingSets,
+  listTargets,
+  type ActiveSession,
+} from '@workout/core/model/active-session';
 import { endActiveSession } from '../../data/active-session';
 import { saveWorkout, useWorkout, type ListedWorkout } from '../../data/workouts';
 import { showDialog } from '../../ui/dialog';
 import { useLocale } from '../../ui/locale';
 import { goBack } from '../../ui/navigation';
 import { useRunAsMember } from '../sign-in/member-action';
+import { useWorkoutFacts } from '../workouts/workout-facts';
 
 export function useEndSession(session: ActiveSession): { requestFinish: () => void; requestDiscard: () => void } {
   const { formatMessage } = useLocale();
+  const { formatCopyTitle } = useWorkoutFacts();
   const runAsMember = useRunAsMember();
   const finishSession = (): void => runAsMember((account) => endActiveSession(account, session.id, 'finished'));
   const discardSession = (): void => runAsMember((account) => endActiveSession(account, session.id, 'discarded'));
@@ -18,8 +24,8 @@ export function useEndSession(session: ActiveSession): { requestFinish: () => vo
   const needsCopy = workout?.readyMade !== undefined || workout?.updatedAt !== session.workoutUpdatedAt;
 
   function finishAndKeepChanges({ id, title }: ListedWorkout): void {
-    const items = session.items.map((item) => item.target);
-    const copyTitle = createCopyTitle(title, (text) => formatMessage('workout.copyTitle', { title: text }));
+    const items = listTargets(session);
+    const copyTitle = formatCopyTitle(title);
     runAsMember(async (account) => {
       await (needsCopy
         ? saveWorkout(account, { title: copyTitle, items })

@@ -7,6 +7,8 @@ import {
   type SetPosition,
 } from '@workout/core/model/active-session';
 import { listRecentAttempts } from '@workout/core/model/exercise-history';
+import { getPrefill } from '@workout/core/model/prefill';
+import type { LoggedSet } from '@workout/core/model/session';
 import { startTimedSet } from '@workout/core/model/session-timer';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -14,8 +16,8 @@ import { useDevice } from '../../data/app-data';
 import { useCompletedSessions } from '../../data/sessions';
 import { useWeightUnit } from '../../data/settings';
 import { useLocale } from '../../ui/locale';
-import { createSetEntry, parseSetEntry, type SetDraft, type SetEntry } from './set-entry';
 import { formatSet } from '../../ui/set-format';
+import { createSetEntry, parseSetEntry, type SetDraft, type SetEntry } from './set-entry';
 import { useSessionUpdate } from './use-session-update';
 
 /** Has only primitive fields, so that a row renders again only when it has changed. */
@@ -66,15 +68,16 @@ export function useSetActions(): [SetActions, SetDrafts] {
       Keyboard.dismiss();
     },
     undoRow(row) {
-      saveDraft(getDraftKey(row, undefined), { weightText: row.weightText, countText: row.countText });
+      const { weightText, unit, countText, kind, rpe } = row;
+      saveDraft(getDraftKey(row, undefined), { weightText, unit, countText, kind, rpe });
       updateSession((session) => undoSet(session, row));
     },
     startCountdown(row, sideCount) {
-      const { durationSec, weight } = parseSetEntry(row).values ?? {};
+      const { durationSec, ...values } = parseSetEntry(row).values ?? {};
       if (!durationSec) return;
       const position = { itemIndex: row.itemIndex, setIndex: row.setIndex };
       updateSession((session, now) =>
-        startTimedSet(session, { position, values: { durationSec, weight }, sideCount, startedAt: now }),
+        startTimedSet(session, { position, values: { ...values, durationSec }, sideCount, startedAt: now }),
       );
       Keyboard.dismiss();
     },
@@ -82,29 +85,35 @@ export function useSetActions(): [SetActions, SetDrafts] {
   return [actions, drafts];
 }
 
-export function useSetRows(session: ActiveSession, item: ActiveItem, drafts: SetDrafts): SetRowData[] {
-  const locale = useLocale();
-  const unit = useWeightUnit();
-  const itemIndex = session.currentItemIndex;
+/** Returns the sets of the last two times that the member did the exercise of `item`, the current one. */
+export function useRecentAttempts(session: ActiveSession, item: ActiveItem): LoggedSet[][] {
   const { exerciseId } = item.target;
   const occurrenceIndex = session.items
-    .slice(0, itemIndex)
+    .slice(0, session.currentItemIndex)
     .filter((other) => other.target.exerciseId === exerciseId).length;
-  const [previousSets = []] = listRecentAttempts(
-    useCompletedSessions(),
-    session.workoutId,
-    exerciseId,
-    occurrenceIndex,
-  );
+  return listRecentAttempts(useCompletedSessions(), session.workoutId, exerciseId, occurrenceIndex);
+}
 
-  return item.sets.map((set, setIndex) => ({
-    itemIndex,
-    setIndex,
-    exerciseId,
-    loggedAt: set?.loggedAt,
-    isCurrent: item.sets.indexOf(null) === setIndex,
-    previousText: previousSets[setIndex] && formatSet(previousSets[setIndex], locale),
-    ...createSetEntry(item, setIndex, previousSets, unit, locale.formatNumber),
-    ...drafts[getDraftKey({ itemIndex, setIndex, exerciseId }, set?.loggedAt)],
-  }));
+export function useSetRows(
+  item: ActiveItem,
+  itemIndex: number,
+  previousSets: readonly LoggedSet[],
+  drafts: SetDrafts,
+): SetRowData[] {
+  const locale = useLocale();
+  const unit = useWeightUnit();
+  const { exerciseId } = item.target;
+  return item.sets.map((set, setIndex) => {
+    const { values, previousSet } = getPrefill(item, setIndex, previousSets);
+    return {
+      itemIndex,
+      setIndex,
+      exerciseId,
+      loggedAt: set?.loggedAt,
+      isCurrent: item.sets.indexOf(null) === setIndex,
+      previousText: previousSet && formatSet(previousSet, locale),
+      ...createSetEntry(item, setIndex, values, unit, locale.formatNumber),
+      ...drafts[getDraftKey({ itemIndex, setIndex, exerciseId }, set?.loggedAt)],
+    };
+  });
 }

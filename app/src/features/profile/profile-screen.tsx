@@ -20,6 +20,7 @@ import { AccountSection } from './account-section';
 import { LibraryDownload } from './library-download';
 import { SettingsSection } from './settings-section';
 import { SyncStatus } from './sync-status';
+import { TrainingSection } from './training-section';
 
 function GuestCard(): ReactNode {
   const { formatMessage } = useLocale();
@@ -106,16 +107,12 @@ export function ProfileScreen(): ReactNode {
             />
           )}
           <ListRow
-            title={formatMessage('import.title')}
-            subtitle="Strong · Hevy · FitNotes"
-            onPress={() => runAsMember(() => router.navigate('/import'))}
-          />
-          <ListRow
             title={formatMessage('support.title')}
             trailing={hasSupportReply && <Tag isAccented label={formatMessage('support.newReply')} />}
             onPress={() => runAsMember(() => router.navigate('/support'))}
           />
         </ListCard>
+        <TrainingSection />
         <SettingsSection />
         {device.fileCache && <LibraryDownload />}
         {account && user && <AccountSection account={account} user={user} />}

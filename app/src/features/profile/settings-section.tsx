@@ -1,10 +1,8 @@
-import { mergeSettings } from '@workout/core/model/settings';
 import { WEIGHT_UNITS } from '@workout/core/model/weight';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAccount, useAccountRecords, useAppData } from '../../data/app-data';
-import { saveDocument } from '../../data/documents';
-import { saveSetting, useWeightUnit } from '../../data/settings';
+import { useAccount, useAppData } from '../../data/app-data';
+import { saveAccountSetting, saveSetting, useAccountSetting, useWeightUnit } from '../../data/settings';
 import { ListCard } from '../../ui/card';
 import { useLocale } from '../../ui/locale';
 import { SectionHeader } from '../../ui/screen';
@@ -13,6 +11,7 @@ import { SwitchRow } from '../../ui/switch-row';
 import { Text } from '../../ui/text';
 import { GUTTER, layout } from '../../ui/theme';
 import { useRunWrite } from '../../ui/toast';
+import { RemindersSwitch } from '../calendar/reminders';
 import { LocationSharingSwitch } from '../community/location-sharing';
 import { LanguageSetting } from './language-setting';
 
@@ -21,7 +20,7 @@ export function SettingsSection(): ReactNode {
   const account = useAccount();
   const runWrite = useRunWrite();
   const unit = useWeightUnit();
-  const isAutoShareOn = useAccountRecords((records) => mergeSettings(records.setting).autoShareFacebook ?? false);
+  const isAutoShareOn = useAccountSetting('autoShareFacebook') ?? false;
   const { formatMessage } = useLocale();
   return (
     <>
@@ -40,21 +39,18 @@ export function SettingsSection(): ReactNode {
             onChange={(value) => runWrite(() => saveSetting(data, 'units', value))}
           />
         </View>
+        {account && data.device.alerts && (
+          <View style={styles.row}>
+            <RemindersSwitch />
+          </View>
+        )}
         {account && (
           <View style={styles.row}>
             <SwitchRow
               label={formatMessage('settings.autoShare')}
               hint={formatMessage('settings.autoShareHint')}
               isOn={isAutoShareOn}
-              onChange={(isOn) =>
-                runWrite(() =>
-                  saveDocument(account, {
-                    kind: 'setting',
-                    id: 'autoShareFacebook',
-                    body: { autoShareFacebook: isOn },
-                  }),
-                )
-              }
+              onChange={(isOn) => runWrite(() => saveAccountSetting(account, 'autoShareFacebook', isOn))}
             />
           </View>
         )}

@@ -1,51 +1,54 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
-import { createThemedStyles, layout } from '../../ui/theme';
+import { createThemedStyles } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
 
-const MAX_BAR_HEIGHT = 110;
+const BAR_HEIGHT = { min: 3, max: 96 };
 
-interface Bar {
+interface BarChartProps {
   label: string;
-  value: number;
-  valueText: string;
+  bars: readonly { label: string; value: number; valueText: string }[];
+  selectedIndex: number;
+  onSelect: (index: number) => void;
 }
 
-export function BarChart({ title, bars }: { title: string; bars: readonly Bar[] }): ReactNode {
+export function BarChart({ label, bars, selectedIndex, onSelect }: BarChartProps): ReactNode {
   const styles = useStyles();
   const maxValue = Math.max(1, ...bars.map(({ value }) => value));
   return (
-    <Card>
-      <Text role="heading" variant="strong">
-        {title}
-      </Text>
-      <View style={styles.bars}>
-        {bars.map(({ label, value, valueText }, index) => (
-          <View key={index} accessible role="img" aria-label={`${label}: ${valueText}`} style={layout.fill}>
-            <Text variant="tag" maxFontSizeMultiplier={1.2} style={styles.text}>
-              {valueText}
-            </Text>
+    <View role="radiogroup" aria-label={label} style={styles.bars}>
+      {bars.map((bar, index) => (
+        <Touchable
+          key={index}
+          role="radio"
+          aria-checked={index === selectedIndex}
+          aria-label={`${bar.label}: ${bar.valueText}`}
+          onPress={() => onSelect(index)}
+          style={styles.column}
+        >
+          <View style={styles.track}>
             <View
               style={[
                 styles.bar,
-                value === maxValue && styles.highestBar,
-                { height: (value / maxValue) * MAX_BAR_HEIGHT },
+                index === selectedIndex && styles.selectedBar,
+                { height: (bar.value / maxValue) * BAR_HEIGHT.max },
               ]}
             />
-            <Text variant="tag" color="mutedText" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.text}>
-              {label}
-            </Text>
           </View>
-        ))}
-      </View>
-    </Card>
+          <Text variant="tag" color={index === selectedIndex ? 'text' : 'mutedText'} maxFontSizeMultiplier={1}>
+            {bar.label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  bars: { flexDirection: 'row', alignItems: 'flex-end' },
-  bar: { width: 26, alignSelf: 'center', marginVertical: 4, borderRadius: 6, backgroundColor: colors.mutedText },
-  highestBar: { backgroundColor: colors.accent },
-  text: { textAlign: 'center' },
+  bars: { flexDirection: 'row', marginHorizontal: -6 },
+  column: { flex: 1, alignItems: 'center', gap: 4 },
+  track: { height: BAR_HEIGHT.max, justifyContent: 'flex-end' },
+  bar: { width: 30, minHeight: BAR_HEIGHT.min, borderRadius: 6, backgroundColor: colors.mutedText },
+  selectedBar: { backgroundColor: colors.accent },
 }));

@@ -1,57 +1,62 @@
 import type { WeightMode } from '@workout/core/model/exercise';
-import { listExerciseSets } from '@workout/core/model/exercise-history';
-import { findBestValue, listRecords } from '@workout/core/model/personal-records';
-import type { LoggedSet, Session } from '@workout/core/model/session';
+import { listExerciseEntries, type ExerciseEntry } from '@workout/core/model/exercise-history';
+import { findBestValue, listRecords, type RecordKind } from '@workout/core/model/personal-records';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useExercise } from '../../data/catalog';
 import { useCompletedSessions } from '../../data/sessions';
 import { useWeightUnit } from '../../data/settings';
+import { IconButton } from '../../ui/button';
+import { ChipGroup } from '../../ui/chip-row';
 import { ListRow } from '../../ui/list-row';
 import { useLocale } from '../../ui/locale';
 import { StackScreen } from '../../ui/screen';
+import { describeSets } from '../../ui/set-format';
 import { StatCards } from '../../ui/stat-cards';
 import { EmptyState, NotFoundScreen } from '../../ui/states';
 import { layout } from '../../ui/theme';
 import { VirtualList } from '../../ui/virtual-list';
-import { formatClock, formatSet } from '../../ui/set-format';
-import { BarChart } from './bar-chart';
+import { LineChart } from './line-chart';
 import { describeRecord } from './record-format';
 
-const BAR_COUNT = 6;
-
-interface HistoryEntry {
-  session: Session;
-  sets: LoggedSet[];
-}
-
-function Progress({ entries, weightMode }: { entries: HistoryEntry[]; weightMode: WeightMode }): ReactNode {
+function RecordsAndChart({ entries, weightMode }: { entries: ExerciseEntry[]; weightMode: WeightMode }): ReactNode {
   const locale = useLocale();
+  const { formatMessage } = locale;
   const unit = useWeightUnit();
   const records = listRecords(
     entries.flatMap(({ sets }) => sets),
     weightMode,
     unit,
   );
-  const chartKind = records[0]?.kind;
-  if (!chartKind) return null;
+  const kinds = records.map(({ kind }) => kind);
+  const [selectedKind, setSelectedKind] = useState<RecordKind>();
+  const kind = kinds.find((candidate) => candidate === selectedKind) ?? kinds[0];
+  if (!kind) return <EmptyState icon="exercises" title={formatMessage('record.empty')} />;
 
-  const bars = entries
-    .slice(0, BAR_COUNT)
-    .reverse()
-    .map(({ session, sets }) => {
-      const value = findBestValue(sets, chartKind, unit);
-      return {
-        label: locale.formatDate(session.localDate, { day: 'numeric', month: 'numeric' }),
-        value,
-        valueText: chartKind === 'durationSec' ? formatClock(value) : locale.formatNumber(value),
-      };
-    });
+  const points = entries
+    .map(({ session, sets }) => ({ date: session.localDate, value: findBestValue(sets, kind, unit) }))
+    .filter(({ value }) => value > 0)
+    .reverse();
   return (
-    <View style={styles.progress}>
+    <View style={layout.listHeader}>
       <StatCards stats={records.map((record) => describeRecord(record, unit, locale))} />
-      {bars.length > 1 && <BarChart title={locale.formatMessage(`record.${chartKind}`)} bars={bars} />}
+      {entries.length > 1 && (
+        <LineChart
+          title={formatMessage(`record.${kind}`)}
+          points={points}
+          formatValue={(value) => describeRecord({ kind, value }, unit, locale).value}
+          header={
+            <ChipGroup
+              label={formatMessage('chart.bestPerSession')}
+              values={kinds}
+              getLabel={(value) => formatMessage(`chart.kind.${value}`)}
+              selection={[kind]}
+              onPress={setSelectedKind}
+            />
+          }
+        />
+      )}
     </View>
   );
 }
@@ -60,24 +65,32 @@ export function ExerciseHistoryScreen(): ReactNode {
   const locale = useLocale();
   const { id } = useLocalSearchParams<{ id: string }>();
   const exercise = useExercise(id);
-  const entries = useCompletedSessions()
-    .map((session) => ({ session, sets: listExerciseSets(session, id) }))
-    .filter(({ sets }) => sets.length > 0);
+  const entries = listExerciseEntries(useCompletedSessions(), id);
+  // Deferred, so that the records and the chart paint first.
+  const rows = useDeferredValue(entries, []);
   if (!exercise) return <NotFoundScreen />;
 
   return (
-    <StackScreen title={exercise.names[locale.language]}>
+    <StackScreen
+      title={exercise.names[locale.language]}
+      headerAction={
+        <IconButton
+          icon="warning"
+          label={locale.formatMessage('record.aboutExercise')}
+          onPress={() => router.navigate(`/exercise/${id}`)}
+        />
+      }
+    >
       <VirtualList
-        data={entries}
+        data={rows}
         keyExtractor={({ session }) => session.id}
         contentContainerStyle={layout.list}
-        ListHeaderComponent={<Progress entries={entries} weightMode={exercise.weightMode} />}
-        ListEmptyComponent={<EmptyState icon="exercises" title={locale.formatMessage('record.empty')} />}
+        ListHeaderComponent={<RecordsAndChart entries={entries} weightMode={exercise.weightMode} />}
         renderItem={({ item: { session, sets }, index }) => (
           <ListRow
-            position={{ isFirst: index === 0, isLast: index === entries.length - 1 }}
+            position={{ isFirst: index === 0, isLast: index === rows.length - 1 }}
             title={locale.formatDate(session.localDate, { dateStyle: 'long' })}
-            subtitle={sets.map((set) => formatSet(set, locale)).join('\n')}
+            subtitle={describeSets(sets, locale)}
             onPress={() => router.push(`/session/${session.id}`)}
           />
         )}
@@ -85,7 +98,3 @@ export function ExerciseHistoryScreen(): ReactNode {
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  progress: { gap: 12, marginBottom: 12 },
-});

@@ -1,10 +1,10 @@
 import { buildPath } from '@workout/core/api/client';
 import { getDurationMinutes, type Session } from '@workout/core/model/session';
-import { mergeSettings } from '@workout/core/model/settings';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useAccountRecords, useDevice } from '../../data/app-data';
 import { saveDocument } from '../../data/documents';
 import type { WithId } from '../../data/records';
+import { useAccountSetting } from '../../data/settings';
 import { Button } from '../../ui/button';
 import { useLocale } from '../../ui/locale';
 import { showToast } from '../../ui/toast';
@@ -25,7 +25,7 @@ export function SessionSharing({ session, streakDays, isNew }: SessionSharingPro
   const { language, formatMessage } = useLocale();
   const runAsMember = useRunAsMember();
   const shareLink = useShareLink();
-  const isAutoShareOn = useAccountRecords((records) => mergeSettings(records.setting).autoShareFacebook);
+  const isAutoShareOn = useAccountSetting('autoShareFacebook');
   const shares = useAccountRecords((records) => records.share);
   // Two offline devices can each have made a link.
   const shareIds = Object.keys(shares).filter((id) => shares[id]?.sessionId === session.id);

@@ -7,6 +7,7 @@ import { useSelectedLanguage } from '../../data/settings';
 import { DialogHost } from '../../ui/dialog';
 import { createLocale, LocaleContext } from '../../ui/locale';
 import { ToastHost } from '../../ui/toast';
+import { Reminders } from '../calendar/reminders';
 import { SessionTimers } from '../player/session-timers';
 import { StackNavigator } from './navigators';
 
@@ -25,6 +26,7 @@ export function RootLayout(): ReactNode {
         <StatusBar style="auto" />
         <StackNavigator />
         <SessionTimers />
+        <Reminders />
         <DialogHost />
         <ToastHost />
       </QueryClientProvider>

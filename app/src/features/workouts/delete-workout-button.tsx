@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { deleteWorkout, findFuturePlanIds, type ListedWorkout } from '../../data/workouts';
+import { deleteWorkout, truncateFuturePlans, type ListedWorkout } from '../../data/workouts';
 import { IconButton } from '../../ui/button';
 import { showDialog } from '../../ui/dialog';
 import { useLocale } from '../../ui/locale';
@@ -34,7 +34,9 @@ export function DeleteWorkoutButton({
       icon="delete"
       label={formatMessage('workout.delete')}
       onPress={() =>
-        runAsMember((account) => confirmDeletion(findFuturePlanIds(account.store.state.getState(), workout.id).length))
+        runAsMember((account) =>
+          confirmDeletion(truncateFuturePlans(account.store.state.getState(), workout.id).length),
+        )
       }
     />
   );

@@ -1,4 +1,3 @@
-import { createCopyTitle } from '@workout/core/model/workout';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -15,6 +14,7 @@ import { showToast } from '../../ui/toast';
 import { ExerciseRow } from '../exercises/exercise-row';
 import { useRunAsMember } from '../sign-in/member-action';
 import { DeleteWorkoutButton } from './delete-workout-button';
+import { GearSummary } from './gear-summary';
 import { StartButton } from './start-button';
 import { useWorkoutFacts } from './workout-facts';
 
@@ -24,15 +24,14 @@ function openEditor(id: string): void {
 
 export function WorkoutScreen(): ReactNode {
   const { formatMessage } = useLocale();
-  const { describeWorkout, describeItem } = useWorkoutFacts();
+  const { describeWorkout, describeItem, formatCopyTitle } = useWorkoutFacts();
   const runAsMember = useRunAsMember();
   const workout = useWorkout(useLocalSearchParams<{ id: string }>().id);
   if (!workout) return <NotFoundScreen />;
 
   function copyWorkout({ title, items }: ListedWorkout): void {
-    const copyTitle = createCopyTitle(title, (text) => formatMessage('workout.copyTitle', { title: text }));
     runAsMember(async (account) => {
-      openEditor(await saveWorkout(account, { title: copyTitle, items }));
+      openEditor(await saveWorkout(account, { title: formatCopyTitle(title), items }));
       showToast(formatMessage('workout.copied'));
     });
   }
@@ -86,9 +85,10 @@ export function WorkoutScreen(): ReactNode {
             />
           )}
         </View>
+        <GearSummary workout={workout} />
         <ListCard>
           {workout.items.map((item, index) => (
-            <ExerciseRow key={index} exerciseId={item.exerciseId} subtitle={describeItem(item)} />
+            <ExerciseRow key={index} exerciseId={item.exerciseId} subtitle={describeItem(item, workout.items)} />
           ))}
         </ListCard>
       </ScrollPage>

@@ -1,1 +1,1 @@
-export { SummaryScreen as default } from '../../features/player/summary-screen';
+export { SummaryScreen as default } from '../../features/history/summary-screen';

@@ -1,4 +1,5 @@
 import { createArraySchema, createIntegerTextSchema } from '@workout/core/model/fields';
+import { filterLinkedItems } from '@workout/core/model/superset';
 import { WORKOUT_LIMITS, WorkoutTitleSchema, type WorkoutItem } from '@workout/core/model/workout';
 import type { Control } from 'react-hook-form';
 import * as v from 'valibot';
@@ -7,6 +8,7 @@ const commonItemFields = {
   exerciseId: v.string(),
   sets: createIntegerTextSchema(WORKOUT_LIMITS.sets),
   restSec: createIntegerTextSchema(WORKOUT_LIMITS.restSec),
+  isSupersetWithNext: v.boolean(),
 };
 
 /** The form keeps the text of both measures, and validates only the selected one. */
@@ -32,7 +34,10 @@ const ItemFormSchema = v.pipe(
 
 export const EditorFormSchema = v.object({
   title: WorkoutTitleSchema,
-  items: createArraySchema(ItemFormSchema, WORKOUT_LIMITS.items),
+  items: v.pipe(
+    createArraySchema(ItemFormSchema, WORKOUT_LIMITS.items),
+    v.transform((items) => filterLinkedItems(items, () => true)),
+  ),
 });
 export type EditorControl = Control<
   v.InferInput<typeof EditorFormSchema>,
@@ -48,5 +53,6 @@ export function toItemFormValues(item: WorkoutItem): v.InferInput<typeof ItemFor
     reps: String(item.reps ?? 10),
     durationSec: String(item.durationSec ?? 30),
     restSec: String(item.restSec),
+    isSupersetWithNext: item.isSupersetWithNext ?? false,
   };
 }

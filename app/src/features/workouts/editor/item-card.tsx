@@ -6,11 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { FormField } from '../../../ui/form-field';
+import { Icon } from '../../../ui/icon';
 import { useLocale } from '../../../ui/locale';
 import { DragHandle } from '../../../ui/reorderable-list';
 import { SegmentedControl } from '../../../ui/segmented-control';
 import { Text } from '../../../ui/text';
-import { layout } from '../../../ui/theme';
+import { layout, MIN_TARGET_SIZE } from '../../../ui/theme';
+import { Touchable } from '../../../ui/touchable';
 import { useExerciseNames } from '../../exercises/exercise-row';
 import { Thumbnail } from '../../exercises/thumbnail';
 import type { EditorControl } from './editor-form';
@@ -39,10 +41,12 @@ export function ItemCard({
   const { formatMessage } = useLocale();
   const name = useExerciseNames()(exerciseId);
   const { field: measure } = useController({ control, name: `items.${index}.measure` });
+  const { field: link } = useController({ control, name: `items.${index}.isSupersetWithNext` });
+  const linkColor = link.value ? 'accentText' : 'mutedText';
 
   return (
     <View role="group" aria-label={name}>
-      <Card style={styles.card}>
+      <Card style={[styles.card, isLast && styles.lastCard]}>
         <View style={layout.row}>
           <Thumbnail exerciseId={exerciseId} size={48} />
           <Text variant="strong" style={layout.fill}>
@@ -95,12 +99,27 @@ export function ItemCard({
           />
         </View>
       </Card>
+      {!isLast && (
+        <Touchable
+          role="checkbox"
+          aria-checked={link.value}
+          onPress={() => link.onChange(!link.value)}
+          style={styles.link}
+        >
+          <Icon name={link.value ? 'check' : 'superset'} color={linkColor} size={18} />
+          <Text variant="label" color={linkColor} style={layout.shrink}>
+            {formatMessage('superset.withNext')}
+          </Text>
+        </Touchable>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 12, paddingTop: 8, gap: 6, marginBottom: 12 },
+  card: { padding: 12, paddingTop: 8, gap: 6 },
+  lastCard: { marginBottom: 12 },
+  link: { flexDirection: 'row', alignItems: 'center', alignSelf: 'center', gap: 6, minHeight: MIN_TARGET_SIZE },
   fields: { flexDirection: 'row', gap: 8 },
   input: { textAlign: 'center', fontWeight: '600' },
   actions: { flexDirection: 'row', marginTop: 2 },

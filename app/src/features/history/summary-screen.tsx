@@ -1,34 +1,45 @@
-import { countCompletedItems, countSets, getDurationMinutes, hasDuration } from '@workout/core/model/session';
+import {
+  countCompletedItems,
+  countSets,
+  getDurationMinutes,
+  hasDuration,
+  type Session,
+} from '@workout/core/model/session';
+import { toWorkoutItems } from '@workout/core/model/session-to-workout';
 import { countStreakDays } from '@workout/core/model/streak';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { deleteSessions, useCompletedSessions } from '../../data/sessions';
+import { saveWorkout, useWorkout } from '../../data/workouts';
 import { Button, IconButton } from '../../ui/button';
 import { ListCard } from '../../ui/card';
 import { showDialog } from '../../ui/dialog';
 import { useLocale } from '../../ui/locale';
+import { goBack } from '../../ui/navigation';
 import { ScrollPage, StackScreen } from '../../ui/screen';
+import { describeSets } from '../../ui/set-format';
 import { StatCards } from '../../ui/stat-cards';
 import { NotFoundScreen } from '../../ui/states';
 import { Text } from '../../ui/text';
+import { showToast } from '../../ui/toast';
 import { ExerciseRow } from '../exercises/exercise-row';
 import { NewRecords } from '../progress/new-records';
 import { SessionSharing } from '../sharing/session-sharing';
 import { useRunAsMember } from '../sign-in/member-action';
-import { formatSet } from '../../ui/set-format';
+import { describeSuperset } from '../workouts/workout-facts';
 
 function openCalendar(): void {
   router.dismissTo('/calendar');
 }
 
-function DeleteSessionButton({ sessionId }: { sessionId: string }): ReactNode {
+function DeleteSessionButton({ sessionId, onDeleted }: { sessionId: string; onDeleted: () => void }): ReactNode {
   const { formatMessage } = useLocale();
   const runAsMember = useRunAsMember();
   const actions = [
     {
       label: formatMessage('common.delete'),
-      onPress: () => runAsMember((account) => deleteSessions(account, [sessionId]).then(openCalendar)),
+      onPress: () => runAsMember((account) => deleteSessions(account, [sessionId]).then(onDeleted)),
     },
     { label: formatMessage('common.cancel') },
   ];
@@ -38,6 +49,24 @@ function DeleteSessionButton({ sessionId }: { sessionId: string }): ReactNode {
       label={formatMessage('common.delete')}
       onPress={() => showDialog({ title: formatMessage('summary.confirmDelete'), actions })}
     />
+  );
+}
+
+/** Lets a free or imported session be repeated. */
+function SaveAsWorkoutButton({ session }: { session: Session }): ReactNode {
+  const { formatMessage } = useLocale();
+  const runAsMember = useRunAsMember();
+  const items = toWorkoutItems(session);
+  if (useWorkout(session.workoutId) || items.length === 0) return null;
+
+  function saveAsWorkout(): void {
+    runAsMember(async (account) => {
+      router.push(`/workout/${await saveWorkout(account, { title: session.workoutTitle, items })}`);
+      showToast(formatMessage('workout.copied'));
+    });
+  }
+  return (
+    <Button variant="secondary" icon="copy" label={formatMessage('summary.saveAsWorkout')} onPress={saveAsWorkout} />
   );
 }
 
@@ -53,7 +82,16 @@ export function SummaryScreen(): ReactNode {
   return (
     <StackScreen
       title={formatMessage('summary.title')}
-      headerAction={<DeleteSessionButton sessionId={session.id} />}
+      headerAction={
+        <>
+          <IconButton
+            icon="edit"
+            label={formatMessage('common.edit')}
+            onPress={() => router.navigate({ pathname: '/session-editor', params: { id: session.id } })}
+          />
+          <DeleteSessionButton sessionId={session.id} onDeleted={params.isNew ? openCalendar : goBack} />
+        </>
+      }
       onClose={params.isNew && openCalendar}
       footer={params.isNew && <Button label={formatMessage('common.done')} onPress={openCalendar} />}
     >
@@ -71,6 +109,7 @@ export function SummaryScreen(): ReactNode {
             {formatDate(session.localDate, { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' })}
           </Text>
         </View>
+        {Boolean(session.notes) && <Text>{session.notes}</Text>}
         <StatCards
           stats={[
             {
@@ -103,14 +142,22 @@ export function SummaryScreen(): ReactNode {
             <ExerciseRow
               key={index}
               exerciseId={item.exerciseId}
-              subtitle={
-                item.sets.length === 0
-                  ? formatMessage('summary.skipped')
-                  : item.sets.map((set) => formatSet(set, locale)).join('\n')
+              subtitle={[
+                describeSuperset(item, session.items, locale),
+                describeSets(item.sets, locale) || formatMessage('summary.skipped'),
+                item.notes,
+              ]
+                .filter(Boolean)
+                .join('\n')}
+              onPress={() =>
+                router.push(
+                  item.sets.length > 0 ? `/exercise-history/${item.exerciseId}` : `/exercise/${item.exerciseId}`,
+                )
               }
             />
           ))}
         </ListCard>
+        <SaveAsWorkoutButton session={session} />
       </ScrollPage>
     </StackScreen>
   );

@@ -1,0 +1,50 @@
+import { getWeek } from '@workout/core/model/local-date';
+import { countStreakDays } from '@workout/core/model/streak';
+import { useState, type ReactNode } from 'react';
+import { useDevice } from '../../data/app-data';
+import { useToday } from '../../data/clock';
+import { useCompletedSessions } from '../../data/sessions';
+import { useAccountSetting } from '../../data/settings';
+import { useLocale } from '../../ui/locale';
+import { StatCards } from '../../ui/stat-cards';
+import { useRunAsMember } from '../sign-in/member-action';
+import { useCalendarDays } from './calendar-days';
+import { WeeklyGoalSheet } from './weekly-goal';
+
+export function CalendarStats(): ReactNode {
+  const { formatMessage } = useLocale();
+  const runAsMember = useRunAsMember();
+  const today = useToday();
+  const streakDays = countStreakDays(useCompletedSessions(), today);
+  const weekDays = Object.values(useCalendarDays(getWeek(today, useDevice().locale.firstWeekday)));
+  const doneCount = weekDays.flatMap((day) => day.sessions).length;
+  const openCount = weekDays.flatMap((day) => day.openPlans).length;
+  const goal = useAccountSetting('weeklyGoal');
+  const targetCount = goal ?? (openCount > 0 ? doneCount + openCount : undefined);
+  const [isEditingGoal, setIsEditingGoal] = useState(false);
+  return (
+    <>
+      <StatCards
+        stats={[
+          {
+            label: formatMessage('calendar.streak'),
+            icon: 'streak',
+            value: formatMessage('unit.days', { count: streakDays }),
+          },
+          {
+            label: formatMessage(goal ? 'weeklyGoal.title' : 'calendar.thisWeek'),
+            icon: goal && doneCount >= goal ? 'cheer' : undefined,
+            value: targetCount
+              ? formatMessage('common.fraction', { number: doneCount, count: targetCount })
+              : String(doneCount),
+            editAction: {
+              label: formatMessage('weeklyGoal.edit'),
+              onPress: () => runAsMember(() => setIsEditingGoal(true)),
+            },
+          },
+        ]}
+      />
+      {isEditingGoal && <WeeklyGoalSheet onClose={() => setIsEditingGoal(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,116 @@
+import type { ActiveItem, ActiveSession } from '@workout/core/model/active-session';
+import { isCustomExercise } from '@workout/core/model/custom-exercise';
+import { findExerciseNotes } from '@workout/core/model/exercise-history';
+import { suggestNextStep } from '@workout/core/model/progression';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAppData } from '../../data/app-data';
+import { useExercise } from '../../data/catalog';
+import { useCompletedSessions } from '../../data/sessions';
+import { savePreference, usePreference, useWeightUnit } from '../../data/settings';
+import { Button } from '../../ui/button';
+import { useLocale } from '../../ui/locale';
+import { ScrollPage, StackScreen } from '../../ui/screen';
+import { useRunWrite } from '../../ui/toast';
+import { ExerciseVideo } from '../exercises/exercise-video';
+import { ExerciseButtons, PlatesButton, SetButtons } from './change-buttons';
+import { ExerciseHeading } from './exercise-heading';
+import { ExerciseNotes } from './exercise-notes';
+import { MainButton } from './main-button';
+import { ProgressSegments, SessionTitle } from './session-progress';
+import { SetTable } from './set-table';
+import { SuggestionRow } from './suggestion-row';
+import { TimerPanel } from './timer-panel';
+import { useEndSession } from './use-end-session';
+import { useRecentAttempts, useSetActions, useSetRows } from './use-set-entries';
+import { VoiceToggle } from './voice-toggle';
+
+export function Player({ session, item }: { session: ActiveSession; item: ActiveItem }): ReactNode {
+  const data = useAppData();
+  const runWrite = useRunWrite();
+  const { formatMessage } = useLocale();
+  const exercise = useExercise(item.target.exerciseId);
+  const isSoundOn = usePreference('isPlayerSoundOn') ?? false;
+  const [actions, drafts] = useSetActions();
+  const unit = useWeightUnit();
+  const itemIndex = session.currentItemIndex;
+  const recentAttempts = useRecentAttempts(session, item);
+  const rows = useSetRows(item, itemIndex, recentAttempts[0] ?? [], drafts);
+  const currentRow = rows.find((row) => row.isCurrent);
+  const suggestion = exercise && suggestNextStep(item.target, exercise, recentAttempts, unit);
+  const earlierNotes = findExerciseNotes(useCompletedSessions(), item.target.exerciseId);
+  const notes = (
+    <ExerciseNotes
+      key={`${itemIndex}/${item.target.exerciseId}`}
+      itemIndex={itemIndex}
+      storedText={item.notes ?? earlierNotes}
+    />
+  );
+  const { requestFinish, requestDiscard } = useEndSession(session);
+  const canChange = session.timer?.kind !== 'set';
+  const hasOpenSet = item.sets.includes(null);
+  const hasLoggedSet = item.sets.some((set) => set !== null);
+
+  return (
+    <StackScreen
+      surface="card"
+      title={<SessionTitle session={session} />}
+      onClose={requestDiscard}
+      headerAction={
+        <Button
+          variant="link"
+          label={formatMessage('player.finish')}
+          onPress={requestFinish}
+          style={styles.finishButton}
+        />
+      }
+      footer={
+        <>
+          {session.timer && <TimerPanel session={session} />}
+          <MainButton
+            session={session}
+            rows={rows}
+            actions={actions}
+            isPerSide={exercise?.isPerSide ?? false}
+            onFinish={requestFinish}
+          />
+        </>
+      }
+    >
+      <ProgressSegments items={session.items} />
+      <ScrollPage>
+        {exercise && !isCustomExercise(exercise) && (
+          <ExerciseVideo
+            exercise={exercise}
+            isMuted={!isSoundOn}
+            onMutedChange={(isMuted) => runWrite(() => savePreference(data, 'isPlayerSoundOn', !isMuted))}
+          />
+        )}
+        <ExerciseHeading session={session} item={item} />
+        {earlierNotes !== '' && notes}
+        {suggestion && <SuggestionRow suggestion={suggestion} rows={rows} actions={actions} />}
+        <SetTable rows={rows} weightMode={exercise?.weightMode ?? 'total'} actions={actions} />
+        {canChange && (
+          <SetButtons setCount={item.sets.length} hasOpenSet={hasOpenSet}>
+            {currentRow && exercise?.equipment === 'barbell' && exercise.weightMode === 'total' && (
+              <PlatesButton row={currentRow} actions={actions} />
+            )}
+          </SetButtons>
+        )}
+        {earlierNotes === '' && notes}
+        <VoiceToggle />
+        {canChange && (
+          <ExerciseButtons
+            itemCount={session.items.length}
+            hasOpenSet={hasOpenSet}
+            hasLoggedSet={hasLoggedSet}
+            isLast={itemIndex === session.items.length - 1}
+            isSupersetWithNext={item.target.isSupersetWithNext ?? false}
+          />
+        )}
+      </ScrollPage>
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({ finishButton: { paddingHorizontal: 10 } });

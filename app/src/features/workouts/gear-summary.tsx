@@ -1,0 +1,33 @@
+import { GEAR, listMissingGear } from '@workout/core/model/exercise';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useCatalog } from '../../data/catalog';
+import { useSetting } from '../../data/settings';
+import type { ListedWorkout } from '../../data/workouts';
+import { ListCard } from '../../ui/card';
+import { ListRow } from '../../ui/list-row';
+import { useLocale } from '../../ui/locale';
+import { describeGear } from '../exercises/own-gear';
+
+/** Names the gear that `workout` needs, or the part of it that the member lacks, and leads to fitting it. */
+export function GearSummary({ workout }: { workout: ListedWorkout }): ReactNode {
+  const locale = useLocale();
+  const { exercisesById } = useCatalog();
+  const ownGear = useSetting('gear') ?? GEAR;
+  const needs = [...new Set(workout.items.flatMap((item) => exercisesById.get(item.exerciseId)?.needs ?? []))];
+  if (needs.length === 0) return null;
+  const missingGear = listMissingGear({ needs }, ownGear);
+  return (
+    <ListCard>
+      <ListRow
+        title={locale.formatMessage('fit.title')}
+        subtitle={
+          missingGear.length > 0
+            ? locale.formatMessage('fit.missing', { gear: describeGear(missingGear, locale) })
+            : locale.formatMessage('fit.needs', { gear: describeGear(needs, locale) })
+        }
+        onPress={() => router.navigate(`/workout-fit/${workout.id}`)}
+      />
+    </ListCard>
+  );
+}

@@ -1,0 +1,1 @@
+export { SessionEditorScreen as default } from '../features/history/editor/editor-screen';
