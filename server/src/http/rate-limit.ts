@@ -1,9 +1,12 @@
 import { createHmac } from 'node:crypto';
 import { ApiError } from '@workout/core/api/errors';
 import { getTableName } from 'drizzle-orm';
-import { RateLimiterPostgres } from 'rate-limiter-flexible';
+import { RateLimiterMemory, RateLimiterPostgres } from 'rate-limiter-flexible';
 import { rateLimits } from '../db/account-tables';
 import type { Database } from '../db/database';
+
+/** Each process counts these in memory, because a shared counter would cost more than the requests that it limits. */
+const PER_PROCESS_LIMITS = { pollsPerMember: 10_000, likesPerMember: 3000, syncRequestsPerMember: 10_000 };
 
 /** Requests per hour. The limits per IP address are high, because the members of a gym share one. */
 export const HOURLY_LIMITS = {
@@ -20,6 +23,7 @@ export const HOURLY_LIMITS = {
   archivesPerMember: 5,
   cheersPerIpAndMember: 5,
   shareCardsPerIp: 600,
+  ...PER_PROCESS_LIMITS,
 };
 export type HourlyLimits = typeof HOURLY_LIMITS;
 
@@ -27,18 +31,23 @@ export type HourlyLimits = typeof HOURLY_LIMITS;
 export type ConsumeRateLimit = (limitName: keyof HourlyLimits, key: string) => Promise<void>;
 
 export function createRateLimiter(database: Database, hourlyLimits: HourlyLimits, secret: string): ConsumeRateLimit {
-  const limiter = new RateLimiterPostgres({
+  const counterOptions = { points: Number.MAX_SAFE_INTEGER, duration: 3600 };
+  const processLimiter = new RateLimiterMemory(counterOptions);
+  const sharedLimiter = new RateLimiterPostgres({
+    ...counterOptions,
     storeClient: database.$client,
     storeType: 'pool',
     tableName: getTableName(rateLimits),
     tableCreated: true,
-    points: Number.MAX_SAFE_INTEGER,
-    duration: 3600,
   });
+  // Keys are hashed, so that the table holds no address or user id.
+  const hashKey = (key: string): string => createHmac('sha256', secret).update(key).digest('base64url');
+
   return async function consumeRateLimit(limitName, key) {
-    // Keys are hashed, so that the table holds no address or user id.
-    const keyHash = createHmac('sha256', secret).update(`${limitName}:${key}`).digest('base64url');
-    const { consumedPoints, msBeforeNext } = await limiter.consume(keyHash);
+    const counterKey = `${limitName}:${key}`;
+    const { consumedPoints, msBeforeNext } = await (limitName in PER_PROCESS_LIMITS
+      ? processLimiter.consume(counterKey)
+      : sharedLimiter.consume(hashKey(counterKey)));
     if (consumedPoints > hourlyLimits[limitName]) {
       throw new ApiError('rate_limited', `Limit ${limitName} exceeded; retry in ${Math.ceil(msBeforeNext / 1000)} s`);
     }

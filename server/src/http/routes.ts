@@ -9,12 +9,27 @@ import { ApiError } from '@workout/core/api/errors';
 import type { Route } from '@workout/core/api/route';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
+import type { ConsumeRateLimit, HourlyLimits } from './rate-limit';
 
 const MAX_REPORTED_FIELDS = 50;
 const MAX_CAUSE_LENGTH = 200;
 
 // The pages have no script, and load nothing from elsewhere.
 const PAGE_POLICY = "default-src 'none'; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'";
+
+/** The routes that the app calls in quick succession. Polls and sync count apart, so polling never delays a session. */
+const MEMBER_LIMIT_BY_ROUTE: Partial<Record<RouteName, keyof HourlyLimits>> = {
+  listTopPhotos: 'pollsPerMember',
+  listFollowingPhotos: 'pollsPerMember',
+  getPhoto: 'pollsPerMember',
+  listComments: 'pollsPerMember',
+  getSupportConversation: 'pollsPerMember',
+  getUnread: 'pollsPerMember',
+  likePhoto: 'likesPerMember',
+  unlikePhoto: 'likesPerMember',
+  pushChanges: 'syncRequestsPerMember',
+  pullDocuments: 'syncRequestsPerMember',
+};
 
 export interface Caller {
   userId: string;
@@ -83,17 +98,24 @@ async function authorizeRequest(
 }
 
 /** Binds every route of the contract to its handler, behind its access rule and input schema. */
-export function registerRoutes(server: FastifyInstance, handlers: Handlers, authenticate: Authenticate): void {
+export function registerRoutes(
+  server: FastifyInstance,
+  handlers: Handlers,
+  authenticate: Authenticate,
+  consumeRateLimit?: ConsumeRateLimit,
+): void {
   server.decorateRequest('caller');
   for (const [name, route] of Object.entries<Route>(ROUTES)) {
     // `Handlers` ties each handler to its route; TypeScript cannot follow that pairing through a loop.
     const handleRequest = handlers[name as RouteName] as (request: object) => Promise<unknown>;
+    const limitName = MEMBER_LIMIT_BY_ROUTE[name as RouteName];
     server.route({
       method: route.method,
       url: route.path,
       async handler(request, reply) {
         reply.headers({ 'Cache-Control': 'private, no-store', 'X-Content-Type-Options': 'nosniff' });
         request.caller = await authorizeRequest(route, request, authenticate);
+        if (limitName && request.caller) await consumeRateLimit?.(limitName, request.caller.userId);
         const fields = route.method === 'GET' ? request.query : (request.body ?? {});
         const input = parseInput(
           route,
