@@ -32,13 +32,16 @@ export const COLUMN_HEADERS = {
 };
 export type Column = keyof typeof COLUMN_HEADERS;
 
+/** `workoutExercise` is this app, whose files come from `writeHistory`. */
+export type SourceApp = 'strong' | 'hevy' | 'fitNotes' | 'workoutExercise';
+
 export interface Layout {
   /** The column at each cell index; undefined for a header that the reader does not use. */
   columns: (Column | undefined)[];
   weightUnit?: WeightUnit;
   metersPerUnit?: number;
-  /** True for a file of `writeHistory`. */
-  isOwnExport: boolean;
+  /** Undefined if the columns do not identify an app. */
+  sourceApp?: SourceApp;
 }
 
 const COLUMNS_BY_HEADER = new Map(
@@ -59,6 +62,13 @@ function parseHeader(header: string): { column?: Column; weightUnit?: WeightUnit
   return name === '' || COLUMNS_BY_HEADER.get(name) === column ? { column, weightUnit, metersPerUnit } : {};
 }
 
+function identifySourceApp(columns: Layout['columns']): SourceApp | undefined {
+  if (columns.includes('sessionId')) return 'workoutExercise';
+  if (columns.includes('end')) return 'hevy';
+  if (columns.includes('category')) return 'fitNotes';
+  return columns.includes('setType') ? 'strong' : undefined;
+}
+
 /** Returns undefined if `cells` is not the header row of a supported export. */
 export function parseLayout(cells: string[]): Layout | undefined {
   const headers = cells.map(parseHeader);
@@ -70,6 +80,6 @@ export function parseLayout(cells: string[]): Layout | undefined {
     columns: columns.map((column, index) => (columns.indexOf(column) === index ? column : undefined)),
     weightUnit: headers[columns.indexOf('weight')]?.weightUnit,
     metersPerUnit: headers[columns.indexOf('distance')]?.metersPerUnit,
-    isOwnExport: columns.includes('sessionId'),
+    sourceApp: identifySourceApp(columns),
   };
 }

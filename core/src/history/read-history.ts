@@ -39,9 +39,9 @@ export function readHistory(text: string, { unit, exercises }: HistoryOptions): 
     readNumber,
     weightUnit: layout.weightUnit ?? unit,
     metersPerUnit: layout.metersPerUnit,
-    keepsZeroWeight: layout.isOwnExport,
+    keepsZeroWeight: layout.sourceApp === 'workoutExercise',
   };
-  const builder = new SessionBuilder(parseDates(rows), readNumber, createExerciseMatcher(exercises));
+  const builder = new SessionBuilder(parseDates(rows), readNumber, createExerciseMatcher(exercises, layout.sourceApp));
 
   const contentRows = rows.filter((row) => !REST_TIMER_PATTERN.test(row.setType ?? ''));
   for (const row of contentRows) {

@@ -58,8 +58,8 @@ function joinExerciseName(cells: string[], { columns }: Layout): string[] {
   return [...cells.slice(0, nameIndex), cells.slice(nameIndex, categoryIndex).join(','), ...cells.slice(categoryIndex)];
 }
 
-function decodeCell(cell: string, column: Column, { isOwnExport }: Layout): string {
-  if (isOwnExport) return unescapeCell(cell);
+function decodeCell(cell: string, column: Column, { sourceApp }: Layout): string {
+  if (sourceApp === 'workoutExercise') return unescapeCell(cell);
   // Strong and Hevy write a line break in a note as a backslash and an n.
   return column.endsWith('Notes') ? cell.replaceAll('\\n', '\n') : cell;
 }
