@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { readInKilograms } from './history-helpers';
 
@@ -27,6 +28,15 @@ test.each([
   ['03.04.2025 18:00', '2025-04-03T18:00:00'],
 ])('reads %s', (date, expected) => {
   expect(readStarts([date])).toEqual([expected]);
+});
+
+test('reads a spreadsheet serial date to the second', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 36_526, max: 50_000 }), fc.integer({ min: 1, max: 86_399 }), (day, second) => {
+      const expected = new Date(Date.UTC(1899, 11, 30 + day, 0, 0, second)).toISOString().replace('.000Z', '');
+      expect(readStarts([(day + second / 86_400).toFixed(5)])).toEqual([expected]);
+    }),
+  );
 });
 
 test.each([

@@ -81,16 +81,61 @@ describe('columns', () => {
     ]);
   });
 
-  test('a note row becomes the note of its exercise', () => {
-    const history = readInKilograms(HEADER, `${START},Deadlift,Note,0,0,Belt\\nChalk`, VALID_ROW);
+  test.each(['Note', 'Notiz', '备注'])('a %s row becomes the note of its exercise', (label) => {
+    const history = readInKilograms(HEADER, `${START},Deadlift,${label},0,0,Belt\\nChalk`, VALID_ROW);
     expect(listItems(history)).toMatchObject([{ notes: 'Belt\nChalk', sets: [{ reps: 5 }] }]);
   });
 
   test.each([
     ['full-width digits', `${START},Deadlift,1,１００,５,`],
+    ['a unit in the weight cell', `${START},Deadlift,1,100 kg,5,`],
+    ['a serial date', '45719.75,Deadlift,1,100,5,'],
     ['a NUL character', `${START},Deadlift\0,1,100,5,`],
   ])('reads a row with %s', (_, row) => {
     expect(readInKilograms(HEADER, row)).toEqual(readInKilograms(HEADER, VALID_ROW));
+  });
+
+  test.each(['Rest Timer', 'Ruhezeit', 'Minuteur de repos', '休息计时器'])('a %s row is not a set', (label) => {
+    expect(readInKilograms(HEADER, VALID_ROW, `${START},Deadlift,${label},0,0,`)).toEqual({
+      ...readInKilograms(HEADER, VALID_ROW),
+      restTimerRowCount: 1,
+    });
+  });
+
+  test('the unit in a cell overrides the unit in the header', () => {
+    expect(listSets(readInKilograms('Date,Exercise,kg,Reps,km', `${START},Sled,225lbs,1,20 m`))).toMatchObject([
+      { weight: { value: 225, unit: 'lb' }, distanceMeters: 20 },
+    ]);
+  });
+
+  test('the second weight column is read where the first is empty', () => {
+    const history = readInKilograms('Date,Exercise,kg,lbs,Reps', `${START},Sled,100,220.5,5`, `${START},Sled,,225,5`);
+    expect(listSets(history).map((set) => set.weight)).toEqual([
+      { value: 100, unit: 'kg' },
+      { value: 225, unit: 'lb' },
+    ]);
+  });
+
+  test.each(['1h 17m', '1 Std. 17 Min.', '1小时17分钟', '1 ч 17 мин', '1:17:00', '0.0534722222', '4620'])(
+    'reads the duration %s',
+    (duration) => {
+      const { sessions } = readInKilograms('Date,Duration,Exercise Name,Reps', `${START},${duration},Deadlift,5`);
+      expect(sessions[0].localEnd).toBe('2025-03-03T19:17:00');
+    },
+  );
+
+  test.each([
+    ['3 1 2', [2, 3, 1]],
+    ['1 2 1', [1, 2, 3]],
+    ['2 W 1', [1, 2, 3]],
+  ])('rows with the set orders %s are read in the order %j', (setOrders, expected) => {
+    const rows = setOrders.split(' ').map((setOrder, index) => `${START},Deadlift,${setOrder},100,${index + 1},`);
+    expect(listSets(readInKilograms(HEADER, ...rows)).map((set) => set.reps)).toEqual(expected);
+  });
+
+  test('other white space in a name does not split its exercise', () => {
+    const rows = ['Pull Up', 'Pull\u00a0Up', 'Pull  Up'].map((name) => `${START},${name},1,,5,`);
+    expect(listItems(readInKilograms(HEADER, ...rows))).toHaveLength(1);
   });
 
   test('the Unicode form of a title does not split its session', () => {
@@ -118,8 +163,11 @@ describe('problems', () => {
     ['invalid_date', '2025-03-03 25:00:00,Deadlift,1,100,5,'],
     ['invalid_number', `${START},Deadlift,1,heavy,5,`],
     ['invalid_number', `${START},Deadlift,1,100,5.5,`],
+    ['invalid_unit', `${START},Deadlift,1,2 plates,5,`],
     ['invalid_set_type', `${START},Deadlift,X,100,5,`],
     ['missing_exercise', `${START},,1,100,5,`],
+    ['missing_exercise', 'Total,,,"1,250",5,'],
+    ['missing_exercise', 'Exported on 03/04/2025'],
     ['empty_set', `${START},Deadlift,1,100,0,`],
     ['out_of_range', `${START},Deadlift,1,100,10000,`],
     ['out_of_range', `${START},Deadlift,1,-5,5,`],
@@ -128,6 +176,11 @@ describe('problems', () => {
       ...readInKilograms(HEADER, VALID_ROW),
       problems: [{ row: 3, cause }],
     });
+  });
+
+  test('reports a weight whose unit contradicts the unit column', () => {
+    const { problems } = readInKilograms('Date,Exercise,Weight,Weight Unit,Reps', `${START},Sled,80 kg,lbs,5`);
+    expect(problems).toEqual([{ row: 2, cause: 'invalid_number' }]);
   });
 
   test('reports the 101st set of an exercise', () => {
@@ -156,6 +209,20 @@ describe('problems', () => {
 describe('refusals', () => {
   test.each(['strong-comma.csv', 'strong-german.csv'])('%s requires a unit', (fileName) => {
     expect(() => readHistory(loadSample(fileName), { exercises })).toThrow(matchRefusal('unknown_unit'));
+  });
+
+  test.each([
+    ['latin1', '', 3],
+    ['utf16le', '\ufeff', 1],
+  ])('throws invalid_encoding for a file in %s', (encoding, byteOrderMark, row) => {
+    const bytes = Buffer.from(byteOrderMark + [HEADER, VALID_ROW, `${START},Écarté,1,10,5,`].join('\n'), encoding);
+    expect(() => readInKilograms(bytes.toString('utf8'))).toThrow(
+      expect.objectContaining({ code: 'invalid_encoding', location: expect.objectContaining({ row }) }),
+    );
+  });
+
+  test('a replacement character is text in a file with a UTF-8 byte-order mark', () => {
+    expect(listItems(readInKilograms(`\ufeff${HEADER}`, `${VALID_ROW}\ufffd`))[0].notes).toBe('\ufffd');
   });
 
   test.each([

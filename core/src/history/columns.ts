@@ -8,7 +8,14 @@ export const COLUMN_HEADERS = {
   sessionNumber: ['Workout #'],
   title: ['Workout Name', 'Workout-Name', "Nom de l'entraînement", '锻炼名称', 'title'],
   sessionDuration: ['Duration', 'Workout Duration', 'Duration (sec)', 'Dauer', 'Durée'],
-  sessionNotes: ['Workout Notes', 'Workout-Notizen', '锻炼备注', 'description'],
+  sessionNotes: [
+    'Workout Notes',
+    'Workout-Notizen',
+    "Notes d'entraînement",
+    "Notes de l'entraînement",
+    '锻炼备注',
+    'description',
+  ],
   exercise: ['Exercise Name', 'Name der Übung', "Nom de l'exercice", '运动名称', 'exercise_title', 'Exercise'],
   exerciseNotes: ['Notes', 'Notizen', '备注', 'exercise_notes'],
   category: ['Category'],
@@ -39,6 +46,8 @@ export interface Layout {
   /** The column at each cell index; undefined for a header that the reader does not use. */
   columns: (Column | undefined)[];
   weightUnit?: WeightUnit;
+  /** FitNotes for iOS has a weight column per unit, and can leave the first one empty. */
+  secondWeight?: { index: number; unit: WeightUnit };
   metersPerUnit?: number;
   /** Undefined if the columns do not identify an app. */
   sourceApp?: SourceApp;
@@ -75,10 +84,13 @@ export function parseLayout(cells: string[]): Layout | undefined {
   const columns = headers.map(({ column }) => column);
   const requiredColumns: Column[] = ['start', 'exercise', 'reps'];
   if (!requiredColumns.every((column) => columns.includes(column))) return undefined;
+  const secondWeightIndex = columns.indexOf('weight', columns.indexOf('weight') + 1);
+  const secondWeightUnit = headers[secondWeightIndex]?.weightUnit;
   return {
-    // Of repeated columns, such as a weight in both units, the first one is used.
+    // Of repeated columns, the first one is used.
     columns: columns.map((column, index) => (columns.indexOf(column) === index ? column : undefined)),
     weightUnit: headers[columns.indexOf('weight')]?.weightUnit,
+    secondWeight: secondWeightUnit && { index: secondWeightIndex, unit: secondWeightUnit },
     metersPerUnit: headers[columns.indexOf('distance')]?.metersPerUnit,
     sourceApp: identifySourceApp(columns),
   };

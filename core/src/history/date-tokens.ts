@@ -1,8 +1,12 @@
+import { secondsInDay } from 'date-fns/constants';
 import { listDateWords } from './month-names';
 
 const TIME_PATTERN = /t?(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,]\d+)?)? ?(?:([ap])\.? ?m\.?)? ?(?:z|utc|[+-]\d\d:?\d\d)?$/;
 /** Chinese, Japanese, Korean and Vietnamese number their months. */
 const NUMBERED_MONTH_PATTERN = /(\d{1,2}) ?[月월]|\bth(?:g|áng)? ?(\d{1,2})/;
+/** A spreadsheet's count of days, with the time as a fraction. */
+const SERIAL_DATE_PATTERN = /^\d{5}(?:[.,]\d+)?$/;
+const UNIX_EPOCH_SERIAL = 25_569;
 
 export interface DateTokens {
   /** The digit groups of the date, without its time and `numberedMonth`. */
@@ -20,9 +24,18 @@ function formatTime([, hourText, minutes, seconds = '00', meridiem]: RegExpExecA
   return `${String(hours).padStart(2, '0')}:${minutes}:${seconds}`;
 }
 
+function formatSerialDate(serial: string): string {
+  const epochSeconds = Math.round((Number(serial.replace(',', '.')) - UNIX_EPOCH_SERIAL) * secondsInDay);
+  return new Date(epochSeconds * 1000).toISOString().replace('T00:00:00.000Z', '');
+}
+
 /** Splits a date with an optional time. A time zone is discarded, since history uses wall-clock time. */
 export function tokenizeDate(text: string): DateTokens {
-  const normalizedText = text.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
+  const normalizedText = text
+    .normalize('NFKC')
+    .replace(SERIAL_DATE_PATTERN, formatSerialDate)
+    .toLowerCase()
+    .replace(/\s+/g, ' ');
   const timeMatch = TIME_PATTERN.exec(normalizedText);
   const dateText = normalizedText.slice(0, timeMatch?.index).replace(/^(\d{4})(\d\d)(\d\d)\b/, '$1-$2-$3');
   const monthMatch = NUMBERED_MONTH_PATTERN.exec(dateText);

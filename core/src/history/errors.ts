@@ -1,5 +1,6 @@
 export type RefusalCode =
   | 'file_too_large'
+  | 'invalid_encoding'
   | 'missing_header'
   | 'unclosed_quote'
   | 'unknown_unit'

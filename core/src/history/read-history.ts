@@ -5,11 +5,11 @@ import { createExerciseMatcher, type MatchableExercise } from './exercise-matche
 import { createNumberReader } from './numbers';
 import { readSet, type SetFormat } from './read-set';
 import { SessionBuilder, type HistorySession } from './session-builder';
-import { readTable } from './table';
+import { readTable, type Row } from './table';
 
 const MAX_FILE_BYTES = 20 * 1024 * 1024;
-const REST_TIMER_PATTERN = /^(rest\s+timer|ruhezeit)$/i;
-const NOTE_PATTERN = /^(note|notiz)$/i;
+const REST_TIMER_PATTERN = /rest\s+timer|ruhezeit|repos|休息/i;
+const NOTE_PATTERN = /^(note|notiz|remarque|备注|笔记|注释)$/i;
 
 interface HistoryOptions {
   /** Applies only where the file names no unit. */
@@ -29,11 +29,23 @@ export function assertFileSize(byteCount: number): void {
   if (byteCount > MAX_FILE_BYTES) throw new HistoryFileError('file_too_large');
 }
 
+function isNoteRow({ setType = '' }: Row): boolean {
+  return NOTE_PATTERN.test(setType);
+}
+
+/** `writeHistory` writes a session that has no exercises as one note row. */
+function lacksExercise(row: Row): boolean {
+  return !row.exercise && !(row.sessionId && isNoteRow(row));
+}
+
 /** Reads an export of Strong, Hevy, FitNotes or this app. Throws a `HistoryFileError` if it is unsupported or ambiguous. */
 export function readHistory(text: string, { unit, exercises }: HistoryOptions): History {
   // The length is a lower bound of the size in bytes.
   assertFileSize(text.length);
-  const { layout, rows, problems } = readTable(text);
+  const { layout, rows: tableRows, problems } = readTable(text);
+  // These rows are set aside first, so that the number or date in a total or a footer cannot refuse the file.
+  for (const row of tableRows.filter(lacksExercise)) problems.push({ row: row.rowNumber, cause: 'missing_exercise' });
+  const rows = tableRows.filter((row) => !lacksExercise(row));
   const readNumber = createNumberReader(rows);
   const format: SetFormat = {
     readNumber,
@@ -46,7 +58,7 @@ export function readHistory(text: string, { unit, exercises }: HistoryOptions): 
   const contentRows = rows.filter((row) => !REST_TIMER_PATTERN.test(row.setType ?? ''));
   for (const row of contentRows) {
     try {
-      builder.addRow(row, NOTE_PATTERN.test(row.setType ?? '') ? undefined : readSet(row, format));
+      builder.addRow(row, isNoteRow(row) ? undefined : readSet(row, format));
     } catch (error) {
       if (!(error instanceof RowError)) throw error;
       problems.push({ row: row.rowNumber, cause: error.code });

@@ -9,8 +9,8 @@ import { DEFAULT_METERS_PER_UNIT, parseMetersPerUnit, parseWeightUnit } from './
 
 const SET_KINDS: { pattern: RegExp; kind: LoggedSet['kind'] }[] = [
   { pattern: /^(\d+([.,]0+)?|normal)$/i, kind: 'normal' },
-  { pattern: /^(w|warmup)$/i, kind: 'warm_up' },
-  { pattern: /^(d|dropset)$/i, kind: 'drop' },
+  { pattern: /^(w|warm[ _-]?up)$/i, kind: 'warm_up' },
+  { pattern: /^(d|drop([ _-]?set)?)$/i, kind: 'drop' },
   { pattern: /^(f|failure)$/i, kind: 'failure' },
 ];
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { MUSCLES, type Muscle } from '../model/exercise';
-import { SlugSchema, TimestampSchema, truncateCodePoints, UuidSchema } from '../model/fields';
+import { truncateCodePoints, UuidSchema } from '../model/fields';
 import { LOG_LIMITS, type LoggedSet } from '../model/session';
 import { splitWords } from '../model/words';
 import { WORKOUT_LIMITS } from '../model/workout';
@@ -9,19 +9,9 @@ import { readSeconds } from './durations';
 import { RowError, type HistoryProblem } from './errors';
 import type { ExerciseMatcher } from './exercise-matcher';
 import type { NumberReader } from './numbers';
+import { SessionOriginSchema, type SessionOrigin } from './session-origin';
 import { createSessionTimes, getSecondsBetween, type SessionTimes } from './session-times';
 import type { Row } from './table';
-
-/** What only this app's own export says about a session. */
-const OriginSchema = v.pipe(
-  v.object({
-    sessionId: UuidSchema,
-    workoutId: v.optional(SlugSchema),
-    startedAt: TimestampSchema,
-    endedAt: TimestampSchema,
-  }),
-  v.check(({ startedAt, endedAt }) => endedAt >= startedAt),
-);
 
 export interface HistoryItem {
   /** As spelled in the file. */
@@ -40,7 +30,7 @@ export interface HistorySession extends SessionTimes {
   title: string | null;
   items: HistoryItem[];
   notes?: string;
-  origin?: v.InferOutput<typeof OriginSchema>;
+  origin?: SessionOrigin;
 }
 
 /** Groups rows into sessions and items within `LOG_LIMITS`. */
@@ -50,6 +40,8 @@ export class SessionBuilder {
   private readonly sessionsByKey = new Map<string, HistorySession>();
   private readonly catalogIdsByKey = new Map<string, string | null>();
   private readonly keysByItem = new Map<HistoryItem, string>();
+  private readonly orderBySet = new Map<LoggedSet, number>();
+  private readonly keysByTitle = new Map<string, string>();
   private readonly lastNoteByOwner = new Map<object, string>();
 
   constructor(
@@ -60,7 +52,6 @@ export class SessionBuilder {
 
   /** Adds the notes of `row`, and `set` if the row has one. Throws a `RowError` if the row cannot be added. */
   addRow(row: Row, set?: LoggedSet): void {
-    if (!row.exercise && (set || !row.sessionId)) throw new RowError('missing_exercise');
     const session = this.getOrCreateSession(row);
     if (row.sessionId) this.readOrigin(session, row);
     this.appendNote(session, row.sessionNotes, row);
@@ -70,6 +61,7 @@ export class SessionBuilder {
     if (set) {
       if (item.sets.length >= LOG_LIMITS.sets.max) throw new RowError('too_many_sets');
       item.sets.push(set);
+      this.orderBySet.set(set, Number(row.setType));
       this.appendNote(set, row.setNotes, row);
     }
     this.appendNote(item, row.exerciseNotes, row);
@@ -77,13 +69,27 @@ export class SessionBuilder {
 
   /** Returns the sessions, oldest first. */
   listSessions(): HistorySession[] {
+    for (const item of this.keysByItem.keys()) this.sortSets(item.sets);
     return [...this.sessionsByKey].sort(([key], [otherKey]) => (key < otherKey ? -1 : 1)).map(([, session]) => session);
+  }
+
+  /** Some of Strong's exports shuffle an exercise's rows. A letter or a repeated number leaves only the row order. */
+  private sortSets(sets: LoggedSet[]): void {
+    const getOrder = (set: LoggedSet): number => this.orderBySet.get(set) ?? NaN;
+    const distinctOrders = new Set(sets.map(getOrder).filter(Number.isInteger));
+    if (distinctOrders.size === sets.length) sets.sort((left, right) => getOrder(left) - getOrder(right));
+  }
+
+  private getTitleKey(title: string): string {
+    const key = this.keysByTitle.get(title) ?? splitWords(title).join('|');
+    this.keysByTitle.set(title, key);
+    return key;
   }
 
   private getOrCreateSession(row: Row): HistorySession {
     const start = this.datesByText.get(row.start ?? '');
     if (!start) throw new RowError('invalid_date');
-    const key = [start.date, start.time, row.sessionNumber, ...splitWords(row.title ?? '')].join('|');
+    const key = [start.date, start.time, row.sessionNumber, this.getTitleKey(row.title ?? '')].join('|');
     const existingSession = this.sessionsByKey.get(key);
     if (existingSession) return existingSession;
 
@@ -104,7 +110,7 @@ export class SessionBuilder {
   }
 
   private readOrigin(session: HistorySession, row: Row): void {
-    const result = v.safeParse(OriginSchema, row);
+    const result = v.safeParse(SessionOriginSchema, row);
     if (result.success) session.origin = result.output;
     else this.warnings.push({ row: row.rowNumber, cause: 'invalid_session_end' });
   }
@@ -117,7 +123,7 @@ export class SessionBuilder {
 
     const item: HistoryItem = { exerciseName, exerciseId: null, sets: [] };
     if (row.exerciseId && v.is(UuidSchema, row.exerciseId)) item.customExerciseId = row.exerciseId.toLowerCase();
-    else item.exerciseId = this.findCatalogId(exerciseName, row.exerciseId);
+    else item.exerciseId = this.findCatalogId(exerciseName, row.exerciseId?.toLowerCase());
     if (!item.exerciseId) item.primaryMuscle = MUSCLES.find((muscle) => muscle === row.category?.toLowerCase());
     item.supersetId = row.supersetId;
     items.push(item);

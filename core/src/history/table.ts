@@ -7,6 +7,7 @@ import { parseMetersPerUnit, parseWeightUnit } from './units';
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_LENGTH = 16_384;
 const HEADER_SEARCH_ROW_COUNT = 50;
+const UNIT_SUFFIX_PATTERN = /(?<=\d)\s?([a-z]+\.?)$/i;
 
 /** The non-empty cells of a row, trimmed. */
 export type Row = Partial<Record<Column, string>> & { rowNumber: number };
@@ -15,6 +16,16 @@ interface Header {
   delimiter: string;
   rowIndex: number;
   layout: Layout;
+}
+
+/** Decoding as UTF-8 replaces the bytes of another encoding with U+FFFD. */
+function assertEncoding(text: string): void {
+  const index = text.indexOf('\uFFFD');
+  // A byte-order mark proves UTF-8, so the character is part of the text.
+  if (index === -1 || text.startsWith(Papa.BYTE_ORDER_MARK)) return;
+  const lines = text.slice(0, index + 1).split('\n');
+  const cells = (lines.at(-1) ?? '').split(/[,;\t|"]/);
+  throw new HistoryFileError('invalid_encoding', { row: lines.length, value: cells.at(-1) ?? '' });
 }
 
 function findHeader(text: string): Header {
@@ -43,7 +54,7 @@ function parseRecords(text: string, delimiter: string): string[][] {
 }
 
 function isCategoryName(cell: string): boolean {
-  return /[^\d.,:-]/.test(cell) && !parseWeightUnit(cell) && !parseMetersPerUnit(cell);
+  return /[^\d.,:-]/.test(cell.replace(UNIT_SUFFIX_PATTERN, '')) && !parseWeightUnit(cell) && !parseMetersPerUnit(cell);
 }
 
 /** FitNotes does not quote a comma in an exercise name, which shifts the category and all later cells. */
@@ -60,8 +71,19 @@ function joinExerciseName(cells: string[], { columns }: Layout): string[] {
 
 function decodeCell(cell: string, column: Column, { sourceApp }: Layout): string {
   if (sourceApp === 'workoutExercise') return unescapeCell(cell);
+  if (column === 'exercise') return cell.replace(/\s+/g, ' ');
   // Strong and Hevy write a line break in a note as a backslash and an n.
   return column.endsWith('Notes') ? cell.replaceAll('\\n', '\n') : cell;
+}
+
+/** Moves the unit of a cell such as "80 kg" to its unit column. A cell that contradicts that column stays invalid. */
+function moveUnitSuffix(row: Row, column: 'weight' | 'distance', parseUnit: (text: string) => unknown): void {
+  const match = UNIT_SUFFIX_PATTERN.exec(row[column] ?? '');
+  if (!match) return;
+  const [, unit = ''] = match;
+  if (parseUnit(unit) !== parseUnit(row[`${column}Unit`] ?? unit)) return;
+  row[column] = match.input.slice(0, match.index);
+  row[`${column}Unit`] = unit;
 }
 
 function createRow(cells: string[], rowNumber: number, layout: Layout): Row {
@@ -70,6 +92,13 @@ function createRow(cells: string[], rowNumber: number, layout: Layout): Row {
     const cell = cells[index]?.trim();
     if (column && cell) row[column] = decodeCell(cell, column, layout);
   });
+  const secondWeightCell = layout.secondWeight && cells[layout.secondWeight.index]?.trim();
+  if (!row.weight && secondWeightCell) {
+    row.weight = secondWeightCell;
+    row.weightUnit = layout.secondWeight?.unit;
+  }
+  moveUnitSuffix(row, 'weight', parseWeightUnit);
+  moveUnitSuffix(row, 'distance', parseMetersPerUnit);
   return row;
 }
 
@@ -77,6 +106,7 @@ function createRow(cells: string[], rowNumber: number, layout: Layout): Row {
 export function readTable(text: string): { layout: Layout; rows: Row[]; problems: HistoryProblem[] } {
   // Papa Parse supports one kind of line ending per file, and a session cannot store NUL.
   const normalizedText = text.replaceAll('\0', '').replace(/\r\n?/g, '\n');
+  assertEncoding(normalizedText);
   const { delimiter, rowIndex: headerIndex, layout } = findHeader(normalizedText);
   const rows: Row[] = [];
   const problems: HistoryProblem[] = [];

@@ -15,8 +15,8 @@ const DISTANCE_UNITS = [
 export const DEFAULT_METERS_PER_UNIT: Record<WeightUnit, number> = { kg: METERS_PER_KILOMETER, lb: METERS_PER_MILE };
 
 export function parseWeightUnit(text: string): WeightUnit | undefined {
-  if (/^kgs?\.?$/i.test(text)) return 'kg';
-  return /^lbs?\.?$/i.test(text) ? 'lb' : undefined;
+  if (/^(kgs?\.?|kilo(gram)?s?)$/i.test(text)) return 'kg';
+  return /^(lbs?\.?|pounds?)$/i.test(text) ? 'lb' : undefined;
 }
 
 export function parseMetersPerUnit(text: string): number | undefined {
