@@ -1,5 +1,6 @@
 import { isCompleted, isRecoverable, type Session } from '@workout/core/model/session';
 import memoizeOne from 'memoize-one';
+import { useDeferredValue } from 'react';
 import { useAccountRecords, type Account } from './app-data';
 import { resolveDocumentId, writeDocument } from './documents';
 import { listWithIds, type AccountRecords, type WithId } from './records';
@@ -9,9 +10,9 @@ const indexSessions = memoizeOne((records: AccountRecords['session']) => {
   return { completed: sessions.filter(isCompleted), recoverable: sessions.find(isRecoverable) };
 });
 
-/** Newest first. */
+/** Newest first. A change is deferred, so that covered screens do not delay the one that opens after it. */
 export function useCompletedSessions(): WithId<Session>[] {
-  return useAccountRecords((records) => indexSessions(records.session).completed);
+  return useDeferredValue(useAccountRecords((records) => indexSessions(records.session).completed));
 }
 
 /** Returns the newest session that timed out and has been neither saved nor discarded. */

@@ -146,6 +146,8 @@ export interface Device {
   keepScreenAwake?: () => () => void;
   /** Makes the platform ask before it closes the app. Returns a function that stops asking. */
   confirmBeforeClose?: () => () => void;
+  /** Reports a downloaded release, with a function that restarts the app into it. Returns a function that unsubscribes. */
+  subscribeToRelease?: (listener: (restartApp: () => void) => void) => () => void;
   /** Tells screen readers and font selection which language the app shows. */
   declareLanguage?: (language: Language) => void;
   photos: Photos;

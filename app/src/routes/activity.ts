@@ -1,1 +1,3 @@
-export { ActivityScreen as default } from '../features/community/activity-screen';
+import { deferScreen } from '../screens/defer-screen';
+
+export default deferScreen('ActivityScreen');

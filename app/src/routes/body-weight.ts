@@ -1,1 +1,3 @@
-export { BodyWeightScreen as default } from '../features/progress/body-weight-screen';
+import { deferScreen } from '../screens/defer-screen';
+
+export default deferScreen('BodyWeightScreen');

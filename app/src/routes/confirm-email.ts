@@ -1,1 +1,3 @@
-export { ConfirmEmailScreen as default } from '../features/account/credential-screens';
+import { deferScreen } from '../screens/defer-screen';
+
+export default deferScreen('ConfirmEmailScreen');

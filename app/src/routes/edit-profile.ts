@@ -1,1 +1,3 @@
-export { EditProfileScreen as default } from '../features/account/edit-profile-screen';
+import { deferScreen } from '../screens/defer-screen';
+
+export default deferScreen('EditProfileScreen');

@@ -1,1 +1,3 @@
-export { ExportScreen as default } from '../features/export/export-screen';
+import { deferScreen } from '../screens/defer-screen';
+
+export default deferScreen('ExportScreen');

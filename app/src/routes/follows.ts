@@ -1,1 +1,3 @@
-export { FollowsScreen as default } from '../features/members/member-list-screens';
+import { deferScreen } from '../screens/defer-screen';
+
+export default deferScreen('FollowsScreen');

@@ -1,1 +1,3 @@
-export { HistoryScreen as default } from '../features/history/history-screen';
+import { deferScreen } from '../screens/defer-screen';
+
+export default deferScreen('HistoryScreen');

@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '../features/import/import-screen';
+import { deferScreen } from '../screens/defer-screen';
+
+export default deferScreen('ImportScreen');

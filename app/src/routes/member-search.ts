@@ -1,1 +1,3 @@
-export { MemberSearchScreen as default } from '../features/members/member-list-screens';
+import { deferScreen } from '../screens/defer-screen';
+
+export default deferScreen('MemberSearchScreen');

@@ -1,1 +1,3 @@
-export { NewPostScreen as default } from '../features/community/new-post-screen';
+import { deferScreen } from '../screens/defer-screen';
+
+export default deferScreen('NewPostScreen');

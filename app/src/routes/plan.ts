@@ -1,1 +1,3 @@
-export { PlanScreen as default } from '../features/calendar/plan-screen';
+import { deferScreen } from '../screens/defer-screen';
+
+export default deferScreen('PlanScreen');

@@ -1,1 +1,3 @@
-export { PlayerScreen as default } from '../features/player/player-screen';
+import { deferScreen } from '../screens/defer-screen';
+
+export default deferScreen('PlayerScreen');

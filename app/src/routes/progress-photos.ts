@@ -1,1 +1,3 @@
-export { ProgressPhotosScreen as default } from '../features/members/progress-photos-screen';
+import { deferScreen } from '../screens/defer-screen';
+
+export default deferScreen('ProgressPhotosScreen');

@@ -1,1 +1,3 @@
-export { ProgressScreen as default } from '../features/progress/progress-screen';
+import { deferScreen } from '../screens/defer-screen';
+
+export default deferScreen('ProgressScreen');

@@ -1,1 +1,3 @@
-export { SessionEditorScreen as default } from '../features/history/editor/editor-screen';
+import { deferScreen } from '../screens/defer-screen';
+
+export default deferScreen('SessionEditorScreen');

@@ -1,1 +1,3 @@
-export { SignInScreen as default } from '../features/sign-in/sign-in-screen';
+import { deferScreen } from '../screens/defer-screen';
+
+export default deferScreen('SignInScreen');

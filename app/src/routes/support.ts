@@ -1,1 +1,3 @@
-export { SupportScreen as default } from '../features/support/support-screen';
+import { deferScreen } from '../screens/defer-screen';
+
+export default deferScreen('SupportScreen');

@@ -1,1 +1,3 @@
-export { EditorRoute as default } from '../features/workouts/editor/editor-route';
+import { deferScreen } from '../screens/defer-screen';
+
+export default deferScreen('WorkoutEditorScreen');

@@ -1,5 +1,5 @@
 import { createIntl, createIntlCache } from '@formatjs/intl';
-import { MESSAGES, type MessageId } from '@workout/core/messages/messages';
+import type { MessageId } from '@workout/core/messages/messages';
 import type { Language } from '@workout/core/model/language';
 import type { LocalDate } from '@workout/core/model/local-date';
 import { createContext, use } from 'react';
@@ -18,14 +18,18 @@ export interface Locale {
   formatTimestamp: (timestamp: string) => string;
 }
 
-export function createLocale(language: Language, deviceLocale: DeviceLocale): Locale {
+export function createLocale(
+  language: Language,
+  messages: Record<MessageId, string>,
+  deviceLocale: DeviceLocale,
+): Locale {
   // The device's region refines the formats of its own language: en-GB writes "8 January".
   const regionalTag = deviceLocale.languageTags.find((tag) => tag.startsWith(`${language}-`));
-  const intl = createIntl({ locale: regionalTag ?? language, messages: MESSAGES[language] }, createIntlCache());
+  const intl = createIntl({ locale: regionalTag ?? language, messages }, createIntlCache());
   const hourCycle = deviceLocale.uses24HourClock ? 'h23' : undefined;
   return {
     language,
-    formatMessage: (id, values) => (values ? intl.formatMessage({ id }, values) : MESSAGES[language][id]),
+    formatMessage: (id, values) => (values ? intl.formatMessage({ id }, values) : messages[id]),
     formatNumber: (value) => intl.formatNumber(value, { useGrouping: false, maximumFractionDigits: 2 }),
     formatGroupedNumber: (value) => intl.formatNumber(value),
     // Formatters are cached, and would keep the time zone in which they were created; UTC avoids that.

@@ -8,6 +8,7 @@ import { openIndexedDbStorage } from './indexed-db-storage';
 import { readLocationCell } from './location';
 import { browserPhotos } from './photos';
 import { pickFile } from './pick-file';
+import { subscribeToRelease } from './releases';
 import { saveFile } from './save-file';
 import { browserSpeechEngine } from './speech';
 import { BrowserTimeField } from './time-field';
@@ -72,6 +73,7 @@ export function createBrowserDevice(apiUrl: string | undefined): PlatformDevice 
     locale,
     subscribeToResume,
     confirmBeforeClose,
+    subscribeToRelease: 'serviceWorker' in navigator ? subscribeToRelease : undefined,
     declareLanguage: (language) => document.documentElement.setAttribute('lang', language),
     photos: browserPhotos,
     pickFile,

@@ -4,8 +4,9 @@ import { useEffect, useState, type ComponentProps, type ReactNode } from 'react'
 import { useColorScheme } from 'react-native';
 import { AppDataContext, type AppData } from '../../data/app-data';
 import { openAppData } from '../../data/open-app-data';
+import { useSelectedLanguage } from '../../data/settings';
 import type { Device } from '../../device/device';
-import { createLocale, LocaleContext } from '../../ui/locale';
+import { LocaleProvider } from '../../ui/locale-provider';
 import { ColorSchemeContext } from '../../ui/theme';
 import { ErrorScreen } from './error-screen';
 
@@ -14,7 +15,15 @@ interface AppProps {
   routes: ComponentProps<typeof ExpoRoot>['context'];
 }
 
-/** Opens the local data and then shows the routes. Until then, texts are in the language of the device. */
+function LocalizedRoutes({ device, routes }: AppProps): ReactNode {
+  return (
+    <LocaleProvider language={useSelectedLanguage()} deviceLocale={device.locale}>
+      <ExpoRoot context={routes} />
+    </LocaleProvider>
+  );
+}
+
+/** Opens the local data and then shows the routes. */
 export function App({ device, routes }: AppProps): ReactNode {
   const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [data, setData] = useState<AppData | 'failed'>();
@@ -28,14 +37,16 @@ export function App({ device, routes }: AppProps): ReactNode {
 
   return (
     <ColorSchemeContext value={colorScheme}>
-      <LocaleContext value={createLocale(resolveLanguage(device.locale.languageTags), device.locale)}>
-        {data === 'failed' && <ErrorScreen retry={() => setAttemptCount(attemptCount + 1)} />}
-        {typeof data === 'object' && (
-          <AppDataContext value={data}>
-            <ExpoRoot context={routes} />
-          </AppDataContext>
-        )}
-      </LocaleContext>
+      {data === 'failed' && (
+        <LocaleProvider language={resolveLanguage(device.locale.languageTags)} deviceLocale={device.locale}>
+          <ErrorScreen retry={() => setAttemptCount(attemptCount + 1)} />
+        </LocaleProvider>
+      )}
+      {typeof data === 'object' && (
+        <AppDataContext value={data}>
+          <LocalizedRoutes device={device} routes={routes} />
+        </AppDataContext>
+      )}
     </ColorSchemeContext>
   );
 }

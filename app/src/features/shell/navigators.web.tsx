@@ -2,7 +2,7 @@
 // and a FlashList in it measures its rows as 0 high and mounts them all.
 import { Navigator, TabRouter } from 'expo-router';
 import type { ParamListBase, StackNavigationState } from 'expo-router/react-navigation';
-import { useState, type CSSProperties, type ReactNode } from 'react';
+import { startTransition, useEffect, useState, type CSSProperties, type ReactNode } from 'react';
 import { TabBar } from './tab-bar';
 
 const CONTAINER_STYLE = { position: 'relative', flex: 1 } as const;
@@ -17,21 +17,32 @@ const COVERED_STYLE = { ...FOCUSED_STYLE, contentVisibility: 'hidden', zIndex: -
 // Unlike a covered screen, a prefetched one is laid out in advance.
 const PREFETCHED_STYLE = { ...FOCUSED_STYLE, visibility: 'hidden' } as const;
 
-/** @param isMounted Lets a tab mount on its first visit. */
-function Screens({ isMounted }: { isMounted?: (routeKey: string) => boolean }): ReactNode {
+// These tabs need no request, so they are rendered ahead.
+const PREFETCHED_TAB_NAMES = ['workouts', 'calendar'];
+const PREFETCH_DELAY_MS = 500;
+
+interface ScreensProps {
+  /** The tabs that have not been opened yet. They are mounted only if they are also in `prefetchedNames`. */
+  unvisitedNames?: readonly string[];
+  prefetchedNames?: readonly string[];
+}
+
+function Screens({ unvisitedNames, prefetchedNames }: ScreensProps): ReactNode {
   const { state, descriptors, describe, NavigationContent } = Navigator.useContext();
   const { preloadedRoutes = [] } = state as Partial<StackNavigationState<ParamListBase>>;
-  function getStyle(routeIndex: number): CSSProperties {
+  const isMounted = (routeName: string): boolean =>
+    !unvisitedNames?.includes(routeName) || Boolean(prefetchedNames?.includes(routeName));
+  function getStyle(routeName: string, routeIndex: number): CSSProperties {
     if (routeIndex === state.index) return FOCUSED_STYLE;
-    return routeIndex < state.routes.length ? COVERED_STYLE : PREFETCHED_STYLE;
+    return routeIndex < state.routes.length && !unvisitedNames?.includes(routeName) ? COVERED_STYLE : PREFETCHED_STYLE;
   }
 
   return (
     <NavigationContent>
       <div style={CONTAINER_STYLE}>
         {[...state.routes, ...preloadedRoutes].map((route, index) => (
-          <div key={route.key} style={getStyle(index)}>
-            {isMounted?.(route.key) !== false && (descriptors[route.key] ?? describe(route, true)).render()}
+          <div key={route.key} style={getStyle(route.name, index)}>
+            {isMounted(route.name) && (descriptors[route.key] ?? describe(route, true)).render()}
           </div>
         ))}
       </div>
@@ -49,13 +60,22 @@ export function StackNavigator(): ReactNode {
 
 function TabScreens(): ReactNode {
   const { state, navigation } = Navigator.useContext();
-  const selectedRoute = state.routes[state.index];
-  const [visitedKeys, setVisitedKeys] = useState<string[]>([]);
-  if (selectedRoute && !visitedKeys.includes(selectedRoute.key)) setVisitedKeys([...visitedKeys, selectedRoute.key]);
+  const selectedName = state.routes[state.index]?.name ?? '';
+  const [unvisitedNames, setUnvisitedNames] = useState(state.routeNames);
+  if (unvisitedNames.includes(selectedName)) setUnvisitedNames(unvisitedNames.filter((name) => name !== selectedName));
+
+  const [prefetchedNames, setPrefetchedNames] = useState<string[]>();
+  useEffect(() => {
+    const prefetchTabs = (): void => startTransition(() => setPrefetchedNames(PREFETCHED_TAB_NAMES));
+    // Once the service worker is ready, the chunk of these screens comes from its cache.
+    const timeout = setTimeout(() => void navigator.serviceWorker?.ready.then(prefetchTabs), PREFETCH_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
   return (
     <>
-      <Screens isMounted={(routeKey) => visitedKeys.includes(routeKey)} />
-      <TabBar selectedRouteName={selectedRoute?.name} navigation={navigation} />
+      <Screens unvisitedNames={unvisitedNames} prefetchedNames={prefetchedNames} />
+      <TabBar selectedRouteName={selectedName} navigation={navigation} />
     </>
   );
 }

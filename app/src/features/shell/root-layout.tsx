@@ -3,9 +3,8 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { useDevice } from '../../data/app-data';
 import { useAppQueryClient } from '../../data/query-client';
-import { useSelectedLanguage } from '../../data/settings';
 import { DialogHost } from '../../ui/dialog';
-import { createLocale, LocaleContext } from '../../ui/locale';
+import { useLocale } from '../../ui/locale';
 import { ToastHost } from '../../ui/toast';
 import { Reminders } from '../calendar/reminders';
 import { SessionTimers } from '../player/session-timers';
@@ -17,19 +16,17 @@ export const ROUTER_SETTINGS = { anchor: '(tabs)' };
 export function RootLayout(): ReactNode {
   const device = useDevice();
   const queryClient = useAppQueryClient();
-  const language = useSelectedLanguage();
+  const { language } = useLocale();
   useEffect(() => device.declareLanguage?.(language), [device, language]);
 
   return (
-    <LocaleContext value={createLocale(language, device.locale)}>
-      <QueryClientProvider client={queryClient}>
-        <StatusBar style="auto" />
-        <StackNavigator />
-        <SessionTimers />
-        <Reminders />
-        <DialogHost />
-        <ToastHost />
-      </QueryClientProvider>
-    </LocaleContext>
+    <QueryClientProvider client={queryClient}>
+      <StatusBar style="auto" />
+      <StackNavigator />
+      <SessionTimers />
+      <Reminders />
+      <DialogHost />
+      <ToastHost />
+    </QueryClientProvider>
   );
 }

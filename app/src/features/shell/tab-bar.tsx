@@ -11,6 +11,7 @@ import { createThemedStyles, MAX_COLUMN_WIDTH } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { SessionBanner } from '../player/session-banner';
 import { SyncProblemBadge } from '../profile/sync-status';
+import { ReleaseBanner } from './release-banner';
 
 const TABS = [
   { routeName: 'index', section: 'exercises' },
@@ -34,6 +35,7 @@ export function TabBar({ selectedRouteName, navigation }: TabBarProps): ReactNod
   return (
     <View style={styles.container}>
       <View style={styles.column}>
+        <ReleaseBanner />
         <SessionBanner />
       </View>
       <View style={[styles.bar, { paddingBottom: insets.bottom }]}>

@@ -1,1 +1,3 @@
-export { CalendarScreen as default } from '../../features/calendar/calendar-screen';
+import { deferScreen } from '../../screens/defer-screen';
+
+export default deferScreen('CalendarScreen');

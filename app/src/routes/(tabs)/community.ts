@@ -1,1 +1,3 @@
-export { CommunityScreen as default } from '../../features/community/community-screen';
+import { deferScreen } from '../../screens/defer-screen';
+
+export default deferScreen('CommunityScreen');

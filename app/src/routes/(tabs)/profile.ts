@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from '../../features/profile/profile-screen';
+import { deferScreen } from '../../screens/defer-screen';
+
+export default deferScreen('ProfileScreen');

@@ -1,1 +1,3 @@
-export { WorkoutsScreen as default } from '../../features/workouts/workouts-screen';
+import { deferScreen } from '../../screens/defer-screen';
+
+export default deferScreen('WorkoutsScreen');

@@ -1,1 +1,3 @@
-export { ExerciseHistoryScreen as default } from '../../features/progress/exercise-history-screen';
+import { deferScreen } from '../../screens/defer-screen';
+
+export default deferScreen('ExerciseHistoryScreen');

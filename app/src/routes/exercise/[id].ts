@@ -1,1 +1,3 @@
-export { ExerciseScreen as default } from '../../features/exercises/exercise-screen';
+import { deferScreen } from '../../screens/defer-screen';
+
+export default deferScreen('ExerciseScreen');

@@ -1,1 +1,3 @@
-export { MemberScreen as default } from '../../features/members/member-screen';
+import { deferScreen } from '../../screens/defer-screen';
+
+export default deferScreen('MemberScreen');

@@ -1,1 +1,3 @@
-export { PhotoScreen as default } from '../../features/community/photo-screen';
+import { deferScreen } from '../../screens/defer-screen';
+
+export default deferScreen('PhotoScreen');

@@ -1,1 +1,3 @@
-export { SummaryScreen as default } from '../../features/history/summary-screen';
+import { deferScreen } from '../../screens/defer-screen';
+
+export default deferScreen('SummaryScreen');

@@ -1,1 +1,3 @@
-export { FitScreen as default } from '../../features/workouts/fit-screen';
+import { deferScreen } from '../../screens/defer-screen';
+
+export default deferScreen('FitScreen');

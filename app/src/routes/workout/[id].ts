@@ -1,1 +1,3 @@
-export { WorkoutScreen as default } from '../../features/workouts/workout-screen';
+import { deferScreen } from '../../screens/defer-screen';
+
+export default deferScreen('WorkoutScreen');

@@ -20,7 +20,7 @@ import { ExercisePicker } from '../../exercises/exercise-picker';
 import { ItemCard } from './item-card';
 import { useLeaveGuard } from '../../drafts/use-leave-guard';
 
-export default function EditorScreen(): ReactNode {
+export function WorkoutEditorScreen(): ReactNode {
   const params = useLocalSearchParams<{ id?: string; exerciseId?: string }>();
   const { formatMessage } = useLocale();
   const firstExercise = useExercise(params.exerciseId ?? '');

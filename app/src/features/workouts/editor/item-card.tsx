@@ -8,7 +8,7 @@ import { Card } from '../../../ui/card';
 import { FormField } from '../../../ui/form-field';
 import { Icon } from '../../../ui/icon';
 import { useLocale } from '../../../ui/locale';
-import { DragHandle } from '../../../ui/reorderable-list';
+import { DragHandle } from '../../../ui/drag-handle';
 import { SegmentedControl } from '../../../ui/segmented-control';
 import { Text } from '../../../ui/text';
 import { layout, MIN_TARGET_SIZE } from '../../../ui/theme';

@@ -1,1 +1,0 @@
-export { default as EditorRoute } from './editor-screen';
