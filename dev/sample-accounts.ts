@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createApiClient, parseResponse, type CallApi } from '@workout/core/api/client';
 import { SYNC_LIMITS } from '@workout/core/api/sync';
+import type { MemberDocument } from '@workout/core/model/document';
 import type { Language } from '@workout/core/model/language';
 import { createSampleTraining } from './sample-training';
 
@@ -20,6 +21,11 @@ interface SampleAccountOptions {
   sessionCount?: number;
 }
 
+export async function pushDocuments(callApi: CallApi, documents: readonly MemberDocument[]): Promise<void> {
+  const changes = documents.map((document) => ({ document, editIds: [randomUUID()] }));
+  while (changes.length > 0) await callApi('pushChanges', { changes: changes.splice(0, SYNC_LIMITS.maxPushCount) });
+}
+
 export async function createSampleAccount(
   apiUrl: string,
   { sessionCount = 0, ...profile }: SampleAccountOptions,
@@ -27,9 +33,7 @@ export async function createSampleAccount(
   const callApi: CallApi = createApiClient({ apiUrl, fetch, readToken: () => Promise.resolve(token) });
   const { token, user } = await callApi('signUp', { ...profile, password: SAMPLE_PASSWORD });
 
-  const documents = sessionCount > 0 ? createSampleTraining(sessionCount) : [];
-  const changes = documents.map((document) => ({ document, editIds: [randomUUID()] }));
-  while (changes.length > 0) await callApi('pushChanges', { changes: changes.splice(0, SYNC_LIMITS.maxPushCount) });
+  if (sessionCount > 0) await pushDocuments(callApi, createSampleTraining(sessionCount));
 
   async function uploadImage(bytes: Uint8Array): Promise<string> {
     const body = new FormData();
