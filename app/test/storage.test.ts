@@ -55,6 +55,15 @@ describe.each(Object.entries(CREATE_DATABASE))('%s', (_, createDatabase) => {
     expect(await getRecords(storage, 'local')).toEqual({});
   });
 
+  test('a write is refused after its transaction has failed', async () => {
+    const storage = await openEmptyStorage();
+    const failedTransaction = await storage
+      .runTransaction((transaction) => Promise.reject(new Error('Planted failure', { cause: transaction })))
+      .catch((error) => error.cause);
+    await expect(failedTransaction.put('local', 'count', 1)).rejects.toThrow();
+    expect(await getRecords(storage, 'local')).toEqual({});
+  });
+
   test('concurrent transactions lose no update', async () => {
     const storage = await openEmptyStorage();
     await Promise.all(Array.from({ length: 20 }, () => incrementCounter(storage)));
@@ -106,4 +115,15 @@ test("two browser tabs keep and see each other's writes", async () => {
   const tabs = [await openTab(), await openTab()];
   await Promise.all([...tabs, ...tabs].map(incrementCounter));
   await vi.waitFor(() => expect(tabs.map((tab) => tab.state.getState().local.count)).toEqual([4, 4]));
+});
+
+test('concurrent writes to a full SQLite database are refused together', async () => {
+  const connection = await openSqliteConnection();
+  const storage = await openSqlStorage(connection);
+  connection.fillDisk();
+  const result = storage.runTransaction((transaction) =>
+    Promise.all([transaction.put('session', 'large', 'x'.repeat(5000)), transaction.put('session', 'small', 1)]),
+  );
+  await expect(result).rejects.toThrow('database or disk is full');
+  expect(await getRecords(storage, 'session')).toEqual({});
 });

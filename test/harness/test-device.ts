@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { logSet } from '@workout/core/model/active-session';
+import { createTokens } from '@workout/server/features/accounts/tokens';
+import { readUser } from '@workout/server/features/accounts/users';
 import { onTestFinished, vi } from 'vitest';
 import { completeSignIn } from '../../app/src/data/accounts';
 import {
@@ -10,6 +12,7 @@ import {
 } from '../../app/src/data/active-session';
 import { openAppData } from '../../app/src/data/open-app-data';
 import { openSqlStorage } from '../../app/src/device/phone/sql-storage';
+import { DEV_TOKEN_SECRET } from '../../dev/start-server';
 import { BENCH_PRESS_ITEM } from './documents';
 import { openSqliteConnection } from './sqlite';
 
@@ -24,9 +27,16 @@ async function uploadImage({ url, token, image }) {
   return { status: response.status, bodyText: await response.text() };
 }
 
+/** Returns what the sign-in route would, without the cost of bcrypt. */
+export async function authenticateMember({ database }, { id }) {
+  return { token: await createTokens(database, DEV_TOKEN_SECRET).issueToken(id), user: await readUser(database, id) };
+}
+
 /** Runs the app's real data layer on the phone's SQL storage. Assign `fetch` to simulate a network fault. */
-async function openTestDevice(server) {
-  const storage = await openSqlStorage(await openSqliteConnection());
+export async function openTestDevice(server) {
+  const connection = await openSqliteConnection();
+  const storage = await openSqlStorage(connection);
+  const resumeListeners = new Set();
   let secret = null;
   const platform = {
     apiUrl: server.url,
@@ -38,13 +48,17 @@ async function openTestDevice(server) {
       write: async (value) => void (secret = value),
       clear: async () => void (secret = null),
     },
-    subscribeToResume: () => () => {},
+    subscribeToResume(listener) {
+      resumeListeners.add(listener);
+      return () => resumeListeners.delete(listener);
+    },
     photos: { uploadImage },
     monitor: { setUserId: vi.fn(), reportError: vi.fn() },
   };
 
   const device = {
     platform,
+    connection,
     fetch,
     data: undefined,
     get account() {
@@ -56,10 +70,11 @@ async function openTestDevice(server) {
     goOffline: () => void (device.fetch = failRequest),
     goOnline: () => void (device.fetch = fetch),
     runSync: () => device.account.sync.requestRun(),
-    async signIn({ email, password }) {
-      await completeSignIn(device.data, await device.data.callPublicApi('signIn', { email, password }));
+    async signIn(member) {
+      await completeSignIn(device.data, await authenticateMember(server, member));
       await device.runSync();
     },
+    resumeApp: () => resumeListeners.forEach((listener) => listener()),
     async restartApp() {
       device.data?.close();
       device.data = await openAppData(platform);
@@ -94,4 +109,12 @@ export async function openSignedInDevice(server, member) {
   const device = await openTestDevice(server);
   await device.signIn(member);
   return device;
+}
+
+/** Connects both devices and syncs until each has the changes of the other. */
+export async function syncDevices(firstDevice, secondDevice) {
+  for (const device of [firstDevice, secondDevice, firstDevice]) {
+    device.goOnline();
+    await device.runSync();
+  }
 }

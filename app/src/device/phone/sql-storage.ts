@@ -13,6 +13,61 @@ interface RecordRow {
   value: string;
 }
 
+type SqlStatements = Omit<SqlConnection, 'execAsync'>;
+
+/**
+ * Runs statements one at a time, and none after a failure or after `close`. SQLite can roll a transaction back by
+ * itself, for example on a full disk, and would then commit each later statement on its own.
+ */
+function openStatementQueue(connection: SqlConnection): SqlStatements & { close: () => Promise<void> } {
+  let lastStatement: Promise<unknown> = Promise.resolve();
+  let isClosed = false;
+
+  function enqueueStatement<Result>(runStatement: () => Promise<Result>): Promise<Result> {
+    if (isClosed) return Promise.reject(new Error('The transaction has ended'));
+    const statement = lastStatement.then(runStatement);
+    lastStatement = statement;
+    return statement;
+  }
+
+  return {
+    runAsync: (source, parameters) => enqueueStatement(() => connection.runAsync(source, parameters)),
+    getAllAsync: (source, parameters) => enqueueStatement(() => connection.getAllAsync(source, parameters)),
+    async close() {
+      isClosed = true;
+      await lastStatement;
+    },
+  };
+}
+
+function wrapStatements(statements: SqlStatements): StorageTransaction {
+  return {
+    async get(collection, key) {
+      const [row] = await statements.getAllAsync<RecordRow>(
+        'select key, value from records where collection = ? and key = ?',
+        [collection, key],
+      );
+      return row && (JSON.parse(row.value) as unknown);
+    },
+    async getAll(collection) {
+      const rows = await statements.getAllAsync<RecordRow>('select key, value from records where collection = ?', [
+        collection,
+      ]);
+      return Object.fromEntries(rows.map((row) => [row.key, JSON.parse(row.value) as unknown]));
+    },
+    async put(collection, key, value) {
+      await statements.runAsync('insert or replace into records values (?, ?, ?)', [
+        collection,
+        key,
+        JSON.stringify(value),
+      ]);
+    },
+    async delete(collection, key) {
+      await statements.runAsync('delete from records where collection = ? and key = ?', [collection, key]);
+    },
+  };
+}
+
 export async function openSqlStorage(connection: SqlConnection): Promise<Storage> {
   await connection.execAsync(`
     pragma journal_mode = wal;
@@ -25,44 +80,20 @@ export async function openSqlStorage(connection: SqlConnection): Promise<Storage
     );
   `);
 
-  const transaction: StorageTransaction = {
-    async get(collection, key) {
-      const [row] = await connection.getAllAsync<RecordRow>(
-        'select key, value from records where collection = ? and key = ?',
-        [collection, key],
-      );
-      return row && (JSON.parse(row.value) as unknown);
-    },
-    async getAll(collection) {
-      const rows = await connection.getAllAsync<RecordRow>('select key, value from records where collection = ?', [
-        collection,
-      ]);
-      return Object.fromEntries(rows.map((row) => [row.key, JSON.parse(row.value) as unknown]));
-    },
-    async put(collection, key, value) {
-      await connection.runAsync('insert or replace into records values (?, ?, ?)', [
-        collection,
-        key,
-        JSON.stringify(value),
-      ]);
-    },
-    async delete(collection, key) {
-      await connection.runAsync('delete from records where collection = ? and key = ?', [collection, key]);
-    },
-  };
-
   // All statements share one connection, so transactions must not overlap.
   const runExclusively = pLimit(1);
   return {
     runTransaction: (task) =>
       runExclusively(async () => {
-        await connection.execAsync('begin immediate');
+        const statements = openStatementQueue(connection);
         try {
-          const result = await task(transaction);
+          await connection.execAsync('begin immediate');
+          const result = await task(wrapStatements(statements)).finally(statements.close);
           await connection.execAsync('commit');
           return result;
         } catch (error) {
-          await connection.execAsync('rollback');
+          // Fails if SQLite has already rolled back.
+          await connection.execAsync('rollback').catch(() => undefined);
           throw error;
         }
       }),
