@@ -6,6 +6,7 @@ import type { Account, BaseData } from './app-data';
 import { openRecordStore } from './record-store';
 import { EMPTY_ACCOUNT_RECORDS, type AccountRecords, type AccountTransaction } from './records';
 import { abandonTimedOutSession } from './active-session';
+import { copyTraining, isServerHistoryIntact } from './restore-recovery';
 import { createSyncTask } from './sync';
 
 interface Credentials {
@@ -62,13 +63,28 @@ export async function openStoredAccount(data: BaseData): Promise<void> {
   void account?.sync.requestRun();
 }
 
-/** Stores the result of a sign-up or sign-in. Work that the account left on this device resumes syncing. */
+/** Stores the result of a sign-in. Work that the account left on this device resumes syncing. */
 export async function completeSignIn(data: BaseData, { token, user }: Authentication): Promise<Account> {
   await data.device.secretStore.write(JSON.stringify({ userId: user.id, token } satisfies Credentials));
   await data.deviceStore.runTransaction((transaction) => transaction.put('account', 'user', user));
   await openStoredAccount(data);
   const account = data.account.getState();
   if (!account) throw new Error(`User ${user.id} was signed out during sign-in`);
+  return account;
+}
+
+/**
+ * Stores the result of a sign-up. If the member who is signed in could register their address again, the server no
+ * longer has their account, so their training moves to the new one.
+ */
+export async function completeSignUp(data: BaseData, authentication: Authentication): Promise<Account> {
+  const { user } = authentication;
+  const lostAccount = getStoredUser(data)?.email === user.email ? data.account.getState() : null;
+  if (!lostAccount || lostAccount.userId === user.id) return completeSignIn(data, authentication);
+
+  await copyTraining(data, lostAccount.store.state.getState(), user.id);
+  const account = await completeSignIn(data, authentication);
+  await lostAccount.store.runTransaction(eraseRecords);
   return account;
 }
 
@@ -105,15 +121,18 @@ async function forgetSignIn(data: BaseData): Promise<void> {
   await data.device.secretStore.clear();
 }
 
-/** Signs out, also offline. The account's records stay on the device only if some have not reached the server. */
+/** Signs out, also offline. The account's records are erased only if the server confirms that it has them all. */
 export async function signOut(data: BaseData, account: Account): Promise<void> {
   const token = await account.readToken();
+  const callApi = connectApi(data.device, () => Promise.resolve(token));
   await forgetSignIn(data);
-  await account.store.runTransaction(eraseRecordsIfSynced);
+  const isIntact = await isServerHistoryIntact(account.store, callApi);
 
   // If the server is unreachable, the token stays valid until it expires, but no copy of it remains.
-  const callApi = connectApi(data.device, () => Promise.resolve(token));
   callApi('signOut', {}).catch(() => undefined);
+
+  const hasSignedInAgain = getStoredUser(data)?.id === account.userId;
+  if (isIntact && !hasSignedInAgain) await account.store.runTransaction(eraseRecordsIfSynced);
 }
 
 export async function deleteAccount(data: BaseData, account: Account): Promise<void> {

@@ -1,11 +1,7 @@
-import { SYNC_LIMITS } from '@workout/core/api/sync';
+import { getDocumentKey, SYNC_LIMITS } from '@workout/core/api/sync';
 import type { DocumentKind, MemberDocument } from '@workout/core/model/document';
 import type { Account } from './app-data';
 import type { AccountTransaction } from './records';
-
-export function getOutboxKey({ kind, id }: { kind: DocumentKind; id: string }): string {
-  return `${kind}/${id}`;
-}
 
 export function storeDocument(transaction: AccountTransaction, { kind, id, body }: MemberDocument): Promise<void> {
   return body === null ? transaction.delete(kind, id) : transaction.put(kind, id, body);
@@ -13,11 +9,11 @@ export function storeDocument(transaction: AccountTransaction, { kind, id, body 
 
 /** Stores a local edit together with its outbox entry. Every write of a synced document goes through here. */
 export async function writeDocument(
-  account: Account,
+  account: Pick<Account, 'createUuid'>,
   transaction: AccountTransaction,
   document: MemberDocument,
 ): Promise<void> {
-  const outboxKey = getOutboxKey(document);
+  const outboxKey = getDocumentKey(document);
   const pendingEntry = await transaction.get('outbox', outboxKey);
   const editIds = [account.createUuid(), ...(pendingEntry?.editIds ?? [])].slice(0, SYNC_LIMITS.maxEditIdCount);
   await storeDocument(transaction, document);

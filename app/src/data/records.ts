@@ -1,4 +1,5 @@
 // The format of everything that is stored on the device. A change here needs a migration of existing records.
+import type { DocumentVersion } from '@workout/core/api/sync';
 import type { ActiveSession } from '@workout/core/model/active-session';
 import type { DocumentBodies, DocumentKind } from '@workout/core/model/document';
 import type { Audience } from '@workout/core/model/photo';
@@ -17,6 +18,15 @@ export interface OutboxEntry {
   editIds: string[];
   /** True if the server refused the document as invalid. It is kept, and not sent until it is edited or retried. */
   isRejected: boolean;
+  /** Set if the document has no new edit, and is sent again because the server was restored from a backup. */
+  version?: number;
+}
+
+export interface SyncCursor {
+  /** The device has pulled every change up to this revision. */
+  pulledRevision: number;
+  /** The server's latest revision, as of its last response to a push or a pull. */
+  knownRevision: number;
 }
 
 export type DraftKind = 'post' | 'support';
@@ -33,10 +43,12 @@ export interface Draft {
 
 export type AccountRecords = { [Kind in DocumentKind]: Record<string, DocumentBodies[Kind]> } & {
   outbox: Record<string, OutboxEntry>;
+  /** The server's version of each synced document, deleted ones included. */
+  version: Record<string, DocumentVersion>;
   draft: Partial<Record<DraftKind, Draft>>;
   /** Separate from `draft`, which is written on every keystroke. */
   draftImage: Partial<Record<DraftKind, PreparedImage>>;
-  local: { activeSession?: ActiveSession; pulledRevision?: number };
+  local: { activeSession?: ActiveSession; syncCursor?: SyncCursor };
 };
 export const EMPTY_ACCOUNT_RECORDS: AccountRecords = {
   workout: {},
@@ -49,6 +61,7 @@ export const EMPTY_ACCOUNT_RECORDS: AccountRecords = {
   draft: {},
   draftImage: {},
   outbox: {},
+  version: {},
   local: {},
 };
 export type AccountStore = RecordStore<AccountRecords>;

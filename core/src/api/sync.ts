@@ -27,10 +27,18 @@ function hasDistinctDocuments(changes: Change[]): boolean {
   return new Set(changes.map(({ document }) => getDocumentKey(document))).size === changes.length;
 }
 
+const DocumentVersionSchema = v.object({
+  /** The revision at which the stored body was first accepted. */
+  version: v.number(),
+  /** The edit that wrote the stored body, followed by edits that it has superseded. */
+  editIds: v.array(UuidSchema),
+});
+export type DocumentVersion = v.InferOutput<typeof DocumentVersionSchema>;
+
 const RESPONSE_ENTRIES = {
   documents: v.array(DocumentSchema),
-  /** Maps `kind/id` to the revision at which the stored body was first accepted. */
-  versions: v.record(v.string(), v.number()),
+  /** The keys are `kind/id`. */
+  versions: v.record(v.string(), DocumentVersionSchema),
   /** The `knownRevision` of the next request. */
   latestRevision: v.number(),
 };

@@ -36,7 +36,7 @@ const documentColumns = {
   version: bigint({ mode: 'number' }).notNull().default(0),
   /** Null is a tombstone. */
   body: jsonb(),
-  /** The most recently applied edits, newest first. */
+  /** The edit that wrote `body`, followed by edits that it has superseded. */
   editIds: uuid().array().notNull(),
 };
 

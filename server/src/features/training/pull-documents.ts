@@ -1,6 +1,6 @@
 import type { ParsedRouteInput, RouteOutput } from '@workout/core/api/contract';
 import { createNotFoundError } from '@workout/core/api/errors';
-import { getDocumentKey, SYNC_LIMITS } from '@workout/core/api/sync';
+import { getDocumentKey, SYNC_LIMITS, type DocumentVersion } from '@workout/core/api/sync';
 import type { MemberDocument } from '@workout/core/model/document';
 import { getTableName } from 'drizzle-orm';
 import type { Database } from '../../db/database';
@@ -9,14 +9,14 @@ import { IS_REVISION_IN_HISTORY } from './revision-history';
 
 interface PullRow {
   latestRevision: string;
-  page: (MemberDocument & { revision: number; version: number })[] | null;
+  page: (MemberDocument & DocumentVersion & { revision: number })[] | null;
 }
 
 const FIRST_PAGE = `order by revision limit ${SYNC_LIMITS.pullPageSize}`;
 const TABLE_QUERIES = Object.entries(TABLE_BY_KIND).map(
   ([kind, table]) => `(
-    select '${kind}' as kind, id, body, revision, version from ${getTableName(table)}
-    where user_id = $1 and revision > $3 ${FIRST_PAGE}
+    select '${kind}' as kind, id, body, revision, version, edit_ids[1:${SYNC_LIMITS.maxEditIdCount}] as "editIds"
+    from ${getTableName(table)} where user_id = $1 and revision > $3 ${FIRST_PAGE}
   )`,
 );
 
@@ -41,8 +41,10 @@ export async function pullDocuments(
   if (!row) throw createNotFoundError('knownRevision');
   const page = row.page ?? [];
   return {
-    documents: page.map(({ revision, version, ...document }) => document),
-    versions: Object.fromEntries(page.map((document) => [getDocumentKey(document), document.version])),
+    documents: page.map(({ revision, version, editIds, ...document }) => document),
+    versions: Object.fromEntries(
+      page.map(({ kind, id, version, editIds }) => [getDocumentKey({ kind, id }), { version, editIds }]),
+    ),
     latestRevision: Number(row.latestRevision),
     revision: page.at(-1)?.revision ?? since,
     hasMore: page.length === SYNC_LIMITS.pullPageSize,

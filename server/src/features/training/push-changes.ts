@@ -1,6 +1,6 @@
 import type { ParsedRouteInput, RouteOutput } from '@workout/core/api/contract';
 import { createNotFoundError } from '@workout/core/api/errors';
-import { getDocumentKey, type Change } from '@workout/core/api/sync';
+import { getDocumentKey, SYNC_LIMITS, type Change } from '@workout/core/api/sync';
 import type { DocumentKind, MemberDocument } from '@workout/core/model/document';
 import { getTableName } from 'drizzle-orm';
 import type { QueryConfig } from 'pg';
@@ -10,12 +10,14 @@ import { IS_REPLAY, REPLACES_STORED_BODY } from './conflict-rules';
 import { IS_REVISION_IN_HISTORY } from './revision-history';
 
 /** `body` is selected only if `isIgnored`. */
-type PushRow = MemberDocument & { version: string; latestRevision: string; isIgnored: boolean };
+type PushRow = MemberDocument & { version: string; editIds: string[]; latestRevision: string; isIgnored: boolean };
 
 const STORED_EDIT_ID_COUNT = 64;
 
 // The counter jumps to the clock, so that a restored database never issues a revision for the second time.
 const EPOCH_MICROSECONDS = `(date_part('epoch', clock_timestamp()) * 1e6)::bigint`;
+
+const IS_IGNORED = 'written.edit_ids[1] <> changes.edit_ids[1]';
 
 /** An ignored change also gets a new revision, because its sender's pulls have skipped the document. */
 function buildUpsert(kind: DocumentKind): string {
@@ -26,9 +28,12 @@ function buildUpsert(kind: DocumentKind): string {
       revision = excluded.revision,
       version = case when ${REPLACES_STORED_BODY} then excluded.version else stored.version end,
       body = case when ${REPLACES_STORED_BODY} then excluded.body else stored.body end,
-      edit_ids = case when ${IS_REPLAY} then stored.edit_ids
-        else (excluded.edit_ids || stored.edit_ids)[1:${STORED_EDIT_ID_COUNT}] end
-    returning revision, version, body
+      edit_ids = (case
+        when ${IS_REPLAY} then stored.edit_ids
+        when ${REPLACES_STORED_BODY} then excluded.edit_ids || stored.edit_ids
+        else stored.edit_ids || excluded.edit_ids
+      end)[1:${STORED_EDIT_ID_COUNT}]
+    returning revision, version, body, edit_ids
   )`;
 }
 
@@ -50,8 +55,8 @@ function buildStatement(name: string, kinds: readonly DocumentKind[]): QueryConf
       ) with ordinality
     ), ${kinds.map(buildUpsert).join(', ')}
     select kind, id, written.version, latest_revision as "latestRevision",
-      written.version <> changes.version as "isIgnored",
-      case when written.version <> changes.version then written.body end as body
+      written.edit_ids[1:${SYNC_LIMITS.maxEditIdCount}] as "editIds",
+      ${IS_IGNORED} as "isIgnored", case when ${IS_IGNORED} then written.body end as body
     from changes join (${kinds.map((kind) => `table written_${kind}`).join(' union all ')}) written using (revision)`;
   return { name, text };
 }
@@ -78,10 +83,10 @@ export async function pushChanges(
   const { rows } = await database.$client.query<PushRow>({ ...selectStatement(changes), values });
   if (!rows[0]) throw createNotFoundError('knownRevision');
   return {
-    documents: rows
-      .filter((row) => row.isIgnored)
-      .map(({ version, latestRevision, isIgnored, ...document }) => document),
-    versions: Object.fromEntries(rows.map((row) => [getDocumentKey(row), Number(row.version)])),
+    documents: rows.filter((row) => row.isIgnored).map(({ kind, id, body }) => ({ kind, id, body }) as MemberDocument),
+    versions: Object.fromEntries(
+      rows.map((row) => [getDocumentKey(row), { version: Number(row.version), editIds: row.editIds }]),
+    ),
     latestRevision: Number(rows[0].latestRevision),
   };
 }
