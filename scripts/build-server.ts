@@ -1,9 +1,14 @@
-import { cp } from 'node:fs/promises';
+import { cp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MEDIA_DIRECTORY } from '@workout/catalog/media-manifest';
 import { build } from 'esbuild';
-import serverPackage from '../server/package.json';
 import { ROOT_DIRECTORY } from './expo-cli';
+import { readRuntimeDependencies } from './release-package';
+
+async function replaceDirectory(sourceDirectory: string, targetDirectory: string): Promise<void> {
+  await rm(targetDirectory, { recursive: true, force: true });
+  await cp(sourceDirectory, targetDirectory, { recursive: true });
+}
 
 /** Writes the server bundle, the migrations and the exercise media into `outputDirectory`. */
 export async function buildServer(outputDirectory: string): Promise<void> {
@@ -17,9 +22,8 @@ export async function buildServer(outputDirectory: string): Promise<void> {
     format: 'esm',
     charset: 'utf8',
     sourcemap: true,
-    // The workspaces are TypeScript and get bundled; packages load from node_modules.
-    external: Object.keys(serverPackage.dependencies).filter((name) => !name.startsWith('@workout/')),
+    external: Object.keys(readRuntimeDependencies()),
   });
-  await cp(join(ROOT_DIRECTORY, 'server/migrations'), join(outputDirectory, 'migrations'), { recursive: true });
-  await cp(MEDIA_DIRECTORY, join(outputDirectory, 'media'), { recursive: true });
+  await replaceDirectory(join(ROOT_DIRECTORY, 'server/migrations'), join(outputDirectory, 'migrations'));
+  await replaceDirectory(MEDIA_DIRECTORY, join(outputDirectory, 'media'));
 }

@@ -1,21 +1,24 @@
-// Builds dist/: the server bundle, and beside it the migrations, the exercise media, the console and the web app.
-import { rm } from 'node:fs/promises';
+// Builds the release in dist/: the server with its migrations and exercise media, the console and the web app.
 import { join } from 'node:path';
 import { build as buildWithVite } from 'vite';
 import { generateSW } from 'workbox-build';
 import { buildServer } from './build-server';
 import { exportApp, ROOT_DIRECTORY } from './expo-cli';
+import { precompressAssets } from './precompress';
+import { writeReleasePackage } from './release-package';
 
 const outputDirectory = join(ROOT_DIRECTORY, 'dist');
 const webAppDirectory = join(outputDirectory, 'app');
-await rm(outputDirectory, { recursive: true, force: true });
+const consoleDirectory = join(outputDirectory, 'console');
 
+// Each step replaces only its own output, because a server that was started in dist/ keeps members' files there.
 await buildServer(outputDirectory);
+await writeReleasePackage(outputDirectory);
 
 await buildWithVite({
   root: join(ROOT_DIRECTORY, 'console'),
   base: '/console/',
-  build: { outDir: join(outputDirectory, 'console'), emptyOutDir: true },
+  build: { outDir: consoleDirectory, emptyOutDir: true },
 });
 
 await exportApp(['--platform', 'web', '--output-dir', webAppDirectory]);
@@ -30,3 +33,4 @@ await generateSW({
   inlineWorkboxRuntime: true,
   sourcemap: false,
 });
+await Promise.all([webAppDirectory, consoleDirectory].map(precompressAssets));
