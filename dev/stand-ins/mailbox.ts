@@ -14,7 +14,7 @@ export interface Mailbox {
 }
 
 /** Starts an SMTP server on the loopback interface that keeps what it receives. */
-export async function startMailbox(): Promise<Mailbox> {
+export async function startMailbox(port = 0): Promise<Mailbox> {
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -30,7 +30,9 @@ export async function startMailbox(): Promise<Mailbox> {
       });
     },
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  // A client that is killed resets its connection.
+  server.on('error', () => undefined);
+  await once(server.listen(port, '127.0.0.1'), 'listening');
 
   const mailbox: Mailbox = {
     smtpUrl: `smtp://127.0.0.1:${(server.server.address() as AddressInfo).port}`,

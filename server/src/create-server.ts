@@ -5,6 +5,7 @@ import fastifyMultipart from '@fastify/multipart';
 import { MAX_BODY_BYTES } from '@workout/core/api/contract';
 import { sql } from 'drizzle-orm';
 import fastify, { type FastifyInstance, type LogLevel } from 'fastify';
+import { removeQueryParameters } from './db/database-errors';
 import { sendCode } from './features/accounts/codes';
 import { purgeAccount } from './features/accounts/deletion';
 import { createAccountHandlers } from './features/accounts/routes';
@@ -21,12 +22,16 @@ import { createSupportHandlers } from './features/support/routes';
 import { createTrainingHandlers } from './features/training/routes';
 import { createUploadHandlers } from './features/uploads/routes';
 import { sweepUploads } from './features/uploads/uploads';
-import { createErrorHandler, removeQueryParameters, sendNotFound } from './http/errors';
+import { createErrorHandler, sendNotFound } from './http/errors';
+import { drainConnectionsOnClose } from './http/draining';
+import { createLoggingOptions } from './http/logging';
 import { createOpenApiDocument } from './http/openapi';
 import { createRateLimiter, type HourlyLimits } from './http/rate-limit';
 import { registerRoutes, type Handlers } from './http/routes';
+import { addSecurityHeaders, CONSOLE_HEADERS, WEB_APP_HEADERS } from './http/security-headers';
 import { serveMedia, serveSinglePageApp } from './http/static-files';
 import { startJobRunner, type JobHandlers } from './jobs/queue';
+import type { ReportError } from './outside/monitoring';
 import type { Services } from './services';
 
 export interface ServerDependencies extends Omit<Services, 'consumeRateLimit'> {
@@ -54,6 +59,7 @@ function createHandlers(services: Services, tokens: Tokens): Handlers {
       await services.database.execute(sql`select 1`);
       return { status: 'ok' };
     },
+    getLiveness: () => ({ status: 'ok' }),
   };
 }
 
@@ -77,14 +83,24 @@ export async function createServer({
   const { database, tokenSecret, reportError, webAppUrl } = dependencies;
   const services = { ...dependencies, consumeRateLimit: createRateLimiter(database, hourlyLimits, tokenSecret) };
   const tokens = createTokens(database, tokenSecret);
-  const handleError = createErrorHandler(reportError);
+  const logAndReportError: ReportError = (error, context) => {
+    const safeError = removeQueryParameters(error);
+    server.log.error({ err: safeError, ...context }, 'operation failed');
+    reportError?.(safeError, context);
+  };
+  const handleError = createErrorHandler(logAndReportError);
 
-  const server = fastify({
-    logger: { level: logLevel },
+  const server: FastifyInstance = fastify({
+    ...createLoggingOptions(logLevel),
     trustProxy: trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
     frameworkErrors: handleError,
+    // A request that arrives on an open connection during a shutdown is still served.
+    return503OnClosing: false,
   });
+  database.$client.on('error', (error) => server.log.warn({ err: error }, 'idle database connection failed'));
+  drainConnectionsOnClose(server);
+  addSecurityHeaders(server);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(sendNotFound);
   // Any origin is safe: requests are authorized by a bearer token, never by a cookie.
@@ -93,7 +109,7 @@ export async function createServer({
   await server.register(fastifyFormBody);
   await server.register(fastifyMultipart);
 
-  registerRoutes(server, createHandlers(services, tokens), tokens.authenticate);
+  registerRoutes(server, createHandlers(services, tokens), tokens.authenticate, services.consumeRateLimit);
   const openApiDocument = createOpenApiDocument();
   server.get('/openapi.json', () => openApiDocument);
   server.get('/', (_request, reply) => reply.redirect(`${webAppUrl}/`));
@@ -101,13 +117,10 @@ export async function createServer({
     reply.redirect(`${webAppUrl}/member/${encodeURIComponent(params.id)}`),
   );
   await serveMedia(server, directories.media);
-  await serveSinglePageApp(server, '/app', directories.webApp);
-  await serveSinglePageApp(server, '/console', directories.console);
+  await serveSinglePageApp(server, '/app', directories.webApp, WEB_APP_HEADERS);
+  await serveSinglePageApp(server, '/console', directories.console, CONSOLE_HEADERS);
 
-  const jobRunner = await startJobRunner(database, createJobHandlers(services), (error, source) => {
-    server.log.error({ err: removeQueryParameters(error), source });
-    reportError?.(removeQueryParameters(error), { source });
-  });
+  const jobRunner = await startJobRunner(database, createJobHandlers(services), logAndReportError);
   server.addHook('onClose', () => jobRunner.stop());
   return server;
 }

@@ -1,28 +1,47 @@
 import { join } from 'node:path';
 import { readSnapshot } from '@workout/catalog/snapshot';
 import { createServer } from './create-server';
-import { connectDatabase, migrateDatabase } from './db/database';
+import { checkDatabase, connectDatabase, migrateDatabase, type Database } from './db/database';
 import { loadCatalog } from './features/catalog/load-catalog';
 import { HOURLY_LIMITS } from './http/rate-limit';
-import { createDiskFileStore } from './outside/files';
+import { checkFileStore, createDiskFileStore, type FileStore } from './outside/files';
 import { createGoogleVerifier, GOOGLE_JWKS_URL } from './outside/google';
 import { createSmtpSender } from './outside/mail';
 import { startSentry } from './outside/monitoring';
-import { readSettings, ServerSettingsSchema } from './settings';
-
-const settings = readSettings(ServerSettingsSchema);
-const database = connectDatabase(settings.DATABASE_URL);
+import { createS3FileStore } from './outside/s3-files';
+import { readServerSettings, verifySetting, type ServerSettings } from './settings';
+import { registerShutdownHandlers } from './shutdown';
 
 /** `npm run build` bundles this file into dist/, beside these directories. */
 function resolveDirectory(name: 'migrations' | 'media' | 'app' | 'console'): string {
   return join(import.meta.dirname, name);
 }
 
-await migrateDatabase(database, resolveDirectory('migrations'));
-await loadCatalog(database, readSnapshot());
+function createFileStore(settings: ServerSettings): FileStore {
+  if (!('S3_BUCKET_URL' in settings)) return createDiskFileStore(settings.FILES_DIRECTORY);
+  return createS3FileStore({
+    bucketUrl: settings.S3_BUCKET_URL,
+    region: settings.S3_REGION,
+    accessKeyId: settings.S3_ACCESS_KEY_ID,
+    secretAccessKey: settings.S3_SECRET_ACCESS_KEY,
+  });
+}
+
+async function prepareDatabase(database: Database): Promise<void> {
+  await checkDatabase(database);
+  await migrateDatabase(database, resolveDirectory('migrations'));
+  await loadCatalog(database, readSnapshot());
+}
+
+const settings = readServerSettings();
+const database = connectDatabase(settings.DATABASE_URL);
+const files = createFileStore(settings);
+await verifySetting('S3_BUCKET_URL' in settings ? 'S3_BUCKET_URL' : 'FILES_DIRECTORY', checkFileStore(files));
+await verifySetting('DATABASE_URL', prepareDatabase(database));
+
 const server = await createServer({
   database,
-  files: createDiskFileStore(settings.FILES_DIRECTORY),
+  files,
   google: createGoogleVerifier(GOOGLE_JWKS_URL, settings.GOOGLE_CLIENT_IDS),
   sendMail: createSmtpSender(settings.SMTP_URL, settings.OPERATOR_EMAIL),
   reportError: await startSentry(settings.SENTRY_DSN),
@@ -39,7 +58,5 @@ const server = await createServer({
   },
   logLevel: 'info',
 });
-await server.listen({ host: '0.0.0.0', port: settings.PORT });
-
-for (const signal of ['SIGINT', 'SIGTERM'])
-  process.once(signal, () => void server.close().then(() => database.$client.end()));
+registerShutdownHandlers(server, database);
+await verifySetting('HOST and PORT', server.listen({ host: settings.HOST, port: settings.PORT }));

@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { createIntegerTextSchema } from '@workout/core/model/fields';
 import { EmailSchema } from '@workout/core/model/user';
 import * as v from 'valibot';
@@ -6,38 +7,90 @@ const ListSchema = v.pipe(
   v.optional(v.string(), ''),
   v.transform((text): string[] => text.match(/[^,\s]+/g) ?? []),
 );
-const RequiredTextSchema = v.pipe(v.string(), v.nonEmpty('is required'));
+
+/** The message omits the value, because a URL can hold a password. */
+function createUrlSchema(...schemes: string[]): v.GenericSchema<string> {
+  const prefixes = schemes.map((scheme) => `${scheme}://`);
+  return v.pipe(
+    v.string(),
+    v.check(
+      (url) => prefixes.some((prefix) => url.startsWith(prefix)) && URL.canParse(url) && new URL(url).host !== '',
+      `must be a URL that starts with ${prefixes.join(' or ')}`,
+    ),
+  );
+}
+
+function isStrongSecret(secret: string): boolean {
+  const isRepetition = /^(.{1,15})\1+$/.test(secret);
+  return secret.length >= 32 && new Set(secret).size >= 10 && !isRepetition;
+}
+
+function isAddressRange(range: string): boolean {
+  const [, address = '', prefixLength = '1'] = /^([^/]+)(?:\/([1-9]\d*))?$/.exec(range) ?? [];
+  const ipVersion = isIP(address);
+  if (ipVersion === 0) return ['loopback', 'linklocal', 'uniquelocal'].includes(range);
+  return Number(prefixLength) <= (ipVersion === 4 ? 32 : 128);
+}
 
 const SETTING_SCHEMAS = {
-  DATABASE_URL: v.pipe(v.string(), v.regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL')),
-  TOKEN_SECRET: v.pipe(
-    v.string(),
-    v.check((secret) => secret.length >= 32 && new Set(secret).size >= 10, 'must have at least 32 random characters'),
-  ),
-  PORT: v.optional(createIntegerTextSchema({ min: 0, max: 65_535 }), '3000'),
+  // pg also accepts what is not a valid URL, such as postgres://user@/name?host=/run/postgresql.
+  DATABASE_URL: v.pipe(v.string(), v.regex(/^postgres(ql)?:\/\//, 'must be a URL that starts with postgres://')),
+  TOKEN_SECRET: v.pipe(v.string(), v.check(isStrongSecret, 'must have at least 32 random characters')),
+  SMTP_URL: createUrlSchema('smtps', 'smtp'),
   PUBLIC_URL: v.pipe(
-    v.string(),
-    v.url('must be a URL'),
-    v.regex(/^https?:/, 'must start with https://'),
+    createUrlSchema('https', 'http'),
     v.transform((url) => new URL(url).origin),
   ),
-  SMTP_URL: v.pipe(v.string(), v.regex(/^smtps?:\/\//, 'must be an smtp:// or smtps:// URL')),
-  OPERATOR_NAME: RequiredTextSchema,
-  OPERATOR_ADDRESS: RequiredTextSchema,
+  OPERATOR_NAME: v.string(),
+  OPERATOR_ADDRESS: v.string(),
   OPERATOR_EMAIL: EmailSchema,
-  FILES_DIRECTORY: v.optional(RequiredTextSchema, 'data/files'),
+  HOST: v.optional(v.string(), '0.0.0.0'),
+  PORT: v.optional(createIntegerTextSchema({ min: 0, max: 65_535 }), '3000'),
+  TRUSTED_PROXIES: v.pipe(ListSchema, v.everyItem(isAddressRange, 'must list IP addresses or CIDR ranges')),
+  FILES_DIRECTORY: v.optional(v.string(), 'data/files'),
   GOOGLE_CLIENT_IDS: ListSchema,
-  TRUSTED_PROXIES: ListSchema,
-  SENTRY_DSN: v.optional(v.string()),
+  SENTRY_DSN: v.optional(createUrlSchema('https', 'http')),
 };
 
-export const ServerSettingsSchema = v.object(SETTING_SCHEMAS, 'is required');
-export const DatabaseSettingsSchema = v.pick(ServerSettingsSchema, ['DATABASE_URL']);
+const S3_SETTING_SCHEMAS = {
+  S3_BUCKET_URL: v.pipe(
+    createUrlSchema('https', 'http'),
+    v.transform((url) => url.replace(/\/$/, '')),
+  ),
+  S3_ACCESS_KEY_ID: v.string(),
+  S3_SECRET_ACCESS_KEY: v.string(),
+  S3_REGION: v.optional(v.string(), 'us-east-1'),
+};
 
-/** Exits with one line per invalid environment variable. */
+const DiskSettingsSchema = v.object(SETTING_SCHEMAS, 'is required');
+const S3SettingsSchema = v.object({ ...SETTING_SCHEMAS, ...S3_SETTING_SCHEMAS }, 'is required');
+export const DatabaseSettingsSchema = v.pick(DiskSettingsSchema, ['DATABASE_URL']);
+export type ServerSettings = v.InferOutput<typeof DiskSettingsSchema | typeof S3SettingsSchema>;
+
+/** Exits with one line per invalid environment variable. An empty variable counts as unset. */
 export function readSettings<Schema extends v.GenericSchema>(schema: Schema): v.InferOutput<Schema> {
-  const result = v.safeParse(schema, process.env, { abortPipeEarly: true });
+  const variables = Object.fromEntries(Object.entries(process.env).filter(([, value]) => value !== ''));
+  const result = v.safeParse(schema, variables, { abortPipeEarly: true });
   if (result.success) return result.output;
   for (const issue of result.issues) console.error(`${v.getDotPath(issue)}: ${issue.message}`);
   process.exit(1);
+}
+
+/** One S3 setting makes the others required, so that an incomplete configuration never stores files on disk. */
+export function readServerSettings(): ServerSettings {
+  const hasS3Setting = Object.keys(S3_SETTING_SCHEMAS).some((name) => process.env[name]);
+  return readSettings(hasS3Setting ? S3SettingsSchema : DiskSettingsSchema);
+}
+
+function describeRootCause(error: NodeJS.ErrnoException): string | undefined {
+  // A refused connection to several addresses is an AggregateError, which has only a code.
+  return error.cause instanceof Error ? describeRootCause(error.cause) : error.message || error.code;
+}
+
+/** Exits with one line that names the setting if `startupStep` rejects. */
+export async function verifySetting(settingName: string, startupStep: Promise<unknown>): Promise<void> {
+  await startupStep.catch((error: Error) => {
+    console.error(`${settingName}: cannot be used: ${describeRootCause(error)}`);
+    process.exit(1);
+  });
 }

@@ -25,6 +25,7 @@ const selectReportedPhoto = ({ reportedPhoto }) => ({
 /** Maps each route to the expected status per role, and to a function that builds a valid input from the fixture. */
 export const ROUTE_ACCESS = {
   getHealth: [ANYONE, selectNothing],
+  getLiveness: [ANYONE, selectNothing],
   getCatalog: [ANYONE, selectNothing],
   getCatalogVersion: [ANYONE, selectNothing],
   signUp: [ANYONE, () => ({ email: createEmail(), password: PASSWORD, displayName: 'New member' })],

@@ -10,14 +10,19 @@ function dropDatabase(name) {
   return runAdminStatement(loadEnvironment().databaseUrl, `drop database ${name}`);
 }
 
-/** The global setup of every test runner: migrates one template database. Returns the teardown. */
-export default async function createTemplateDatabase() {
+export async function createEmptyDatabase() {
   const name = createDatabaseName();
   const url = replaceDatabaseName(loadEnvironment().databaseUrl, name);
   await createDatabaseIfMissing(url);
+  return { name, url, drop: () => dropDatabase(name) };
+}
+
+/** The global setup of every test runner: migrates one template database. Returns the teardown. */
+export default async function createTemplateDatabase() {
+  const { name, url, drop } = await createEmptyDatabase();
   await prepareDatabase(url);
   process.env.TEST_TEMPLATE_DATABASE = name;
-  return () => dropDatabase(name);
+  return drop;
 }
 
 export async function cloneTemplateDatabase() {

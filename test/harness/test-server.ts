@@ -17,27 +17,13 @@ export function createEmail(domain = 'example.com') {
   return `${randomUUID()}@${domain}`;
 }
 
-/** Starts the real server with a database and a file directory of its own. */
-export async function startTestServer(overrides = {}) {
-  const testDatabase = await cloneTemplateDatabase();
-  const filesDirectory = await mkdtemp(join(tmpdir(), 'workout-exercise-'));
-  const options = {
-    databaseUrl: testDatabase.url,
-    filesDirectory,
-    host: '127.0.0.1',
-    port: 0,
-    publicUrl: 'https://public.example',
-    webAppUrl: '/app',
-    ...overrides,
-  };
-
-  const server = {
-    databaseUrl: testDatabase.url,
+/** `server` needs a `url`, a `database` and a `mailbox`, and must sign tokens with DEV_TOKEN_SECRET. */
+export function addTestMethods(server) {
+  return Object.assign(server, {
+    guest: createTestClient(server),
     runSql: async (statement, values) => (await server.database.$client.query(statement, values)).rows,
     sendRequest: (method, path, { token, body } = {}) =>
       createTestClient(server, token).sendRequest(method, path, body),
-    listStoredFiles: async () =>
-      (await readdir(filesDirectory, { recursive: true })).filter((path) => path.endsWith('.jpg')),
 
     /** Bypasses the sign-up route, to hash the password once per process. */
     async createMember(values = {}) {
@@ -57,10 +43,31 @@ export async function startTestServer(overrides = {}) {
       return server.mailbox.mails.filter(({ recipient }) => recipient === email);
     },
     readMailedCode: async (email) => /\d{8}/.exec((await server.listMails(email)).at(-1).text)[0],
+  });
+}
+
+/** Starts the real server with a database and a file directory of its own. */
+export async function startTestServer(overrides = {}) {
+  const testDatabase = await cloneTemplateDatabase();
+  const filesDirectory = await mkdtemp(join(tmpdir(), 'workout-exercise-'));
+  const options = {
+    databaseUrl: testDatabase.url,
+    filesDirectory,
+    host: '127.0.0.1',
+    port: 0,
+    publicUrl: 'https://public.example',
+    webAppUrl: '/app',
+    ...overrides,
+  };
+
+  const server = {
+    databaseUrl: testDatabase.url,
+    listStoredFiles: async () =>
+      (await readdir(filesDirectory, { recursive: true })).filter((path) => path.endsWith('.jpg')),
 
     async start() {
       const { close, ...runningServer } = await startServer(options);
-      Object.assign(server, runningServer, { stop: close, guest: createTestClient(server) });
+      Object.assign(server, runningServer, { stop: close });
     },
     async close() {
       await server.stop();
@@ -68,5 +75,5 @@ export async function startTestServer(overrides = {}) {
     },
   };
   await server.start();
-  return server;
+  return addTestMethods(server);
 }

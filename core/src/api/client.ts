@@ -3,6 +3,7 @@ import { ROUTES, type RouteInput, type RouteName, type RouteOutput } from './con
 import { ApiError, ErrorBodySchema } from './errors';
 
 const REQUEST_TIMEOUT_MS = 30_000;
+const ErrorTextSchema = v.pipe(v.string(), v.parseJson(), ErrorBodySchema);
 
 interface ApiClientOptions {
   apiUrl: string;
@@ -10,7 +11,7 @@ interface ApiClientOptions {
   readToken: () => Promise<string | null>;
 }
 
-/** Rejects with an `ApiError` if the server refuses the request, and with another error if it is unreachable. */
+/** Rejects with an `ApiError` for an error status, and with another error if no response arrives. */
 export type CallApi = <Name extends RouteName>(name: Name, input: RouteInput<Name>) => Promise<RouteOutput<Name>>;
 
 /** Returns the path of a request, with the query string of a GET. */
@@ -27,9 +28,11 @@ export function buildPath<Name extends RouteName>(name: Name, input: RouteInput<
 
 /** Returns the body of a successful response, and throws the `ApiError` of any other. */
 export function parseResponse<Name extends RouteName>(status: number, bodyText: string): RouteOutput<Name> {
-  const body: unknown = JSON.parse(bodyText);
-  if (status === 200) return body as RouteOutput<Name>;
-  const { code, message, fields } = v.parse(ErrorBodySchema, body);
+  if (status === 200) return JSON.parse(bodyText) as RouteOutput<Name>;
+  const errorBody = v.safeParse(ErrorTextSchema, bodyText);
+  // A reverse proxy sends a page of its own while the server is down.
+  if (!errorBody.success) throw new ApiError('unavailable', `Status ${status} without an error body`);
+  const { code, message, fields } = errorBody.output;
   throw new ApiError(code, message, fields);
 }
 

@@ -12,6 +12,8 @@ import { SUPPORT_ROUTES } from './support';
 import { SYNC_ROUTES } from './sync';
 import { UPLOAD_ROUTES } from './uploads';
 
+const HealthSchema = v.object({ status: v.literal('ok') });
+
 /** The source of the client's types, the server's validation and the OpenAPI document. */
 export const ROUTES = {
   ...ACCOUNT_ROUTES,
@@ -28,10 +30,18 @@ export const ROUTES = {
   getHealth: {
     method: 'GET',
     path: '/health',
-    summary: 'Succeeds if the server can query its database.',
+    summary: 'Readiness: succeeds if the server can query its database.',
     access: 'public',
     input: v.object({}),
-    output: v.object({ status: v.literal('ok') }),
+    output: HealthSchema,
+  },
+  getLiveness: {
+    method: 'GET',
+    path: '/health/live',
+    summary: 'Liveness: succeeds while the process serves requests, also without its database.',
+    access: 'public',
+    input: v.object({}),
+    output: HealthSchema,
   },
 } as const satisfies Record<string, Route>;
 

@@ -3,9 +3,13 @@ interface ErrorReport {
 }
 
 /** An error message can quote an address, as a mail server's refusal does. */
+export function redactAddressesInText(text: string): string {
+  return text.replace(/\S{1,64}@\S+/g, '[address]');
+}
+
 export function redactEmailAddresses<Report extends ErrorReport>(report: Report): Report {
   for (const exception of report.exception?.values ?? []) {
-    exception.value = exception.value?.replace(/\S{1,64}@\S+/g, '[address]');
+    exception.value &&= redactAddressesInText(exception.value);
   }
   return report;
 }

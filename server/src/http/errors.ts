@@ -1,6 +1,6 @@
 import { ApiError, createNotFoundError, STATUS_BY_ERROR_CODE, type ErrorCode } from '@workout/core/api/errors';
-import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isTransientDatabaseError } from '../db/database-errors';
 import type { ReportError } from '../outside/monitoring';
 
 /** The part of the request that Fastify or a plugin refuses with each status. */
@@ -28,26 +28,27 @@ function sendApiError(reply: FastifyReply, { code, message, fields }: ApiError):
   reply.status(STATUS_BY_ERROR_CODE[code]).send({ code, message, fields });
 }
 
-/** The message of a DrizzleQueryError contains the bind parameters, which are members' data. */
-export function removeQueryParameters(error: unknown): unknown {
-  return error instanceof DrizzleQueryError ? error.cause : error;
+function toServerError(error: unknown): ApiError {
+  return isTransientDatabaseError(error)
+    ? new ApiError('unavailable', 'The database is unavailable')
+    : new ApiError('internal_error', 'Internal server error');
 }
 
 export function createErrorHandler(
-  reportError: ReportError | null,
+  reportError: ReportError,
 ): (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => void {
   return function handleError(error, request, reply) {
-    const apiError = toApiError(error, request);
-    if (!apiError) {
-      request.log.error(removeQueryParameters(error));
-      reportError?.(removeQueryParameters(error), {
+    const apiError = toApiError(error, request) ?? toServerError(error);
+    if (STATUS_BY_ERROR_CODE[apiError.code] >= 500) {
+      reportError(apiError.cause ?? error, {
         source: `${request.method} ${request.routeOptions.url}`,
         userId: request.caller?.userId,
       });
+    } else if ('headers' in error) {
+      // A 416 from the file server carries its Content-Range here.
+      reply.headers(error.headers as Record<string, string>);
     }
-    // A 416 from the file server carries its Content-Range here.
-    if (apiError && 'headers' in error) reply.headers(error.headers as Record<string, string>);
-    sendApiError(reply, apiError ?? new ApiError('internal_error', 'Internal server error'));
+    sendApiError(reply, apiError);
   };
 }
 

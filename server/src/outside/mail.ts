@@ -1,10 +1,13 @@
 import { createTransport } from 'nodemailer';
 
+// With the defaults, a server that stops responding would occupy a job worker for ten minutes.
+const SMTP_TIMEOUTS_MS = { connectionTimeout: 10_000, greetingTimeout: 15_000, socketTimeout: 30_000 };
+
 /** Mail is plain text, so a member's words cannot become markup. */
 export type SendMail = (mail: { to: string; subject: string; text: string }) => Promise<void>;
 
 export function createSmtpSender(smtpUrl: string, fromAddress: string): SendMail {
-  const transport = createTransport(smtpUrl);
+  const transport = createTransport({ url: smtpUrl, ...SMTP_TIMEOUTS_MS });
   return async function sendMail(mail) {
     await transport.sendMail({ ...mail, from: { name: 'Workout Exercise', address: fromAddress } });
   };
