@@ -1,0 +1,63 @@
+import { once } from 'node:events';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { startMailbox } from '../../dev/stand-ins/mailbox';
+import { createDeployment } from './deployment';
+import { startPostgresCluster } from './postgres-cluster';
+import { startSilentServer } from './resources';
+import { startWriteLoad } from './write-load';
+
+const cluster = await startPostgresCluster();
+afterAll(cluster.close);
+
+async function startDeployment(settings) {
+  const deployment = await createDeployment({ DATABASE_URL: cluster.url, ...settings });
+  onTestFinished(deployment.close);
+  return { deployment, serverProcess: await deployment.startProcess() };
+}
+
+test.each(['fast', 'immediate'])(
+  'a restart in %s mode under load gives 503, and loses nothing that was acknowledged',
+  async (mode) => {
+    const { deployment } = await startDeployment();
+    const load = await startWriteLoad(deployment);
+    onTestFinished(load.stop);
+
+    await load.waitForWrites(60);
+    await cluster.stop(mode);
+    await cluster.start();
+    await load.waitForWrites(60);
+    await load.stop();
+
+    expect(load.listFailureCodes()).toEqual(['unavailable']);
+    expect(await load.listLostWrites()).toEqual([]);
+  },
+);
+
+test('without its database, the server is live but not ready', async () => {
+  const { deployment } = await startDeployment();
+  await cluster.stop('fast');
+  onTestFinished(cluster.start);
+
+  expect(await deployment.sendRequest('GET', '/health/live')).toMatchObject({ status: 200 });
+  expect(await deployment.sendRequest('GET', '/health')).toMatchObject({ status: 503, body: { code: 'unavailable' } });
+});
+
+test('a job that fails during the outage is retried by the same process', async () => {
+  const silentMailServer = await startSilentServer();
+  const smtpPort = silentMailServer.address().port;
+  const { deployment, serverProcess } = await startDeployment({ SMTP_URL: `smtp://127.0.0.1:${smtpPort}` });
+  const { email } = await deployment.createMember();
+  const [[smtpSocket]] = await Promise.all([
+    once(silentMailServer, 'connection'),
+    deployment.guest.callApi('requestPasswordReset', { email }),
+  ]);
+
+  await cluster.stop('immediate');
+  smtpSocket.destroy();
+  await expect.poll(serverProcess.readLogEntries).toContainEqual(expect.objectContaining({ source: 'sendCode' }));
+  await Promise.all([once(silentMailServer.close(), 'close'), deployment.mailbox.close()]);
+  deployment.mailbox = await startMailbox(smtpPort);
+  await cluster.start();
+
+  expect(await deployment.listMails(email)).toHaveLength(1);
+});

@@ -1,0 +1,46 @@
+import { once } from 'node:events';
+import { expect, onTestFinished, test } from 'vitest';
+import { createDeployment } from './deployment';
+import { startSilentServer } from './resources';
+import { startWriteLoad } from './write-load';
+
+const KILL_COUNT = 3;
+
+test('SIGKILL during writes and uploads loses nothing that was acknowledged', async () => {
+  const deployment = await createDeployment();
+  onTestFinished(deployment.close);
+  let serverProcess = await deployment.startProcess();
+  const load = await startWriteLoad(deployment);
+  onTestFinished(load.stop);
+
+  for (let count = 0; count < KILL_COUNT; count += 1) {
+    await load.waitForWrites(40);
+    await serverProcess.stop('SIGKILL');
+    serverProcess = await deployment.startReplacement();
+  }
+  await load.waitForWrites(40);
+  await load.stop();
+
+  expect(load.listFailureCodes()).toEqual(['no_response']);
+  expect(await load.listLostWrites()).toEqual([]);
+});
+
+test('the job of a killed process is run by another', async () => {
+  const deployment = await createDeployment();
+  onTestFinished(deployment.close);
+  const silentMailServer = await startSilentServer();
+  onTestFinished(() => silentMailServer.close());
+  const serverProcess = await deployment.startProcess({
+    SMTP_URL: `smtp://127.0.0.1:${silentMailServer.address().port}`,
+  });
+  const { email } = await deployment.createMember();
+
+  await Promise.all([
+    once(silentMailServer, 'connection'),
+    deployment.guest.callApi('requestPasswordReset', { email }),
+  ]);
+  await serverProcess.stop('SIGKILL');
+  await deployment.startProcess();
+
+  expect(await deployment.listMails(email)).toHaveLength(1);
+});
