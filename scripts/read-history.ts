@@ -1,9 +1,9 @@
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { readSnapshot } from '@workout/catalog/snapshot';
 import { HistoryFileError } from '@workout/core/history/errors';
 import { assertFileSize, readHistory, type History } from '@workout/core/history/read-history';
+import type { CatalogSummary } from '@workout/core/model/catalog';
 import { WEIGHT_UNITS, type WeightUnit } from '@workout/core/model/weight';
 import { formatRefusal, PROBLEM_MESSAGES } from './history-messages';
 
@@ -24,6 +24,12 @@ function readText(filePath: string): string {
   return readFileSync(filePath, 'utf8');
 }
 
+/** Importing the snapshot would load its guides too, and send both files through the TypeScript loader. */
+function readCatalogSummary(): CatalogSummary {
+  const summaryUrl = new URL(import.meta.resolve('@workout/catalog/snapshot/summary.json'));
+  return JSON.parse(readFileSync(summaryUrl, 'utf8')) as CatalogSummary;
+}
+
 function formatSummary({ sessions, problems }: History): string {
   const items = sessions.flatMap((session) => session.items);
   const sets = items.flatMap((item) => item.sets);
@@ -38,7 +44,7 @@ function formatSummary({ sessions, problems }: History): string {
 
 try {
   const { filePath, unit } = parseArguments();
-  console.log(formatSummary(readHistory(readText(filePath), { unit, exercises: readSnapshot().exercises })));
+  console.log(formatSummary(readHistory(readText(filePath), { unit, exercises: readCatalogSummary().exercises })));
 } catch (error) {
   if (!(error instanceof Error)) throw error;
   console.error(error instanceof HistoryFileError ? formatRefusal(error) : error.message);

@@ -199,6 +199,11 @@ describe('problems', () => {
     expect(listItems(history)[0].notes).toHaveLength(2000);
   });
 
+  test('reports each note that follows a truncated one', () => {
+    const { problems } = readInKilograms(HEADER, VALID_ROW + 'a'.repeat(50_000), `${VALID_ROW}Belt`);
+    expect(problems).toEqual([2, 3].map((row) => ({ row, cause: 'text_truncated' })));
+  });
+
   test('reports an invalid session duration and keeps the set', () => {
     const history = readInKilograms('Date,Duration,Exercise Name,Reps', `${START},long,Deadlift,5`);
     expect(history.problems).toEqual([{ row: 2, cause: 'invalid_session_end' }]);

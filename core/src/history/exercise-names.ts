@@ -35,6 +35,7 @@ const SYNONYMS: Record<string, string[]> = {
 export interface ParsedName {
   /** The name without its qualifiers and spaces, so that "Pull Down" equals "Pulldown". */
   movement: string;
+  /** In the order of `QUALIFIERS`. */
   qualifiers: string[];
 }
 
@@ -62,12 +63,12 @@ export function parseExerciseName(name: string): ParsedName {
     .split(' ');
   return {
     movement: words.filter((word) => !QUALIFIERS.includes(word)).join(''),
-    qualifiers: words.filter((word) => QUALIFIERS.includes(word)),
+    qualifiers: QUALIFIERS.filter((qualifier) => words.includes(qualifier)),
   };
 }
 
 /** Returns a key that is equal for two spellings of one name. */
 export function createNameKey({ movement, qualifiers }: ParsedName): string {
   const redundantQualifier = qualifiers.includes('smith') ? 'machine' : undefined;
-  return QUALIFIERS.filter((word) => word !== redundantQualifier && qualifiers.includes(word)).join('') + movement;
+  return qualifiers.filter((qualifier) => qualifier !== redundantQualifier).join('') + movement;
 }

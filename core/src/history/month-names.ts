@@ -49,6 +49,8 @@ function matchMonths(words: Set<string>, language: string): Map<string, number> 
  * They can disagree: "lip" is June in Croatian and July in Polish.
  */
 export function findMonthMaps(words: Set<string>): Map<string, number>[] {
+  // The first use of Intl is slow, and numeric dates do not need it.
+  if (words.size === 0) return [];
   const englishMap = matchMonths(words, 'en');
   if (englishMap.size === words.size) return [englishMap];
   const monthMaps = OTHER_LANGUAGES.map((language) => matchMonths(words, language));

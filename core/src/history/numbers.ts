@@ -17,20 +17,19 @@ function parseWithDecimalComma(text: string): number {
   return DECIMAL_COMMA_PATTERN.test(text) ? Number(text.replace(/[.'’\s]/g, '').replace(',', '.')) : NaN;
 }
 
-function hasExclusiveMatch(rows: Row[], pattern: RegExp, otherPattern: RegExp): boolean {
-  return rows.some((row) =>
-    NUMERIC_COLUMNS.some((column) => pattern.test(row[column] ?? '') && !otherPattern.test(row[column] ?? '')),
-  );
+function hasExclusiveMatch(texts: Set<string>, pattern: RegExp, otherPattern: RegExp): boolean {
+  return [...texts].some((text) => pattern.test(text) && !otherPattern.test(text));
 }
 
 /** The other numbers in `rows` determine whether a value such as "1,250" has decimals or a thousands separator. */
 export function createNumberReader(rows: Row[]): NumberReader {
-  const hasDecimalPoints = hasExclusiveMatch(rows, DECIMAL_POINT_PATTERN, DECIMAL_COMMA_PATTERN);
-  const hasDecimalCommas = hasExclusiveMatch(rows, DECIMAL_COMMA_PATTERN, DECIMAL_POINT_PATTERN);
+  const texts = new Set<string>();
+  for (const row of rows) for (const column of NUMERIC_COLUMNS) texts.add(row[column] ?? '');
+  const hasDecimalPoints = hasExclusiveMatch(texts, DECIMAL_POINT_PATTERN, DECIMAL_COMMA_PATTERN);
+  const hasDecimalCommas = hasExclusiveMatch(texts, DECIMAL_COMMA_PATTERN, DECIMAL_POINT_PATTERN);
+  const valuesByText = new Map<string, number>();
 
-  return (row, column) => {
-    const text = row[column]?.normalize('NFKC');
-    if (text === undefined) return 0;
+  function parseNumber(text: string, rowNumber: number): number {
     const pointValue = parseWithDecimalPoint(text);
     const commaValue = parseWithDecimalComma(text);
     if (Number.isNaN(pointValue)) return commaValue;
@@ -38,6 +37,14 @@ export function createNumberReader(rows: Row[]): NumberReader {
     if (hasDecimalPoints !== hasDecimalCommas) return hasDecimalPoints ? pointValue : commaValue;
     // All three apps write decimal points, so an unedited export is never ambiguous.
     if (!hasDecimalCommas && text.includes('.')) return pointValue;
-    throw new HistoryFileError('ambiguous_number', { row: row.rowNumber, value: text });
+    throw new HistoryFileError('ambiguous_number', { row: rowNumber, value: text });
+  }
+
+  return (row, column) => {
+    const text = row[column];
+    if (text === undefined) return 0;
+    const value = valuesByText.get(text) ?? parseNumber(text.normalize('NFKC'), row.rowNumber);
+    valuesByText.set(text, value);
+    return value;
   };
 }

@@ -43,6 +43,7 @@ export class SessionBuilder {
   private readonly orderBySet = new Map<LoggedSet, number>();
   private readonly keysByTitle = new Map<string, string>();
   private readonly lastNoteByOwner = new Map<object, string>();
+  private readonly truncatedNoteOwners = new Set<object>();
 
   constructor(
     private readonly datesByText: Map<string, ParsedDate>,
@@ -141,8 +142,13 @@ export class SessionBuilder {
     // Hevy repeats the notes of a session and of an exercise in each of their rows.
     if (!note || this.lastNoteByOwner.get(owner) === note) return;
     this.lastNoteByOwner.set(owner, note);
+    if (this.truncatedNoteOwners.has(owner)) {
+      this.warnings.push({ row: row.rowNumber, cause: 'text_truncated' });
+      return;
+    }
     const notes = `${owner.notes ?? ''}\n${note}`.trim();
     owner.notes = this.truncateText(notes, LOG_LIMITS.notes.max, row);
+    if (owner.notes !== notes) this.truncatedNoteOwners.add(owner);
   }
 
   private truncateText(text: string, maxLength: number, row: Row): string {

@@ -7,6 +7,8 @@ import { parseMetersPerUnit, parseWeightUnit } from './units';
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_LENGTH = 16_384;
 const HEADER_SEARCH_ROW_COUNT = 50;
+/** Bounds the work per cell. It exceeds the escaped length of any text that a session can store. */
+const MAX_CELL_LENGTH = 10_000;
 const UNIT_SUFFIX_PATTERN = /(?<=\d)\s?([a-z]+\.?)$/i;
 
 /** The non-empty cells of a row, trimmed. */
@@ -40,17 +42,14 @@ function findHeader(text: string): Header {
   throw new HistoryFileError('missing_header');
 }
 
-function parseRecords(text: string, delimiter: string): string[][] {
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
-  for (const { code, row: rowIndex = 0 } of errors) {
-    const cells = data[rowIndex] ?? [];
+function assertQuotesClosed({ data: cells, errors }: Papa.ParseStepResult<string[]>, rowNumber: number): void {
+  for (const { code } of errors) {
     // A stray quote is harmless unless its cell extends into the following rows.
     const unclosedCell = code === 'MissingQuotes' ? cells.at(-1) : cells.find((cell) => cell.includes('\n'));
     if (unclosedCell !== undefined) {
-      throw new HistoryFileError('unclosed_quote', { row: rowIndex + 1, value: unclosedCell.split('\n', 1).join('') });
+      throw new HistoryFileError('unclosed_quote', { row: rowNumber, value: unclosedCell.split('\n', 1).join('') });
     }
   }
-  return data;
 }
 
 function isCategoryName(cell: string): boolean {
@@ -90,7 +89,7 @@ function createRow(cells: string[], rowNumber: number, layout: Layout): Row {
   const row: Row = { rowNumber };
   layout.columns.forEach((column, index) => {
     const cell = cells[index]?.trim();
-    if (column && cell) row[column] = decodeCell(cell, column, layout);
+    if (column && cell) row[column] = decodeCell(cell.slice(0, MAX_CELL_LENGTH), column, layout);
   });
   const secondWeightCell = layout.secondWeight && cells[layout.secondWeight.index]?.trim();
   if (!row.weight && secondWeightCell) {
@@ -110,11 +109,19 @@ export function readTable(text: string): { layout: Layout; rows: Row[]; problems
   const { delimiter, rowIndex: headerIndex, layout } = findHeader(normalizedText);
   const rows: Row[] = [];
   const problems: HistoryProblem[] = [];
-  parseRecords(normalizedText, delimiter).forEach((record, rowIndex) => {
-    if (rowIndex <= headerIndex || record.every((cell) => cell.trim() === '')) return;
-    const cells = joinExerciseName(record, layout);
-    if (cells.length > layout.columns.length) problems.push({ row: rowIndex + 1, cause: 'extra_cells' });
-    else rows.push(createRow(cells, rowIndex + 1, layout));
+  let rowNumber = 0;
+  Papa.parse<string[]>(normalizedText, {
+    delimiter,
+    newline: '\n',
+    // One record at a time keeps the cells of a large file out of memory.
+    step(record) {
+      rowNumber += 1;
+      assertQuotesClosed(record, rowNumber);
+      if (rowNumber <= headerIndex + 1 || record.data.every((cell) => cell.trim() === '')) return;
+      const cells = joinExerciseName(record.data, layout);
+      if (cells.length > layout.columns.length) problems.push({ row: rowNumber, cause: 'extra_cells' });
+      else rows.push(createRow(cells, rowNumber, layout));
+    },
   });
   return { layout, rows, problems };
 }
