@@ -98,6 +98,37 @@ test('a completed session can be deleted', async () => {
   expect(await pullDocuments()).toEqual([{ ...session, body: null }]);
 });
 
+test('the response to a push has the stored document of each ignored change', async () => {
+  const workout = createWorkoutDocument();
+  await member.pushDocuments({ ...workout, body: null });
+  const { body } = await member.pushDocuments(workout, createPlanDocument());
+  expect(body.documents).toEqual([{ ...workout, body: null }]);
+});
+
+test('a push with a revision that the server never issued stores nothing', async () => {
+  const changes = [{ document: createWorkoutDocument(), editIds: [randomUUID()] }];
+  await expect(member.callApi('pushChanges', { changes, knownRevision: 1 })).rejects.toMatchObject({
+    code: 'not_found',
+  });
+  expect(await pullDocuments()).toEqual([]);
+});
+
+test('a version from the future does not block later edits', async () => {
+  const workout = createWorkoutDocument();
+  const renamed = editDocument(workout, { title: 'Renamed' });
+  await member.pushChanges({ document: workout, editIds: [randomUUID()], version: Number.MAX_SAFE_INTEGER });
+  await member.pushDocuments(renamed);
+  expect(await pullDocuments()).toEqual([renamed]);
+});
+
+test("revisions increase even if the database's clock has been set back", async () => {
+  const futureRevision = Date.parse('2100-01-01') * 1000;
+  await server.runSql('insert into revision_counters values ($1, $2)', [member.id, futureRevision]);
+  const documents = [createPlanDocument(), createPlanDocument()];
+  await member.pushDocuments(...documents);
+  expect(await pullDocuments(futureRevision)).toEqual(documents);
+});
+
 test('pages that are pulled during concurrent pushes miss no document', async () => {
   const batches = Array.from({ length: 12 }, () =>
     Array.from({ length: 20 }, () => [createPlanDocument(), createSessionDocument()]).flat(),

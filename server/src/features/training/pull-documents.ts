@@ -16,19 +16,23 @@ const FIRST_PAGE = `order by revision limit ${SYNC_LIMITS.pullPageSize}`;
 const TABLE_QUERIES = Object.entries(TABLE_BY_KIND).map(
   ([kind, table]) => `(
     select '${kind}' as kind, id, body, revision, version, edit_ids[1:${SYNC_LIMITS.maxEditIdCount}] as "editIds"
-    from ${getTableName(table)} where user_id = $1 and revision > $3 ${FIRST_PAGE}
+    from ${getTableName(table)} where user_id = request.user_id and revision > request.since ${FIRST_PAGE}
   )`,
 );
 
 // One statement reads all tables from one snapshot, so no revision is skipped. An idle poll reads only the counter.
+// `materialized` hides the parameter values from the planner, which would otherwise plan every execution anew.
 const PULL_STATEMENT = {
   name: 'pull_documents',
   text: `
-    select counter.revision as "latestRevision", case when counter.revision > $3::bigint then (
+    with request as materialized (
+      select $1::uuid as user_id, $3::bigint as since, coalesce(max(revision), 0) as latest_revision
+      from revision_counters where user_id = $1
+    )
+    select latest_revision as "latestRevision", case when latest_revision > since then (
       select json_agg(page order by revision) from (${TABLE_QUERIES.join(' union all ')} ${FIRST_PAGE}) page
     ) end as page
-    from (select coalesce(max(revision), 0) as revision from revision_counters where user_id = $1::uuid) counter
-    where ${IS_REVISION_IN_HISTORY}`,
+    from request where ${IS_REVISION_IN_HISTORY}`,
 };
 
 export async function pullDocuments(
