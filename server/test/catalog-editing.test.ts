@@ -48,6 +48,16 @@ test('an unedited catalog equals the snapshot, with its version', async () => {
   ]);
 });
 
+test.each([
+  ['br, gzip;q=0.5', 'gzip'],
+  ['gzip;q=0, identity', null],
+  ['identity', null],
+])('with Accept-Encoding "%s", the encoding of the catalog is %s', async (acceptEncoding, expectedEncoding) => {
+  const response = await fetch(`${server.url}/catalog`, { headers: { 'Accept-Encoding': acceptEncoding } });
+  expect(response.headers.get('Content-Encoding')).toBe(expectedEncoding);
+  expect((await response.json()).version).toBe(snapshot.version);
+});
+
 test('an edit increases the version and is served at once', async () => {
   const { version } = await fetchCatalog();
   await renamePlank();

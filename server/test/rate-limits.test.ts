@@ -27,8 +27,18 @@ test.each([
   ['POST', '/reports', { targetType: 'photo', targetId: randomUUID(), reason: 'spam' }],
   ['PUT', `/support/messages/${randomUUID()}`, { text: 'Help' }],
   ['POST', '/members/nearby', { geohash: 'u33db' }],
+  ['GET', '/feeds/top', undefined],
+  ['PUT', `/photos/${randomUUID()}/like`, {}],
+  ['GET', '/sync', undefined],
 ])('%s %s is limited per member, not per IP address', async (method, path, body) => {
   const [first, second] = await server.createMembers(2);
   const isLimited = async (member) => (await member.sendRequest(method, path, body)).status === 429;
   expect([await isLimited(first), await isLimited(first), await isLimited(second)]).toEqual([false, true, false]);
+});
+
+test('a member who is over the limit for polls can still sync', async () => {
+  const member = await server.createMember();
+  await member.callApi('getUnread');
+  await expect(member.callApi('getUnread')).rejects.toMatchObject({ code: 'rate_limited' });
+  expect(await member.pullPage()).toMatchObject({ documents: [] });
 });

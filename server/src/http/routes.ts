@@ -61,8 +61,8 @@ interface HandlerRequest<Name extends RouteName> {
 
 type Authenticate = (authorizationHeader: string | undefined) => Promise<Caller>;
 
-/** A handler whose output has no fields returns nothing. */
-type HandlerResult<Name extends RouteName> = keyof RouteOutput<Name> extends never ? void : RouteOutput<Name>;
+/** A handler whose output has no fields returns nothing. A Buffer is an output that is already encoded. */
+type HandlerResult<Name extends RouteName> = keyof RouteOutput<Name> extends never ? void : RouteOutput<Name> | Buffer;
 
 export type Handlers<Names extends RouteName = RouteName> = {
   [Name in Names]: (request: HandlerRequest<Name>) => HandlerResult<Name> | Promise<HandlerResult<Name>>;
@@ -102,7 +102,7 @@ export function registerRoutes(
   server: FastifyInstance,
   handlers: Handlers,
   authenticate: Authenticate,
-  consumeRateLimit?: ConsumeRateLimit,
+  consumeRateLimit: ConsumeRateLimit,
 ): void {
   server.decorateRequest('caller');
   for (const [name, route] of Object.entries<Route>(ROUTES)) {
@@ -113,9 +113,9 @@ export function registerRoutes(
       method: route.method,
       url: route.path,
       async handler(request, reply) {
-        reply.headers({ 'Cache-Control': 'private, no-store', 'X-Content-Type-Options': 'nosniff' });
+        reply.header('Cache-Control', 'private, no-store');
         request.caller = await authorizeRequest(route, request, authenticate);
-        if (limitName && request.caller) await consumeRateLimit?.(limitName, request.caller.userId);
+        if (limitName && request.caller) await consumeRateLimit(limitName, request.caller.userId);
         const fields = route.method === 'GET' ? request.query : (request.body ?? {});
         const input = parseInput(
           route,
