@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { afterAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { startTestServer } from '../../test/harness/test-server';
 
 const server = await startTestServer();
@@ -89,4 +89,19 @@ test.each(['listTopPhotos', 'listFollowingPhotos'])(
 test('Top ends after 300 photos', async () => {
   await replacePhotos(Array(330).fill({ authorId: reader.id, likeCount: 1, ageHours: 1, audience: 'everyone' }));
   expect(new Set(await reader.listIds('listTopPhotos')).size).toBe(300);
+});
+
+test.each([
+  ['listTopPhotos', 0],
+  ['listTopPhotos', 40],
+  ['listFollowingPhotos', 0],
+])('%s continues past more than a page of suspended authors, with %d likes per photo', async (name, likeCount) => {
+  await replacePhotos(
+    followedAuthors.map(({ id }, index) => ({ authorId: id, likeCount, ageHours: index, audience: 'everyone' })),
+  );
+  const authorIds = followedAuthors.map(({ id }) => id);
+  await server.runSql('update users set suspended_at = now() where id = any($1)', [authorIds.slice(0, 22)]);
+  onTestFinished(() => server.runSql('update users set suspended_at = null'));
+
+  expect((await reader.listAll(name)).map(({ authorId }) => authorId)).toEqual(authorIds.slice(22));
 });

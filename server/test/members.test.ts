@@ -104,6 +104,12 @@ describe('activity', () => {
     ]);
   });
 
+  test('continues after a page that ends with a like', async () => {
+    const likers = await server.createMembers(41);
+    await Promise.all(likers.map((liker) => liker.callApi('likePhoto', photo)));
+    expect(new Set(await member.listIds('listActivity')).size).toBe(44);
+  });
+
   test('stays unread after the time that was marked', async () => {
     const [, comment] = await member.listAll('listActivity');
     await member.callApi('markActivityRead', { until: comment.createdAt });

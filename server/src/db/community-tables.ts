@@ -53,6 +53,9 @@ export const photos = pgTable(
   },
   (table) => [
     index('photos_by_author').on(table.authorId, table.createdAt, table.id),
+    index('photos_published_by_author')
+      .on(table.authorId, table.createdAt, table.id)
+      .where(sql`${table.state} = 'visible' and ${table.audience} = 'everyone'`),
     index('photos_by_tier')
       .on(table.likeTier, table.createdAt, table.id)
       .where(sql`${table.state} = 'visible' and ${table.audience} = 'everyone'`),

@@ -3,6 +3,7 @@ import type { Page } from '@workout/core/api/route';
 import { UuidSchema } from '@workout/core/model/fields';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import * as v from 'valibot';
+import { defineParameter } from './prepared-statements';
 
 export const PAGE_SIZE = 20;
 
@@ -12,21 +13,45 @@ export interface Position {
   time: Date;
 }
 
+export interface CursorValues {
+  cursorTime: string;
+  cursorId: string;
+}
+
+type SortOrder = 'asc' | 'desc';
+
+const NIL_UUID = '00000000-0000-0000-0000-000000000000';
+
 export function createCursorError(): ApiError {
   return new ApiError('invalid_input', 'Invalid input: cursor', { cursor: 'Expected the `next` of a previous page' });
 }
 
-function encodeCursor({ time, id }: Position): string {
+export function encodeCursor({ time, id }: Position): string {
   return `${time.getTime()}_${id}`;
 }
 
-/** True for the rows that follow `cursor`, or for all rows without one. */
-export function isPastCursor(time: SQLWrapper, id: SQLWrapper, order: 'asc' | 'desc', cursor: string | undefined): SQL {
-  if (cursor === undefined) return sql`true`;
+/** Without a cursor, returns a position before all rows. */
+export function decodeCursor(cursor: string | undefined, order: SortOrder): CursorValues {
+  if (cursor === undefined) return { cursorTime: order === 'asc' ? '-infinity' : 'infinity', cursorId: NIL_UUID };
   const [, milliseconds, cursorId] = /^(\d{1,13})_(.+)$/.exec(cursor) ?? [];
   if (!v.is(UuidSchema, cursorId)) throw createCursorError();
-  const cursorTime = new Date(Number(milliseconds)).toISOString();
-  return sql`(${time}, ${id}) ${sql.raw(order === 'asc' ? '>' : '<')} (${cursorTime}::timestamptz, ${cursorId}::uuid)`;
+  return { cursorTime: new Date(Number(milliseconds)).toISOString(), cursorId };
+}
+
+function isPastPosition(time: SQLWrapper, id: SQLWrapper, order: SortOrder, position: SQL): SQL {
+  return sql`(${time}, ${id}) ${sql.raw(order === 'asc' ? '>' : '<')} (${position})`;
+}
+
+/** True for the rows that follow `cursor`, or for all rows without one. */
+export function isPastCursor(time: SQLWrapper, id: SQLWrapper, order: SortOrder, cursor: string | undefined): SQL {
+  const { cursorTime, cursorId } = decodeCursor(cursor, order);
+  return isPastPosition(time, id, order, sql`${cursorTime}::timestamptz, ${cursorId}::uuid`);
+}
+
+/** The same condition for a prepared statement, which is executed with the result of `decodeCursor`. */
+export function isPastCursorParameter(time: SQLWrapper, id: SQLWrapper, order: SortOrder): SQL {
+  const position = sql`${defineParameter('cursorTime', 'timestamptz')}, ${defineParameter('cursorId', 'uuid')}`;
+  return isPastPosition(time, id, order, position);
 }
 
 /** @param rows The result of a query with a limit of `pageSize + 1`. */

@@ -3,12 +3,20 @@ import { splitWords } from '@workout/core/model/words';
 import { inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Queryable } from './database';
+import { PAGE_SIZE } from './paging';
 
 // PostgreSQL refuses a lexeme of more than 2 kB, and a vector of more than 1 MB.
 const MAX_WORD_LENGTH = 40;
 const MAX_WORD_COUNT = 5000;
 
-const MAX_RARE_MATCH_COUNT = 500;
+const SCANNED_ROW_COUNT = 2000;
+
+interface SearchedList {
+  id: PgColumn;
+  words: PgColumn;
+  condition: SQL | undefined;
+  order: SQL[];
+}
 
 /** A word contains no ASCII punctuation, so it needs no escaping inside its quotes. */
 function quoteWords(text: string): string[] {
@@ -28,20 +36,27 @@ function matchesWords(column: SQLWrapper, query: string): SQL {
 }
 
 /**
- * The condition of a search whose results are sorted and limited. Rare matches are resolved to ids first, because the
- * planner overestimates a prefix and would look for them by scanning the whole table in sort order.
+ * Returns the condition for the first page, plus one, of the rows in a list that match `query`. Common words fill it
+ * from the start of the list. Only for rarer ones does the word index find all matches, which are then sorted. The
+ * planner cannot make this choice, because it misjudges how common a prefix is.
  */
 export async function createSearchCondition(
   queryable: Queryable,
-  columns: { id: PgColumn; words: PgColumn },
+  { id, words, condition, order }: SearchedList,
   query: string,
 ): Promise<SQL> {
-  const isMatch = matchesWords(columns.words, query);
-  const matches = await queryable
-    .select({ id: columns.id })
-    .from(columns.id.table)
-    .where(isMatch)
-    .limit(MAX_RARE_MATCH_COUNT + 1);
-  const ids = matches.map(({ id }) => id);
-  return ids.length > MAX_RARE_MATCH_COUNT ? isMatch : inArray(columns.id, ids);
+  const { table } = id;
+  const isMatch = matchesWords(words, query);
+  const listClauses = sql`where ${condition} order by ${sql.join(order, sql`, `)}`;
+
+  async function selectIds(innerClauses: SQL, outerClauses: SQL): Promise<string[]> {
+    const { rows } = await queryable.execute<{ id: string }>(
+      sql`select id from (select * from ${table} ${innerClauses}) as ${table} ${outerClauses} limit ${PAGE_SIZE + 1}`,
+    );
+    return rows.map((row) => row.id);
+  }
+
+  const firstIds = await selectIds(sql`${listClauses} limit ${SCANNED_ROW_COUNT}`, sql`where ${isMatch}`);
+  if (firstIds.length > PAGE_SIZE) return inArray(id, firstIds);
+  return inArray(id, await selectIds(sql`where ${isMatch} offset 0`, listClauses));
 }

@@ -5,13 +5,18 @@ import { and, desc, eq, sql } from 'drizzle-orm';
 import { users } from '../../db/account-tables';
 import { follows } from '../../db/community-tables';
 import type { Queryable } from '../../db/database';
-import { createPage, isPastCursor, PAGE_SIZE } from '../../db/paging';
+import { createPage, isPastCursor } from '../../db/paging';
 import { createSearchCondition } from '../../db/text-search';
 import { getFileUrl } from '../uploads/uploads';
 import { canSeeMember, type Viewer } from './visibility';
 
 export const MEMBER_COLUMNS = { id: users.id, displayName: users.displayName, avatarKey: users.avatarKey };
 export type MemberRow = Pick<typeof users.$inferSelect, keyof typeof MEMBER_COLUMNS>;
+
+/** A `MemberRow` as one column, for plain SQL. */
+export const MEMBER_JSON = sql`json_build_object('id', users.id, 'displayName', display_name, 'avatarKey', avatar_key)`;
+
+export const MEMBER_SEARCH = { id: users.id, words: users.nameWords, order: [desc(users.createdAt), desc(users.id)] };
 
 export function toMember({ id, displayName, avatarKey }: MemberRow): Member {
   return { id, displayName, avatarUrl: avatarKey && getFileUrl(avatarKey) };
@@ -46,17 +51,11 @@ export async function searchMembers(
   query: string,
   cursor: string | undefined,
 ): Promise<Page<Member>> {
+  const condition = and(canSeeMember(viewer), isPastCursor(users.createdAt, users.id, 'desc', cursor));
   const rows = await queryable
     .select({ ...MEMBER_COLUMNS, time: users.createdAt })
     .from(users)
-    .where(
-      and(
-        await createSearchCondition(queryable, { id: users.id, words: users.nameWords }, query),
-        canSeeMember(viewer),
-        isPastCursor(users.createdAt, users.id, 'desc', cursor),
-      ),
-    )
-    .orderBy(desc(users.createdAt), desc(users.id))
-    .limit(PAGE_SIZE + 1);
+    .where(await createSearchCondition(queryable, { ...MEMBER_SEARCH, condition }, query))
+    .orderBy(...MEMBER_SEARCH.order);
   return createPage(rows, toMember);
 }

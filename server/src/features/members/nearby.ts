@@ -2,34 +2,37 @@ import type { ParsedRouteInput, RouteOutput } from '@workout/core/api/contract';
 import type { Page } from '@workout/core/api/route';
 import { listNeighbourCells } from '@workout/core/model/geohash';
 import { DISTANCE_BANDS, type DistanceBand, type Member } from '@workout/core/model/member';
-import { and, desc, eq, inArray, isNotNull, ne, notInArray, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, ne, notInArray, sql, type SQL } from 'drizzle-orm';
 import { users } from '../../db/account-tables';
 import type { Database } from '../../db/database';
 import { createCursorError, createPage, isPastCursor, PAGE_SIZE, type Position } from '../../db/paging';
 import type { Caller } from '../../http/routes';
-import { MEMBER_COLUMNS, toMember, type MemberRow } from './members';
+import { MEMBER_JSON, toMember, type MemberRow } from './members';
 import { canSeeMember } from './visibility';
 
-function selectSharingMembers(
-  database: Database,
-  caller: Caller,
-  cursor: string | undefined,
-  isInCells?: SQL,
-): Promise<(MemberRow & Position)[]> {
-  return database
-    .select({ ...MEMBER_COLUMNS, time: users.lastActiveAt })
-    .from(users)
-    .where(
-      and(
-        isNotNull(users.geohash5),
-        isInCells,
-        ne(users.id, caller.userId),
-        canSeeMember(caller),
-        isPastCursor(users.lastActiveAt, users.id, 'desc', cursor),
-      ),
-    )
-    .orderBy(desc(users.lastActiveAt), desc(users.id))
-    .limit(PAGE_SIZE + 1);
+const FIRST_PAGE = sql`order by last_active_at desc, id desc limit ${PAGE_SIZE + 1}`;
+
+function selectSharingUsers(caller: Caller, cursor: string | undefined, isInArea: SQL): SQL {
+  return sql`
+    select * from users
+    where ${isInArea} and id <> ${caller.userId} and ${canSeeMember(caller)}
+      and ${isPastCursor(users.lastActiveAt, users.id, 'desc', cursor)}
+    ${FIRST_PAGE}`;
+}
+
+/** Reads one page from each cell, because no index is sorted across cells. */
+function selectUsersInCells(caller: Caller, cursor: string | undefined, cells: string[]): SQL {
+  return sql`
+    select users.* from unnest(${sql.param(cells)}::text[]) as cell,
+      lateral (${selectSharingUsers(caller, cursor, sql`geohash5 = cell`)}) as users
+    ${FIRST_PAGE}`;
+}
+
+async function readMembers(database: Database, selectUsers: SQL): Promise<(MemberRow & Position)[]> {
+  const { rows } = await database.execute<{ member: MemberRow; time: string }>(
+    sql`select ${MEMBER_JSON} as member, last_active_at as time from (${selectUsers}) as users ${FIRST_PAGE}`,
+  );
+  return rows.map(({ member, time }) => ({ ...member, time: new Date(time) }));
 }
 
 export async function listWorldMembers(
@@ -37,7 +40,10 @@ export async function listWorldMembers(
   caller: Caller,
   cursor: string | undefined,
 ): Promise<Page<Member>> {
-  return createPage(await selectSharingMembers(database, caller, cursor), toMember);
+  return createPage(
+    await readMembers(database, selectSharingUsers(caller, cursor, isNotNull(users.geohash5))),
+    toMember,
+  );
 }
 
 /** Follows a member who has moved. It never turns sharing on. */
@@ -55,10 +61,10 @@ export async function listNearbyMembers(
   { geohash, cursor }: ParsedRouteInput<'listNearbyMembers'>,
 ): Promise<RouteOutput<'listNearbyMembers'>> {
   const neighbours = listNeighbourCells(geohash);
-  const conditions = {
-    same_cell: eq(users.geohash5, geohash),
-    neighbouring: inArray(users.geohash5, neighbours),
-    farther: notInArray(users.geohash5, [geohash, ...neighbours]),
+  const selectByBand: Record<DistanceBand, (position: string | undefined) => SQL> = {
+    same_cell: (position) => selectUsersInCells(caller, position, [geohash]),
+    neighbouring: (position) => selectUsersInCells(caller, position, neighbours),
+    farther: (position) => selectSharingUsers(caller, position, notInArray(users.geohash5, [geohash, ...neighbours])),
   };
   const [firstBand, position] = cursor?.split('.') ?? [DISTANCE_BANDS[0]];
   const firstBandIndex = DISTANCE_BANDS.findIndex((band) => band === firstBand);
@@ -66,12 +72,7 @@ export async function listNearbyMembers(
 
   const rows: (MemberRow & Position & { band: DistanceBand })[] = [];
   for (const band of DISTANCE_BANDS.slice(firstBandIndex)) {
-    const bandRows = await selectSharingMembers(
-      database,
-      caller,
-      band === firstBand ? position : undefined,
-      conditions[band],
-    );
+    const bandRows = await readMembers(database, selectByBand[band](band === firstBand ? position : undefined));
     rows.push(...bandRows.map((row) => ({ ...row, band })));
     if (rows.length > PAGE_SIZE) break;
   }

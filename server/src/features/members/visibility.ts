@@ -3,16 +3,34 @@ import { sql, type SQL } from 'drizzle-orm';
 import { users } from '../../db/account-tables';
 import { moderationCases } from '../../db/agent-tables';
 import { blocks, photos } from '../../db/community-tables';
+import { defineParameter } from '../../db/prepared-statements';
 
 /** Undefined is a guest. */
 export type Viewer = { userId: string; isAgent: boolean } | undefined;
 
-export function isViewer(viewer: Viewer): SQL {
+type ViewerOperand = { userId: string | SQL; isAgent: boolean | SQL } | undefined;
+
+export interface ViewerValues {
+  viewerId: string | null;
+  isAgent: boolean;
+}
+
+/** The viewer of a prepared statement, which is executed with the result of `bindViewer`. */
+export const VIEWER_PARAMETER = {
+  userId: defineParameter('viewerId', 'uuid'),
+  isAgent: defineParameter('isAgent', 'boolean'),
+};
+
+export function bindViewer(viewer: Viewer): ViewerValues {
+  return { viewerId: viewer?.userId ?? null, isAgent: viewer?.isAgent ?? false };
+}
+
+export function isViewer(viewer: ViewerOperand): SQL {
   return viewer ? sql`${users.id} = ${viewer.userId}` : sql`false`;
 }
 
 /** Blocking an agent does not hide a member from moderation. */
-export function canSeeMember(viewer: Viewer): SQL {
+export function canSeeMember(viewer: ViewerOperand): SQL {
   if (!viewer) return sql`(${users.deletedAt} is null and ${users.suspendedAt} is null)`;
   return sql`(
     ${users.deletedAt} is null
@@ -20,28 +38,33 @@ export function canSeeMember(viewer: Viewer): SQL {
     and ${users.id} not in (
       select blocked_id from ${blocks} where blocker_id = ${viewer.userId}
       union all
-      select blocker_id from ${blocks} where blocked_id = ${viewer.userId} and ${!viewer.isAgent}
+      select blocker_id from ${blocks} where blocked_id = ${viewer.userId} and not ${viewer.isAgent}
     )
   )`;
+}
+
+/** Looks the member up in a subquery, which the planner can neither turn into a join nor evaluate before a sort. */
+export function canSeeMemberWithId(viewer: ViewerOperand, memberId: SQL): SQL {
+  return sql`(select ${canSeeMember(viewer)} from ${users} where ${users.id} = ${memberId})`;
 }
 
 export const IS_PUBLISHED = sql`(${photos.state} = 'visible' and ${photos.audience} = 'everyone')`;
 
 /** The photos that appear in feeds. */
-export function canSeePublishedPhoto(viewer: Viewer): SQL {
+export function canSeePublishedPhoto(viewer: ViewerOperand): SQL {
   return sql`(${IS_PUBLISHED} and ${canSeeMember(viewer)})`;
 }
 
 /** Adds the viewer's own private and hidden photos. These are the photos that can be liked and commented on. */
-export function canSeePhotoAsMember(viewer: Viewer): SQL {
+export function canSeePhotoAsMember(viewer: ViewerOperand): SQL {
   return sql`(${canSeePublishedPhoto(viewer)} or (${isViewer(viewer)} and ${photos.state} <> 'deleted'))`;
 }
 
 /** Adds, for an agent, the photos that await a decision. */
-export function canSeePhoto(viewer: Viewer): SQL {
-  if (!viewer?.isAgent) return canSeePhotoAsMember(viewer);
+export function canSeePhoto(viewer: ViewerOperand): SQL {
   return sql`(
     ${canSeePhotoAsMember(viewer)}
-    or exists (select from ${moderationCases} where target_type = 'photo' and target_id = ${photos.id})
+    or (${viewer?.isAgent ?? false}
+      and exists (select from ${moderationCases} where target_type = 'photo' and target_id = ${photos.id}))
   )`;
 }

@@ -1,16 +1,16 @@
 import type { ParsedRouteInput, RouteOutput } from '@workout/core/api/contract';
 import type { ReportReason } from '@workout/core/model/report';
-import { and, desc, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { users } from '../../db/account-tables';
 import { agentActions, moderationCases } from '../../db/agent-tables';
-import { comments, photos } from '../../db/community-tables';
+import { comments } from '../../db/community-tables';
 import type { Database } from '../../db/database';
 import { createPage, isPastCursor, PAGE_SIZE } from '../../db/paging';
 import { createSearchCondition } from '../../db/text-search';
 import type { Caller } from '../../http/routes';
-import { MEMBER_COLUMNS, toMember, type MemberRow } from '../members/members';
-import { selectPhotos } from '../photos/read-photos';
+import { MEMBER_COLUMNS, MEMBER_SEARCH, toMember, type MemberRow } from '../members/members';
+import { readPhotos } from '../photos/read-photos';
 
 type ModeratedMember = RouteOutput<'listModeratedMembers'>['items'][number];
 
@@ -44,13 +44,10 @@ export async function listCases(
 
   const getPhotoId = (row: (typeof rows)[number]): string | undefined =>
     row.targetType === 'photo' ? row.id : row.comment?.photoId;
-  const casePhotos = await selectPhotos(
+  const casePhotos = await readPhotos(
     database,
     agent,
-    inArray(
-      photos.id,
-      rows.flatMap((row) => getPhotoId(row) ?? []),
-    ),
+    rows.flatMap((row) => getPhotoId(row) ?? []),
   );
 
   return createPage(rows, (row) => {
@@ -72,15 +69,16 @@ export async function listModeratedMembers(
   database: Database,
   { query, cursor }: ParsedRouteInput<'listModeratedMembers'>,
 ): Promise<RouteOutput<'listModeratedMembers'>> {
+  const condition = and(isNull(users.deletedAt), isPastCursor(users.createdAt, users.id, 'desc', cursor));
   const isListed =
     query === ''
-      ? isNotNull(users.suspendedAt)
-      : await createSearchCondition(database, { id: users.id, words: users.nameWords }, query);
+      ? and(condition, isNotNull(users.suspendedAt))
+      : await createSearchCondition(database, { ...MEMBER_SEARCH, condition }, query);
   const rows = await database
     .select({ ...MODERATED_MEMBER_COLUMNS, time: users.createdAt })
     .from(users)
-    .where(and(isListed, isNull(users.deletedAt), isPastCursor(users.createdAt, users.id, 'desc', cursor)))
-    .orderBy(desc(users.createdAt), desc(users.id))
+    .where(isListed)
+    .orderBy(...MEMBER_SEARCH.order)
     .limit(PAGE_SIZE + 1);
   return createPage(rows, toModeratedMember);
 }

@@ -2,42 +2,49 @@ import type { ParsedRouteInput } from '@workout/core/api/contract';
 import { createNotFoundError } from '@workout/core/api/errors';
 import type { Page } from '@workout/core/api/route';
 import type { Comment } from '@workout/core/model/photo';
-import { and, eq, or } from 'drizzle-orm';
-import { users } from '../../db/account-tables';
+import { and, eq, or, sql } from 'drizzle-orm';
 import { comments, photos } from '../../db/community-tables';
-import type { Queryable } from '../../db/database';
-import { createPage, isPastCursor } from '../../db/paging';
-import { MEMBER_COLUMNS, toMember } from '../members/members';
-import { canSeeMember, type Viewer } from '../members/visibility';
+import type { Database, Queryable } from '../../db/database';
+import { createPage, decodeCursor, isPastCursorParameter, type CursorValues, type Position } from '../../db/paging';
+import { defineParameter, prepareStatement } from '../../db/prepared-statements';
+import { MEMBER_JSON, toMember, type MemberRow } from '../members/members';
+import { bindViewer, canSeeMember, VIEWER_PARAMETER, type Viewer, type ViewerValues } from '../members/visibility';
 import { closeCase } from '../moderation/close-cases';
 import { assertAcceptableText } from '../moderation/text-filter';
 import { readPhoto } from './read-photos';
 
 const COMMENT_PAGE_SIZE = 50;
 
+// Nobody sees a comment that a block hides from the photo's author, who could not delete it.
+const selectComments = prepareStatement<
+  ViewerValues & CursorValues & { photoId: string; photoAuthorId: string },
+  Position & { text: string; author: MemberRow }
+>(
+  'select_comments',
+  sql`
+    select comments.id, comments.created_at as time, text, ${MEMBER_JSON} as author
+    from comments join users on users.id = author_id
+    where photo_id = ${defineParameter('photoId', 'uuid')} and state = 'visible'
+      and ${canSeeMember(VIEWER_PARAMETER)}
+      and ${canSeeMember({ userId: defineParameter('photoAuthorId', 'uuid'), isAgent: false })}
+      and ${isPastCursorParameter(comments.createdAt, comments.id, 'asc')}
+    order by comments.created_at, comments.id
+    limit ${COMMENT_PAGE_SIZE + 1}`,
+);
+
 export async function listComments(
-  queryable: Queryable,
+  database: Database,
   viewer: Viewer,
   photoId: string,
   cursor: string | undefined,
 ): Promise<Page<Comment>> {
-  const { authorId } = await readPhoto(queryable, viewer, photoId);
-  // Nobody sees a comment that a block hides from the photo's author, who could not delete it.
-  const isVisible = and(canSeeMember(viewer), canSeeMember({ userId: authorId, isAgent: false }));
-  const rows = await queryable
-    .select({ id: comments.id, time: comments.createdAt, text: comments.text, author: MEMBER_COLUMNS })
-    .from(comments)
-    .innerJoin(users, eq(users.id, comments.authorId))
-    .where(
-      and(
-        eq(comments.photoId, photoId),
-        eq(comments.state, 'visible'),
-        isVisible,
-        isPastCursor(comments.createdAt, comments.id, 'asc', cursor),
-      ),
-    )
-    .orderBy(comments.createdAt, comments.id)
-    .limit(COMMENT_PAGE_SIZE + 1);
+  const { authorId: photoAuthorId } = await readPhoto(database, viewer, photoId);
+  const rows = await selectComments(database, {
+    photoId,
+    photoAuthorId,
+    ...bindViewer(viewer),
+    ...decodeCursor(cursor, 'asc'),
+  });
   return createPage(
     rows,
     ({ id, time, text, author }) => ({ id, photoId, text, author: toMember(author), createdAt: time.toISOString() }),
@@ -46,14 +53,14 @@ export async function listComments(
 }
 
 export async function putComment(
-  queryable: Queryable,
+  database: Database,
   authorId: string,
   input: ParsedRouteInput<'putComment'>,
 ): Promise<void> {
   assertAcceptableText({ text: input.text });
   // An agent's wider view is for moderation, not for commenting.
-  const photo = await readPhoto(queryable, { userId: authorId, isAgent: false }, input.photoId);
-  await queryable
+  const photo = await readPhoto(database, { userId: authorId, isAgent: false }, input.photoId);
+  await database
     .insert(comments)
     .values({ ...input, authorId, photoAuthorId: photo.authorId })
     .onConflictDoNothing();

@@ -2,8 +2,9 @@ import type { PHOTO_ROUTES } from '@workout/core/api/photos';
 import { assertNotSuspended, type Handlers } from '../../http/routes';
 import type { Services } from '../../services';
 import { deleteComment, listComments, putComment } from './comments';
+import { listFollowingPhotos } from './following-feed';
 import { setLike } from './likes';
-import { listFollowingPhotos, listMemberPhotos, readPhoto } from './read-photos';
+import { listMemberPhotos, readPhoto } from './read-photos';
 import { listTopPhotos } from './top-feed';
 import { deletePhoto, putPhoto } from './write-photos';
 

@@ -1,13 +1,19 @@
 import type { ParsedRouteInput, RouteOutput } from '@workout/core/api/contract';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { supportMessages, supportThreads } from '../../db/agent-tables';
-import type { Queryable } from '../../db/database';
+import type { Database, Queryable } from '../../db/database';
 import { createPage, isPastCursor } from '../../db/paging';
+import { defineParameter, prepareStatement } from '../../db/prepared-statements';
 import { toSearchWords } from '../../db/text-search';
 import { readUser } from '../accounts/users';
 import { attachUpload, getFileUrl } from '../uploads/uploads';
 
 const MESSAGE_PAGE_SIZE = 50;
+
+const selectUnreadThread = prepareStatement<{ threadId: string }, object>(
+  'select_unread_thread',
+  sql`select from support_threads where id = ${defineParameter('threadId', 'uuid')} and has_unread_reply`,
+);
 
 async function findThread(
   queryable: Queryable,
@@ -17,8 +23,8 @@ async function findThread(
   return thread;
 }
 
-export async function hasUnreadReply(queryable: Queryable, threadId: string): Promise<boolean> {
-  return (await findThread(queryable, threadId))?.hasUnreadReply ?? false;
+export async function hasUnreadReply(database: Database, threadId: string): Promise<boolean> {
+  return (await selectUnreadThread(database, { threadId })).length > 0;
 }
 
 export async function markReplyRead(queryable: Queryable, threadId: string): Promise<void> {

@@ -10,8 +10,14 @@ export async function listThreads(
   database: Database,
   filter: ParsedRouteInput<'listThreads'>,
 ): Promise<RouteOutput<'listThreads'>> {
-  const { id, status, language, statusChangedAt } = supportThreads;
-  const order = filter.status === 'open' ? 'asc' : 'desc';
+  const { id, words, status, language, statusChangedAt } = supportThreads;
+  const direction = filter.status === 'open' ? 'asc' : 'desc';
+  const order = [statusChangedAt, id].map(direction === 'asc' ? asc : desc);
+  const condition = and(
+    eq(status, filter.status),
+    filter.language && eq(language, filter.language),
+    isPastCursor(statusChangedAt, id, direction, filter.cursor),
+  );
   const lastMessageText = sql<string>`(
     select left(text, 200) from ${supportMessages} where thread_id = ${id} order by created_at desc limit 1
   )`;
@@ -20,14 +26,11 @@ export async function listThreads(
     .from(supportThreads)
     .innerJoin(users, eq(users.id, id))
     .where(
-      and(
-        eq(status, filter.status),
-        filter.language && eq(language, filter.language),
-        filter.query === '' ? undefined : await createSearchCondition(database, supportThreads, filter.query),
-        isPastCursor(statusChangedAt, id, order, filter.cursor),
-      ),
+      filter.query === ''
+        ? condition
+        : await createSearchCondition(database, { id, words, condition, order }, filter.query),
     )
-    .orderBy(...[statusChangedAt, id].map(order === 'asc' ? asc : desc))
+    .orderBy(...order)
     .limit(PAGE_SIZE + 1);
   return createPage(rows, ({ time, ...thread }) => ({ ...thread, statusChangedAt: time.toISOString() }));
 }

@@ -1,14 +1,19 @@
 import { ApiError, createNotFoundError } from '@workout/core/api/errors';
 import type { UPLOAD_ROUTES } from '@workout/core/api/uploads';
 import { MAX_UPLOAD_BYTES } from '@workout/core/model/image';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { FastifyError, FastifyRequest } from 'fastify';
-import { users } from '../../db/account-tables';
-import { photos, uploads } from '../../db/community-tables';
-import type { Database } from '../../db/database';
+import { defineParameter, prepareStatement } from '../../db/prepared-statements';
 import type { Handlers } from '../../http/routes';
 import type { Services } from '../../services';
-import { canSeeMember, canSeePhoto, isViewer, type Viewer } from '../members/visibility';
+import {
+  bindViewer,
+  canSeeMember,
+  canSeePhoto,
+  isViewer,
+  VIEWER_PARAMETER,
+  type ViewerValues,
+} from '../members/visibility';
 import { createUpload, getFileName, getFileUrl } from './uploads';
 
 const MAX_MULTIPART_OVERHEAD_BYTES = 16_384;
@@ -28,22 +33,17 @@ async function readFilePart(request: FastifyRequest): Promise<Buffer> {
   throw new ApiError('invalid_input', 'Expected a multipart body with one part named file', { file: 'Required' });
 }
 
-async function canSeeUpload(database: Database, viewer: Viewer, key: string): Promise<boolean> {
-  const isAgent = viewer?.isAgent ?? false;
-  const isAllowed = sql`case ${uploads.usage}
-    when 'unattached' then ${isViewer(viewer)}
-    when 'photo' then ${canSeePhoto(viewer)}
-    when 'avatar' then ${isAgent} or ${canSeeMember(viewer)}
-    when 'support' then ${isAgent} or ${isViewer(viewer)}
-  end`;
-  const rows = await database
-    .select({ key: uploads.key })
-    .from(uploads)
-    .innerJoin(users, eq(users.id, uploads.ownerId))
-    .leftJoin(photos, eq(photos.mediaKey, uploads.key))
-    .where(and(eq(uploads.key, key), isNull(users.deletedAt), isAllowed));
-  return rows.length > 0;
-}
+const selectVisibleUpload = prepareStatement<ViewerValues & { key: string }, object>(
+  'select_visible_upload',
+  sql`
+    select from uploads join users on users.id = owner_id left join photos on media_key = key
+    where key = ${defineParameter('key', 'uuid')} and users.deleted_at is null and case usage
+      when 'unattached' then ${isViewer(VIEWER_PARAMETER)}
+      when 'photo' then ${canSeePhoto(VIEWER_PARAMETER)}
+      when 'avatar' then ${VIEWER_PARAMETER.isAgent} or ${canSeeMember(VIEWER_PARAMETER)}
+      when 'support' then ${VIEWER_PARAMETER.isAgent} or ${isViewer(VIEWER_PARAMETER)}
+    end`,
+);
 
 export function createUploadHandlers(services: Services): Handlers<keyof typeof UPLOAD_ROUTES> {
   return {
@@ -53,7 +53,8 @@ export function createUploadHandlers(services: Services): Handlers<keyof typeof 
       return { key, url: getFileUrl(key) };
     },
     async getFile({ caller, input, request, reply }) {
-      if (!(await canSeeUpload(services.database, caller, input.key))) throw createNotFoundError('key');
+      const [upload] = await selectVisibleUpload(services.database, { key: input.key, ...bindViewer(caller) });
+      if (!upload) throw createNotFoundError('key');
       // A file never changes. A browser may keep it, but must be authorized again for each use.
       const entityTag = `"${input.size}"`;
       reply.headers({ 'Cache-Control': 'private, no-cache', ETag: entityTag });

@@ -1,0 +1,1 @@
+CREATE INDEX "photos_published_by_author" ON "photos" USING btree ("author_id","created_at","id") WHERE "photos"."state" = 'visible' and "photos"."audience" = 'everyone';

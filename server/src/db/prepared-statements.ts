@@ -1,0 +1,26 @@
+import { fillPlaceholders, sql, type SQL } from 'drizzle-orm';
+import { PgDialect } from 'drizzle-orm/pg-core';
+import type { QueryResultRow } from 'pg';
+import type { Database } from './database';
+
+const dialect = new PgDialect({ casing: 'snake_case' });
+
+/** The subquery hides the value from the planner, which would otherwise plan many statements anew for each value. */
+export function defineParameter(name: string, type: 'uuid' | 'uuid[]' | 'boolean' | 'timestamptz'): SQL {
+  return sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
+}
+
+/**
+ * For the most frequent queries, where building the SQL, planning it and Drizzle's row mapping each cost more than the
+ * execution. `statement` takes its input from `defineParameter`; all other values in it are constants and are inlined.
+ */
+export function prepareStatement<Values extends object, Row extends QueryResultRow>(
+  name: string,
+  statement: SQL,
+): (database: Database, values: Values) => Promise<Row[]> {
+  const { sql: text, params } = dialect.sqlToQuery(sql`${statement}`.inlineParams());
+  return async function executeStatement(database, valuesByName) {
+    const values = fillPlaceholders(params, valuesByName as Record<string, unknown>);
+    return (await database.$client.query<Row>({ name, text, values })).rows;
+  };
+}

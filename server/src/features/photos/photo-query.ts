@@ -1,0 +1,64 @@
+import { computeTopScore, type Photo } from '@workout/core/model/photo';
+import { sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../../db/database';
+import { PAGE_SIZE } from '../../db/paging';
+import { prepareStatement } from '../../db/prepared-statements';
+import { toMember, type MemberRow } from '../members/members';
+import { bindViewer, canSeePhoto, VIEWER_PARAMETER, type Viewer, type ViewerValues } from '../members/visibility';
+import { getFileUrl } from '../uploads/uploads';
+
+type PhotoRow = Omit<Photo, 'author' | 'url' | 'score' | 'createdAt'> & Omit<MemberRow, 'id'> & { time: Date };
+
+interface PhotoQuery {
+  /** Selects whole rows of `photos`, sorted by `order`. Only as many are read as fill the page. */
+  source: SQL;
+  order?: SQL;
+  /** A condition from visibility.ts. */
+  canSee?: typeof canSeePhoto;
+}
+
+export const NEWEST_FIRST = sql`photos.created_at desc, photos.id desc`;
+
+/** The returned function selects at most one page plus one of the photos in `source` that `viewer` may see. */
+export function preparePhotoQuery<Values extends object>(
+  name: string,
+  { source, order = NEWEST_FIRST, canSee = canSeePhoto }: PhotoQuery,
+): (database: Database, viewer: Viewer, values: Values) => Promise<PhotoRow[]> {
+  // `offset 0` keeps each subquery a lookup per photo. The planner could otherwise read all users, or all the viewer's likes.
+  const selectRows = prepareStatement<Values & ViewerValues, PhotoRow>(
+    name,
+    sql`
+      select photos.id, author_id as "authorId", media_key as "mediaKey", width, height,
+        placeholder_color as "placeholderColor", caption, audience, like_count as "likeCount",
+        comment_count as "commentCount", state = 'hidden' as hidden, photos.created_at as time,
+        display_name as "displayName", avatar_key as "avatarKey",
+        exists (select from likes where photo_id = photos.id and user_id = ${VIEWER_PARAMETER.userId} offset 0) as "isLiked"
+      from (${source}) as photos
+      cross join lateral (select * from users where id = author_id offset 0) as users
+      where ${canSee(VIEWER_PARAMETER)}
+      order by ${order}
+      limit ${PAGE_SIZE + 1}`,
+  );
+  return (database, viewer, values) => selectRows(database, { ...values, ...bindViewer(viewer) });
+}
+
+export function toPhoto(row: PhotoRow, scoredAt = Date.now()): Photo {
+  return {
+    id: row.id,
+    authorId: row.authorId,
+    author: toMember({ id: row.authorId, displayName: row.displayName, avatarKey: row.avatarKey }),
+    mediaKey: row.mediaKey,
+    url: getFileUrl(row.mediaKey),
+    width: row.width,
+    height: row.height,
+    placeholderColor: row.placeholderColor,
+    caption: row.caption,
+    audience: row.audience,
+    likeCount: row.likeCount,
+    commentCount: row.commentCount,
+    score: computeTopScore(row.likeCount, scoredAt - row.time.getTime()),
+    isLiked: row.isLiked,
+    hidden: row.hidden,
+    createdAt: row.time.toISOString(),
+  };
+}
