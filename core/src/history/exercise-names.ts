@@ -32,7 +32,7 @@ const SYNONYMS: Record<string, string[]> = {
   inclinado: ['de banca inclinado'],
 };
 
-export interface ParsedName {
+interface ParsedName {
   /** The name without its qualifiers and spaces, so that "Pull Down" equals "Pulldown". */
   movement: string;
   /** In the order of `QUALIFIERS`. */
