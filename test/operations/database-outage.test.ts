@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { startMailbox } from '../../dev/stand-ins/mailbox';
-import { createDeployment } from './deployment';
+import { startDeployment } from './deployment';
 import { startPostgresCluster } from './postgres-cluster';
 import { startSilentServer } from './resources';
 import { startWriteLoad } from './write-load';
@@ -9,16 +9,10 @@ import { startWriteLoad } from './write-load';
 const cluster = await startPostgresCluster();
 afterAll(cluster.close);
 
-async function startDeployment(settings) {
-  const deployment = await createDeployment({ DATABASE_URL: cluster.url, ...settings });
-  onTestFinished(deployment.close);
-  return { deployment, serverProcess: await deployment.startProcess() };
-}
-
 test.each(['fast', 'immediate'])(
   'a restart in %s mode under load gives 503, and loses nothing that was acknowledged',
   async (mode) => {
-    const { deployment } = await startDeployment();
+    const { deployment } = await startDeployment({ DATABASE_URL: cluster.url });
     const load = await startWriteLoad(deployment);
     onTestFinished(load.stop);
 
@@ -34,7 +28,7 @@ test.each(['fast', 'immediate'])(
 );
 
 test('without its database, the server is live but not ready', async () => {
-  const { deployment } = await startDeployment();
+  const { deployment } = await startDeployment({ DATABASE_URL: cluster.url });
   await cluster.stop('fast');
   onTestFinished(cluster.start);
 
@@ -45,7 +39,10 @@ test('without its database, the server is live but not ready', async () => {
 test('a job that fails during the outage is retried by the same process', async () => {
   const silentMailServer = await startSilentServer();
   const smtpPort = silentMailServer.address().port;
-  const { deployment, serverProcess } = await startDeployment({ SMTP_URL: `smtp://127.0.0.1:${smtpPort}` });
+  const { deployment, serverProcess } = await startDeployment({
+    DATABASE_URL: cluster.url,
+    SMTP_URL: `smtp://127.0.0.1:${smtpPort}`,
+  });
   const { email } = await deployment.createMember();
   const [[smtpSocket]] = await Promise.all([
     once(silentMailServer, 'connection'),

@@ -1,4 +1,5 @@
 import { connectDatabase } from '@workout/server/db/database';
+import { onTestFinished } from 'vitest';
 import { startMailbox } from '../../dev/stand-ins/mailbox';
 import { DEV_TOKEN_SECRET } from '../../dev/start-server';
 import { createEmptyDatabase } from '../harness/test-databases';
@@ -50,4 +51,11 @@ export async function createDeployment(settingOverrides = {}) {
     },
   });
   return deployment;
+}
+
+/** Starts a deployment with one process, for the duration of the current test. */
+export async function startDeployment(settingOverrides) {
+  const deployment = await createDeployment(settingOverrides);
+  onTestFinished(deployment.close);
+  return { deployment, serverProcess: await deployment.startProcess() };
 }

@@ -1,15 +1,14 @@
 import { once } from 'node:events';
 import { expect, onTestFinished, test } from 'vitest';
-import { createDeployment } from './deployment';
+import { startDeployment } from './deployment';
 import { startSilentServer } from './resources';
 import { startWriteLoad } from './write-load';
 
 const KILL_COUNT = 3;
 
 test('SIGKILL during writes and uploads loses nothing that was acknowledged', async () => {
-  const deployment = await createDeployment();
-  onTestFinished(deployment.close);
-  let serverProcess = await deployment.startProcess();
+  const { deployment, serverProcess: firstProcess } = await startDeployment();
+  let serverProcess = firstProcess;
   const load = await startWriteLoad(deployment);
   onTestFinished(load.stop);
 
@@ -26,11 +25,9 @@ test('SIGKILL during writes and uploads loses nothing that was acknowledged', as
 });
 
 test('the job of a killed process is run by another', async () => {
-  const deployment = await createDeployment();
-  onTestFinished(deployment.close);
   const silentMailServer = await startSilentServer();
   onTestFinished(() => silentMailServer.close());
-  const serverProcess = await deployment.startProcess({
+  const { deployment, serverProcess } = await startDeployment({
     SMTP_URL: `smtp://127.0.0.1:${silentMailServer.address().port}`,
   });
   const { email } = await deployment.createMember();
@@ -40,7 +37,7 @@ test('the job of a killed process is run by another', async () => {
     deployment.guest.callApi('requestPasswordReset', { email }),
   ]);
   await serverProcess.stop('SIGKILL');
-  await deployment.startProcess();
+  await deployment.startProcess({ SMTP_URL: deployment.mailbox.smtpUrl });
 
   expect(await deployment.listMails(email)).toHaveLength(1);
 });

@@ -1,13 +1,11 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { startMailbox } from '../../dev/stand-ins/mailbox';
 import { createTestClient } from '../harness/test-client';
 import { createEmail, PASSWORD } from '../harness/test-server';
-import { createDeployment } from './deployment';
+import { startDeployment } from './deployment';
 
 test('a member who signs up while the mail server is down gets a valid code when it is back', async () => {
-  const deployment = await createDeployment();
-  onTestFinished(deployment.close);
-  const serverProcess = await deployment.startProcess();
+  const { deployment, serverProcess } = await startDeployment();
   const email = createEmail();
 
   await deployment.mailbox.close();
