@@ -54,6 +54,14 @@ export function isPastCursorParameter(time: SQLWrapper, id: SQLWrapper, order: S
   return isPastPosition(time, id, order, position);
 }
 
+/**
+ * The `limit` clause for a page plus one, with its value hidden from the planner. If the planner expects fewer rows than
+ * the limit, as for an average author or cell, it reads and sorts all rows, which for a popular one are thousands.
+ */
+export function limitToPage(pageSize = PAGE_SIZE): SQL {
+  return sql.raw(`limit (select ${pageSize + 1})`);
+}
+
 /** @param rows The result of a query with a limit of `pageSize + 1`. */
 export function createPage<Row extends Position, Item>(
   rows: Row[],

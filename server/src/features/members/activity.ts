@@ -3,7 +3,7 @@ import type { Activity } from '@workout/core/model/activity';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import { users } from '../../db/account-tables';
 import type { Database } from '../../db/database';
-import { createPage, decodeCursor, isPastCursorParameter, PAGE_SIZE, type CursorValues } from '../../db/paging';
+import { createPage, decodeCursor, isPastCursorParameter, limitToPage, type CursorValues } from '../../db/paging';
 import { prepareStatement } from '../../db/prepared-statements';
 import type { Caller } from '../../http/routes';
 import { MEMBER_JSON, toMember, type MemberRow } from './members';
@@ -25,7 +25,7 @@ const SOURCES = [
 ];
 
 const IS_UNREAD = sql`time > (select activity_read_at from users where id = ${VIEWER_PARAMETER.userId})`;
-const FIRST_PAGE = sql`order by time desc, id desc limit ${PAGE_SIZE + 1}`;
+const FIRST_PAGE = sql`order by time desc, id desc ${limitToPage()}`;
 
 type EventRow = Omit<Activity, 'actor' | 'createdAt'> & { time: Date; actor: MemberRow | null };
 

@@ -5,12 +5,12 @@ import { DISTANCE_BANDS, type DistanceBand, type Member } from '@workout/core/mo
 import { and, eq, isNotNull, ne, notInArray, sql, type SQL } from 'drizzle-orm';
 import { users } from '../../db/account-tables';
 import type { Database } from '../../db/database';
-import { createCursorError, createPage, isPastCursor, PAGE_SIZE, type Position } from '../../db/paging';
+import { createCursorError, createPage, isPastCursor, limitToPage, PAGE_SIZE, type Position } from '../../db/paging';
 import type { Caller } from '../../http/routes';
 import { MEMBER_JSON, toMember, type MemberRow } from './members';
 import { canSeeMember } from './visibility';
 
-const FIRST_PAGE = sql`order by last_active_at desc, id desc limit ${PAGE_SIZE + 1}`;
+const FIRST_PAGE = sql`order by last_active_at desc, id desc ${limitToPage()}`;
 
 function selectSharingUsers(caller: Caller, cursor: string | undefined, isInArea: SQL): SQL {
   return sql`

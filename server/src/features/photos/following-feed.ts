@@ -3,7 +3,7 @@ import type { Photo } from '@workout/core/model/photo';
 import { sql } from 'drizzle-orm';
 import { photos } from '../../db/community-tables';
 import type { Database } from '../../db/database';
-import { createPage, decodeCursor, isPastCursorParameter, PAGE_SIZE, type CursorValues } from '../../db/paging';
+import { createPage, decodeCursor, isPastCursorParameter, limitToPage, type CursorValues } from '../../db/paging';
 import {
   canSeeMemberWithId,
   canSeePublishedPhoto,
@@ -12,8 +12,6 @@ import {
   type Viewer,
 } from '../members/visibility';
 import { NEWEST_FIRST, preparePhotoQuery, toPhoto } from './photo-query';
-
-const LIMIT = PAGE_SIZE + 1;
 
 const NEWEST_OF_FOLLOWEE = sql`
   select id, created_at from photos
@@ -29,12 +27,12 @@ const AUTHORS_ON_PAGE = sql`
   ) as photos
   where ${canSeeMemberWithId(VIEWER_PARAMETER, sql`followee_id`)}
   order by ${NEWEST_FIRST}
-  limit ${LIMIT}`;
+  ${limitToPage()}`;
 
 const IDS_ON_PAGE = sql`
-  select id from (${AUTHORS_ON_PAGE}) as authors cross join lateral (${NEWEST_OF_FOLLOWEE} limit ${LIMIT}) as photos
+  select id from (${AUTHORS_ON_PAGE}) as authors cross join lateral (${NEWEST_OF_FOLLOWEE} ${limitToPage()}) as photos
   order by ${NEWEST_FIRST}
-  limit ${LIMIT}`;
+  ${limitToPage()}`;
 
 const selectFollowingPhotos = preparePhotoQuery<CursorValues>('select_following_photos', {
   source: sql`select * from photos where id = any(array(${IDS_ON_PAGE}))`,

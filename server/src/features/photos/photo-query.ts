@@ -1,7 +1,7 @@
 import { computeTopScore, type Photo } from '@workout/core/model/photo';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import { PAGE_SIZE } from '../../db/paging';
+import { limitToPage } from '../../db/paging';
 import { prepareStatement } from '../../db/prepared-statements';
 import { toMember, type MemberRow } from '../members/members';
 import { bindViewer, canSeePhoto, VIEWER_PARAMETER, type Viewer, type ViewerValues } from '../members/visibility';
@@ -37,7 +37,7 @@ export function preparePhotoQuery<Values extends object>(
       cross join lateral (select * from users where id = author_id offset 0) as users
       where ${canSee(VIEWER_PARAMETER)}
       order by ${order}
-      limit ${PAGE_SIZE + 1}`,
+      ${limitToPage()}`,
   );
   return (database, viewer, values) => selectRows(database, { ...values, ...bindViewer(viewer) });
 }

@@ -4,23 +4,22 @@ import type { Photo } from '@workout/core/model/photo';
 import { sql } from 'drizzle-orm';
 import { photos } from '../../db/community-tables';
 import type { Database } from '../../db/database';
-import { createPage, decodeCursor, isPastCursorParameter, type CursorValues } from '../../db/paging';
+import { createPage, decodeCursor, isPastCursorParameter, limitToPage, type CursorValues } from '../../db/paging';
 import { defineParameter } from '../../db/prepared-statements';
-import { canSeeMemberWithId, canSeePhotoAsMember, VIEWER_PARAMETER, type Viewer } from '../members/visibility';
+import { canSeePhotoAsMember, VIEWER_PARAMETER, type Viewer } from '../members/visibility';
 import { NEWEST_FIRST, preparePhotoQuery, toPhoto } from './photo-query';
 
 const selectPhotosById = preparePhotoQuery<{ photoIds: string[] }>('select_photos_by_id', {
   source: sql`select * from photos where id = any(${defineParameter('photoIds', 'uuid[]')}::uuid[])`,
 });
 
-const AUTHOR_ID = defineParameter('authorId', 'uuid');
 const selectMemberPhotos = preparePhotoQuery<CursorValues & { authorId: string }>('select_member_photos', {
   source: sql`
-    select * from photos
-    where author_id = ${AUTHOR_ID} and ${canSeeMemberWithId(VIEWER_PARAMETER, AUTHOR_ID)}
+    select photos.* from photos join users on users.id = author_id
+    where author_id = ${defineParameter('authorId', 'uuid')} and ${canSeePhotoAsMember(VIEWER_PARAMETER)}
       and ${isPastCursorParameter(photos.createdAt, photos.id, 'desc')}
-    order by ${NEWEST_FIRST}`,
-  canSee: canSeePhotoAsMember,
+    order by ${NEWEST_FIRST}
+    ${limitToPage()}`,
 });
 
 /** Returns those of `photoIds` that `viewer` may see, and at most one page plus one. */

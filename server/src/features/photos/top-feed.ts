@@ -2,7 +2,7 @@ import type { Page } from '@workout/core/api/route';
 import { TOP_RANKING, type Photo } from '@workout/core/model/photo';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import { createCursorError, PAGE_SIZE } from '../../db/paging';
+import { createCursorError, limitToPage, PAGE_SIZE } from '../../db/paging';
 import { defineParameter } from '../../db/prepared-statements';
 import {
   canSeeMemberWithId,
@@ -15,7 +15,6 @@ import { NEWEST_FIRST, preparePhotoQuery, toPhoto } from './photo-query';
 
 // At this depth the cursor is 6 kB, which still fits the request line of common proxies.
 const MAX_DEPTH = 300;
-const LIMIT = PAGE_SIZE + 1;
 
 /** Likes change between pages, so neither an offset nor a score avoids repeats and gaps; the shown ids do. */
 interface TopCursor {
@@ -67,18 +66,18 @@ const selectTopPhotos = preparePhotoQuery<{ rankingTime: string; shownIds: strin
     bound as (
       select score from (
         select score, author_id
-        from ${LIKED_TIERS}, lateral (${selectFromTier(sql`tier`, maxAgeHours)} order by ${NEWEST_FIRST} limit ${LIMIT}) as photos
+        from ${LIKED_TIERS}, lateral (${selectFromTier(sql`tier`, maxAgeHours)} order by ${NEWEST_FIRST} ${limitToPage()}) as photos
         order by score desc
       ) as newest
       where ${IS_AUTHOR_VISIBLE}
-      order by score desc offset ${LIMIT - 1} limit 1
+      order by score desc offset ${PAGE_SIZE} limit 1
     )
     select * from (
       select liked.* from ${LIKED_TIERS}, lateral (${selectFromTier(sql`tier`, REACHABLE_AGE_HOURS)} order by ${NEWEST_FIRST}) as liked
       where score >= coalesce((table bound), 0)
       union all (
         ${selectFromTier(sql`0`, maxAgeHours)} and (table bound) is null and ${IS_AUTHOR_VISIBLE}
-        order by ${NEWEST_FIRST} limit ${LIMIT}
+        order by ${NEWEST_FIRST} ${limitToPage()}
       )
     ) as photos
     order by ${BEST_FIRST}`,
