@@ -1,10 +1,6 @@
-import { signIns } from '@workout/server/db/account-tables';
-import { revisionCounters, revisionHistory, TABLE_BY_KIND } from '@workout/server/db/document-tables';
-import { getTableName } from 'drizzle-orm';
+const TABLE_NAMES = ['sign_ins', 'revision_counters', 'revision_history', 'workouts', 'sessions', 'settings'];
 
-const TABLE_NAMES = [signIns, revisionCounters, revisionHistory, ...Object.values(TABLE_BY_KIND)].map(getTableName);
-
-/** Copies the sync state and sign-ins of one member. Returns a function that restores exactly those rows. */
+/** Copies one member's rows of `TABLE_NAMES`. Returns a function that restores exactly those rows. */
 export async function backUpMember(server, member) {
   const columns = TABLE_NAMES.map(
     (name) => `(select json_agg(${name})::text from ${name} where user_id = $1) as ${name}`,

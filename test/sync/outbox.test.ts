@@ -1,6 +1,7 @@
 import { afterAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { signOut } from '../../app/src/data/accounts';
 import { saveDocument } from '../../app/src/data/documents';
+import { openAppData } from '../../app/src/data/open-app-data';
 import { isTokenExpired } from '../../app/src/data/sync';
 import { createSessionDocument, createWorkoutDocument, editDocument } from '../harness/documents';
 import { openSignedInDevice } from '../harness/test-device';
@@ -78,6 +79,24 @@ test('an edit that is made while its document is being sent is sent too', async 
   await saveDocument(device.account, workout);
   await device.runSync();
   expect((await member.pullPage()).documents).toEqual([renamed]);
+});
+
+test('a late response does not overwrite what another tab has pulled meanwhile', async () => {
+  const workout = createWorkoutDocument();
+  const renamed = editDocument(workout, { title: 'Renamed' });
+  await member.pushDocuments(workout);
+  device.fetch = async (url, init) => {
+    device.goOffline();
+    const response = await fetch(url, init);
+    await member.pushDocuments(renamed);
+    const otherTab = await openAppData({ ...device.platform, fetch });
+    await otherTab.account.getState().sync.requestRun();
+    otherTab.close();
+    return response;
+  };
+  await device.runSync();
+  await device.restartApp();
+  expect(device.records.workout[workout.id]).toEqual(renamed.body);
 });
 
 test('an outbox that exceeds the body limit is sent in batches', async () => {
