@@ -15,7 +15,7 @@ const exercises = readSnapshot().exercises.filter(({ id }) => ['plank', 'barbell
 const createOptional = (arbitrary) => fc.option(arbitrary, { nil: undefined, freq: 2 });
 const createHundredths = (min, max) => fc.integer({ min, max }).map((value) => value / 100);
 const textArbitrary = fc
-  .string({ unit: fc.constantFrom(...'=+-@＝\'",;|\\\n\r\t nrA1é卧💪'), maxLength: 12 })
+  .string({ unit: fc.constantFrom(...'=+-@＝\'",;|\\\n\r\t nr?\uFFFDA1é卧💪'), maxLength: 12 })
   .map((text) => text.trim() || 'A');
 const setArbitrary = fc
   .record({

@@ -1,6 +1,6 @@
 import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { hasErrorCode } from '@workout/core/api/errors';
-import { Activity, useState, type ReactNode } from 'react';
+import { Activity, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { ActionLog } from './action-log';
 import { callApi, readToken, storeToken } from './api';
 import { Members } from './members';
@@ -10,15 +10,24 @@ import { Threads } from './threads';
 
 const SECTIONS = { Threads, Reports, Members, Log: ActionLog };
 
+function subscribeToHash(listener: () => void): () => void {
+  addEventListener('hashchange', listener);
+  return () => removeEventListener('hashchange', listener);
+}
+
+function readSectionName(): string {
+  return Object.keys(SECTIONS).find((name) => location.hash === `#${name}`) ?? 'Threads';
+}
+
 function Workspace({ onSignOut }: { onSignOut: () => void }): ReactNode {
-  const [currentName, setCurrentName] = useState('Threads');
+  const currentName = useSyncExternalStore(subscribeToHash, readSectionName);
   return (
     <div className="workspace">
       <header className="row">
         <h1>Workout Exercise</h1>
         <nav className="row">
           {Object.keys(SECTIONS).map((name) => (
-            <button key={name} aria-current={name === currentName} onClick={() => setCurrentName(name)}>
+            <button key={name} aria-current={name === currentName} onClick={() => location.assign(`#${name}`)}>
               {name}
             </button>
           ))}

@@ -31,8 +31,8 @@ interface ChipRowProps<Value> {
   getLabel: (value: Value) => string;
   selection: readonly Value[];
   onChange: (selection: Value[]) => void;
-  /** A chip before all others. */
-  leading?: ReactNode;
+  /** A further filter, whose control follows the first chip. */
+  extraFilter?: { control: ReactNode; isOn: boolean; onClear: () => void };
 }
 
 export function toggleValue<Value>(selection: readonly Value[], value: Value): Value[] {
@@ -45,9 +45,15 @@ export function ChipRow<Value extends string>({
   getLabel,
   selection,
   onChange,
-  leading,
+  extraFilter,
 }: ChipRowProps<Value>): ReactNode {
   const styles = useStyles();
+
+  function clearSelection(): void {
+    onChange([]);
+    extraFilter?.onClear();
+  }
+
   return (
     <ScrollView
       horizontal
@@ -56,8 +62,8 @@ export function ChipRow<Value extends string>({
       style={styles.row}
       contentContainerStyle={styles.content}
     >
-      {leading}
-      <Chip label={anyLabel} isSelected={selection.length === 0} onPress={() => onChange([])} />
+      <Chip label={anyLabel} isSelected={selection.length === 0 && !extraFilter?.isOn} onPress={clearSelection} />
+      {extraFilter?.control}
       {values.map((value) => (
         <Chip
           key={value}

@@ -103,9 +103,15 @@ export function SectionHeader({ title, action }: { title: string; action?: React
 }
 
 /** A full screen above the current route. It is open while it is mounted. */
-export function ModalScreen(props: StackScreenProps & { onClose: () => void }): ReactNode {
+export function ModalScreen(props: StackScreenProps & { title: string; onClose: () => void }): ReactNode {
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent animationType="slide" onRequestClose={props.onClose}>
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="slide"
+      aria-label={props.title}
+      onRequestClose={props.onClose}
+    >
       <StackScreen {...props} />
     </Modal>
   );

@@ -1,7 +1,10 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { scaleFont } from './font-scale';
 import { Text } from './text';
 import { createThemedStyles, MIN_TARGET_SIZE, RADIUS, useColors } from './theme';
+
+const MAX_FONT_MULTIPLIER = 1.5;
 
 interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -18,14 +21,17 @@ export function Input({ label, isInvalid, style, onBlur, ...props }: InputProps)
     <TextInput
       aria-label={label}
       placeholderTextColor={colors.mutedText}
-      maxFontSizeMultiplier={1.5}
+      maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}
       {...props}
       onFocus={() => setIsFocused(true)}
       onBlur={(event) => {
         setIsFocused(false);
         onBlur?.(event);
       }}
-      style={[styles.input, style, isFocused && styles.focused, isInvalid && styles.invalid]}
+      style={scaleFont(
+        [styles.input, style, isFocused && styles.focused, isInvalid && styles.invalid],
+        MAX_FONT_MULTIPLIER,
+      )}
     />
   );
 }

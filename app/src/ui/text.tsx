@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { scaleFont } from './font-scale';
 import { useColors, type ColorName } from './theme';
 
 const variants = StyleSheet.create({
@@ -18,11 +19,22 @@ const variants = StyleSheet.create({
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof variants;
   color?: ColorName;
+  maxFontSizeMultiplier?: number;
 }
 
-export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps): ReactNode {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  maxFontSizeMultiplier = 2,
+  style,
+  ...props
+}: TextProps): ReactNode {
   const colors = useColors();
   return (
-    <NativeText maxFontSizeMultiplier={2} {...props} style={[variants[variant], { color: colors[color] }, style]} />
+    <NativeText
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      {...props}
+      style={scaleFont([variants[variant], { color: colors[color] }, style], maxFontSizeMultiplier)}
+    />
   );
 }

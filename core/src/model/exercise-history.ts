@@ -28,6 +28,7 @@ const RECENT_ATTEMPT_COUNT = 2;
 /**
  * Returns the sets of the last two times that the member did an exercise, newest first.
  * Sessions of the same workout are preferred, since another workout can have a different rep range.
+ * Only they keep their warm-ups.
  *
  * @param occurrenceIndex Distinguishes repeats of `exerciseId` in one workout.
  */
@@ -46,7 +47,7 @@ export function listRecentAttempts(
     const sameAttempt = workoutId === null || session.workoutId === workoutId ? attempts[occurrenceIndex] : undefined;
     if (sameAttempt?.some(isWorkSet)) sameWorkoutAttempts.push(sameAttempt);
     const lastAttempt = attempts.findLast((sets) => sets.some(isWorkSet));
-    if (lastAttempt) anyWorkoutAttempts.push(lastAttempt);
+    if (lastAttempt) anyWorkoutAttempts.push(lastAttempt.filter(isWorkSet));
   }
   return sameWorkoutAttempts.length > 0 ? sameWorkoutAttempts : anyWorkoutAttempts.slice(0, RECENT_ATTEMPT_COUNT);
 }

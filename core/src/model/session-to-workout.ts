@@ -11,13 +11,14 @@ function clampToRange(value: number, { min, max }: Range): number {
 }
 
 function toWorkoutItem({ exerciseId, sets, isSupersetWithNext }: SessionItem): WorkoutItem {
-  const { reps, durationSec = WORKOUT_LIMITS.durationSec.max } = sets.find(isWorkSet) ?? sets[0] ?? {};
+  const workSets = sets.filter(isWorkSet);
+  const { reps, durationSec = WORKOUT_LIMITS.durationSec.max } = workSets[0] ?? sets[0] ?? {};
   const target = reps
     ? { reps: clampToRange(reps, WORKOUT_LIMITS.reps) }
     : { durationSec: clampToRange(durationSec, WORKOUT_LIMITS.durationSec) };
   return {
     exerciseId,
-    sets: clampToRange(sets.length, WORKOUT_LIMITS.sets),
+    sets: clampToRange(workSets.length, WORKOUT_LIMITS.sets),
     ...target,
     restSec: REST_SEC,
     isSupersetWithNext,

@@ -32,7 +32,7 @@ export function ExerciseBrowser({ picker }: ExerciseBrowserProps): ReactNode {
   const [query, setQuery] = useState('');
   const [muscles, setMuscles] = useState<Muscle[]>([]);
   const [equipment, setEquipment] = useState<Equipment[]>([]);
-  const isGearFilterOn = useSetting('isGearFilterOn');
+  const isGearFilterOn = useSetting('isGearFilterOn') ?? false;
   const ownGear = useSetting('gear');
   const searchIndex = getSearchIndex(useCatalog().exercises, locale.language);
   const exercises = searchExercises(searchIndex, {
@@ -45,11 +45,15 @@ export function ExerciseBrowser({ picker }: ExerciseBrowserProps): ReactNode {
   const listRef = useRef<FlashListRef<ExerciseSummary>>(null);
   useEffect(() => listRef.current?.scrollToTop(), [query, muscles, equipment, isGearFilterOn]);
 
+  function clearGearFilter(): void {
+    if (isGearFilterOn) runWrite(() => saveSetting(data, 'isGearFilterOn', false));
+  }
+
   function clearFilters(): void {
     setQuery('');
     setMuscles([]);
     setEquipment([]);
-    if (isGearFilterOn) runWrite(() => saveSetting(data, 'isGearFilterOn', false));
+    clearGearFilter();
   }
 
   return (
@@ -72,7 +76,7 @@ export function ExerciseBrowser({ picker }: ExerciseBrowserProps): ReactNode {
         getLabel={(kind) => formatMessage(`equipment.${kind}`)}
         selection={equipment}
         onChange={setEquipment}
-        leading={<GearFilterChip />}
+        extraFilter={{ control: <GearFilterChip />, isOn: isGearFilterOn, onClear: clearGearFilter }}
       />
       <View style={styles.list}>
         <VirtualList

@@ -28,6 +28,6 @@ export function useAlertPermission(): void {
     });
   });
   useEffect(() => {
-    if (isFocused) void requestPermissions();
+    if (isFocused) requestPermissions().catch(console.error);
   }, [isFocused]);
 }

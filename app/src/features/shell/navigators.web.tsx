@@ -28,7 +28,7 @@ interface ScreensProps {
 }
 
 function Screens({ unvisitedNames, prefetchedNames }: ScreensProps): ReactNode {
-  const { state, descriptors, describe, NavigationContent } = Navigator.useContext();
+  const { state, descriptors, describe } = Navigator.useContext();
   const { preloadedRoutes = [] } = state as Partial<StackNavigationState<ParamListBase>>;
   const isMounted = (routeName: string): boolean =>
     !unvisitedNames?.includes(routeName) || Boolean(prefetchedNames?.includes(routeName));
@@ -38,22 +38,28 @@ function Screens({ unvisitedNames, prefetchedNames }: ScreensProps): ReactNode {
   }
 
   return (
-    <NavigationContent>
-      <div style={CONTAINER_STYLE}>
-        {[...state.routes, ...preloadedRoutes].map((route, index) => (
-          <div key={route.key} style={getStyle(route.name, index)}>
-            {isMounted(route.name) && (descriptors[route.key] ?? describe(route, true)).render()}
-          </div>
-        ))}
-      </div>
-    </NavigationContent>
+    <div style={CONTAINER_STYLE}>
+      {[...state.routes, ...preloadedRoutes].map((route, index) => (
+        <div key={route.key} style={getStyle(route.name, index)}>
+          {isMounted(route.name) && (descriptors[route.key] ?? describe(route, true)).render()}
+        </div>
+      ))}
+    </div>
   );
+}
+
+/** Has no state of its own, because `NavigationContent` may render only together with its navigator. */
+function NavigatorContent({ children }: { children: ReactNode }): ReactNode {
+  const { NavigationContent } = Navigator.useContext();
+  return <NavigationContent>{children}</NavigationContent>;
 }
 
 export function StackNavigator(): ReactNode {
   return (
     <Navigator>
-      <Screens />
+      <NavigatorContent>
+        <Screens />
+      </NavigatorContent>
     </Navigator>
   );
 }
@@ -83,7 +89,9 @@ function TabScreens(): ReactNode {
 export function TabNavigator(): ReactNode {
   return (
     <Navigator router={TabRouter} routerOptions={{ backBehavior: 'history' }}>
-      <TabScreens />
+      <NavigatorContent>
+        <TabScreens />
+      </NavigatorContent>
     </Navigator>
   );
 }

@@ -3,7 +3,7 @@ import { hasErrorCode } from '@workout/core/api/errors';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import * as v from 'valibot';
-import { completeSignIn } from '../../data/accounts';
+import { completeSignIn, completeSignUp } from '../../data/accounts';
 import { useAppData } from '../../data/app-data';
 import { useRouteQuery } from '../../data/server-queries';
 import { saveSetting, useWeightUnit } from '../../data/settings';
@@ -39,7 +39,7 @@ export function SignInScreen(): ReactNode {
   useEffect(() => () => pendingAction.setState({ resume: undefined }), []);
 
   async function finishSignIn(authentication: Authentication, isNewAccount = false): Promise<void> {
-    const account = await completeSignIn(data, authentication);
+    const account = await (isNewAccount ? completeSignUp : completeSignIn)(data, authentication);
     if (isNewAccount) await saveSetting(data, 'units', units);
     // The member can close the screen during the request.
     if (!navigation.isFocused()) return;

@@ -106,7 +106,7 @@ export function ItemCard({
           onPress={() => link.onChange(!link.value)}
           style={styles.link}
         >
-          <Icon name={link.value ? 'check' : 'superset'} color={linkColor} size={18} />
+          <Icon name={link.value ? 'superset' : 'add'} color={linkColor} size={18} />
           <Text variant="label" color={linkColor} style={layout.shrink}>
             {formatMessage('superset.withNext')}
           </Text>
