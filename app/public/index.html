@@ -8,6 +8,10 @@
     />
     <meta name="color-scheme" content="light dark" />
     <title>Workout Exercise</title>
+    <meta name="theme-color" content="#F4F5F7" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#0C0D0F" media="(prefers-color-scheme: dark)" />
+    <link rel="manifest" href="/app/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/app/icon-192.png" />
     <style>
       html,
       body,

@@ -37,6 +37,8 @@ export interface Alerts {
   requestPermission: (channel: AlertChannel, channelName: string) => Promise<boolean>;
   /** Replaces all pending alerts of `channel`. */
   scheduleAlerts: (channel: AlertChannel, alerts: readonly ScheduledAlert[]) => Promise<void>;
+  /** Reports each tap on an alert, also the one that started the app. Returns a function that unsubscribes. */
+  subscribeToTaps?: (listener: (channel: AlertChannel) => void) => () => void;
   /** True if no alert appears once the app is closed. */
   needsOpenApp: boolean;
   /** Present where punctual alerts need a separate system permission. */

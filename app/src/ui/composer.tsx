@@ -31,6 +31,7 @@ export function Composer({ label, text, lengthRange, isSending, leading, onChang
         {leading}
         <Input
           multiline
+          scrollEnabled
           label={label}
           placeholder={label}
           value={text}

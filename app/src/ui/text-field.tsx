@@ -22,6 +22,8 @@ export function Input({ label, isInvalid, style, onBlur, ...props }: InputProps)
       aria-label={label}
       placeholderTextColor={colors.mutedText}
       maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}
+      // iOS scrolls a page to its focused multiline input only if the input does not scroll itself.
+      scrollEnabled={!props.multiline}
       {...props}
       onFocus={() => setIsFocused(true)}
       onBlur={(event) => {

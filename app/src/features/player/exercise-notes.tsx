@@ -36,4 +36,4 @@ export function ExerciseNotes({ itemIndex, storedText }: { itemIndex: number; st
   );
 }
 
-const styles = StyleSheet.create({ input: { maxHeight: 120, paddingVertical: 10, fontSize: 16 } });
+const styles = StyleSheet.create({ input: { paddingVertical: 10, fontSize: 16 } });

@@ -1,6 +1,6 @@
 import { resolveLanguage } from '@workout/core/model/language';
 import { ExpoRoot } from 'expo-router';
-import { useEffect, useState, type ComponentProps, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ComponentProps, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { AppDataContext, type AppData } from '../../data/app-data';
 import { openAppData } from '../../data/open-app-data';
@@ -15,10 +15,13 @@ interface AppProps {
   routes: ComponentProps<typeof ExpoRoot>['context'];
 }
 
+// Each render of ExpoRoot rebuilds the routes, which remounts every screen.
+const MemoizedExpoRoot = memo(ExpoRoot);
+
 function LocalizedRoutes({ device, routes }: AppProps): ReactNode {
   return (
     <LocaleProvider language={useSelectedLanguage()} deviceLocale={device.locale}>
-      <ExpoRoot context={routes} />
+      <MemoizedExpoRoot context={routes} />
     </LocaleProvider>
   );
 }

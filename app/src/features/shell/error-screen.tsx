@@ -5,9 +5,11 @@ import { useDevice } from '../../data/app-data';
 import { useLocale } from '../../ui/locale';
 import { EmptyState } from '../../ui/states';
 import { createThemedStyles } from '../../ui/theme';
+import { useHideSplashScreen } from './splash-screen';
 
 export function ErrorScreen({ retry }: { retry: () => unknown }): ReactNode {
   const { formatMessage } = useLocale();
+  useHideSplashScreen();
   return (
     <View style={useStyles().screen}>
       <EmptyState

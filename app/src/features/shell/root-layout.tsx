@@ -9,6 +9,8 @@ import { ToastHost } from '../../ui/toast';
 import { Reminders } from '../calendar/reminders';
 import { SessionTimers } from '../player/session-timers';
 import { StackNavigator } from './navigators';
+import { useHideSplashScreen } from './splash-screen';
+import { useAlertNavigation } from './use-alert-navigation';
 
 /** Puts the tabs below a screen that a link opened, so that Back leads into the app. */
 export const ROUTER_SETTINGS = { anchor: '(tabs)' };
@@ -18,6 +20,8 @@ export function RootLayout(): ReactNode {
   const queryClient = useAppQueryClient();
   const { language } = useLocale();
   useEffect(() => device.declareLanguage?.(language), [device, language]);
+  useHideSplashScreen();
+  useAlertNavigation();
 
   return (
     <QueryClientProvider client={queryClient}>
