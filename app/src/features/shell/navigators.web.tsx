@@ -48,8 +48,9 @@ function Screens({ unvisitedNames, prefetchedNames }: ScreensProps): ReactNode {
   );
 }
 
-/** Has no state of its own, because `NavigationContent` may render only together with its navigator. */
+/** Has no state and no memoization, because `NavigationContent` must render exactly when its navigator does. */
 function NavigatorContent({ children }: { children: ReactNode }): ReactNode {
+  'use no memo';
   const { NavigationContent } = Navigator.useContext();
   return <NavigationContent>{children}</NavigationContent>;
 }
