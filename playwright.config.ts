@@ -2,7 +2,11 @@ import { defineConfig } from '@playwright/test';
 import { getChromiumOptions, PHONE_CONTEXT } from './dev/chromium';
 
 export default defineConfig({
-  testDir: 'test/browser',
+  // The sweeps over all screens are too long for `npm test`; `.ci/run` adds them.
+  projects: [
+    { name: 'stories', testDir: 'test/browser' },
+    { name: 'screens', testDir: 'test/screens' },
+  ],
   globalSetup: './test/harness/test-databases.ts',
   fullyParallel: true,
   workers: 2,

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { createEmail, PASSWORD } from '../harness/test-server';
 
@@ -60,18 +61,43 @@ export class AppPage {
     await this.getField('Password').press('Enter');
   }
 
-  /** Signs in, waits for the first sync and opens `path`. */
-  async signIn(credentials, path) {
+  /** Stores what a sign-in stores, which saves a page load and a password hash per test. */
+  async storeSignIn(member) {
+    const user = await member.callApi('getCurrentUser');
+    await this.page.goto(`${this.serverUrl}/health`);
+    await this.page.evaluate(
+      async ({ user, token }) => {
+        localStorage.setItem('credentials', JSON.stringify({ userId: user.id, token }));
+        const request = indexedDB.open('workout-exercise', 1);
+        request.onupgradeneeded = () => request.result.createObjectStore('records', { keyPath: ['collection', 'key'] });
+        await new Promise((resolve) => (request.onsuccess = resolve));
+        const transaction = request.result.transaction('records', 'readwrite');
+        transaction.objectStore('records').put({ collection: 'device/account', key: 'user', value: user });
+        await new Promise((resolve) => (transaction.oncomplete = resolve));
+      },
+      { user, token: member.token },
+    );
+  }
+
+  /** Opens `path` as `member`, and waits for the first pull. */
+  async openAs(member, path) {
+    await this.storeSignIn(member);
+    const pull = this.page.waitForResponse((response) => response.url().includes('/sync?'));
+    await this.openPath(path);
+    await (await pull).finished();
+  }
+
+  /** Signs in through the form, and waits for the first sync. */
+  async signIn(credentials) {
     await this.openPath('profile');
     await this.pressButton('Sign in');
     await this.submitCredentials(credentials);
     await expect(this.getText('Everything is synced')).toBeVisible();
-    if (path !== undefined) await this.openPath(path);
   }
 
   async startWorkout(member, workout) {
     await member.pushDocuments(workout);
-    await this.signIn(member, `workout/${workout.id}`);
+    await this.openAs(member, `workout/${workout.id}`);
     await this.pressButton('Start');
   }
 
@@ -84,6 +110,12 @@ export class AppPage {
   async pickFile(buttonName, buffer) {
     const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.pressButton(buttonName)]);
     await chooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  }
+
+  /** Returns the bytes of the file that the button saves. */
+  async downloadFile(buttonName) {
+    const [download] = await Promise.all([this.page.waitForEvent('download'), this.pressButton(buttonName)]);
+    return readFile(await download.path());
   }
 
   /** Adds exercises in the editor, which must be open. */

@@ -12,7 +12,7 @@ const getDay = (app, pattern) => app.getByRole('radio', pattern);
 
 test("acceptance 6: finishing today's planned workout marks it done and starts the streak", async ({ app, member }) => {
   await member.pushDocuments(createWorkoutDocument());
-  await app.signIn(member, 'calendar');
+  await app.openAs(member, 'calendar');
   await app.pressButton('Plan');
   await app.getByRole('radio', /^Push day/).click();
   await app.pressButton('Save');
@@ -41,14 +41,14 @@ test('a session that ends at 00:55 in Shanghai stays on the 18th in Los Angeles'
   await expect.poll(async () => (await member.pullPage()).documents.at(-1).kind).toBe('session');
 
   const losAngeles = await openDeviceAt(openDevice, 'America/Los_Angeles', '2027-01-19T12:00-08:00');
-  await losAngeles.signIn(member, 'calendar');
+  await losAngeles.openAs(member, 'calendar');
   await expect(getDay(losAngeles, /Done|Missed/)).toHaveAccessibleName(/18 January, Done$/);
   await expect(losAngeles.getByRole('group', 'Current streak: 1 day')).toBeVisible();
 });
 
 test('a plan for 14 March from Los Angeles is on the 14th in Copenhagen', async ({ openDevice, member }) => {
   const losAngeles = await openDeviceAt(openDevice, 'America/Los_Angeles', '2027-03-10T12:00Z');
-  await losAngeles.signIn(member, 'workout/first-steps');
+  await losAngeles.openAs(member, 'workout/first-steps');
   await losAngeles.pressButton('Plan');
   await getDay(losAngeles, /14 March/).click();
   await losAngeles.getByRole('switch', 'Set a time').click();
@@ -57,7 +57,7 @@ test('a plan for 14 March from Los Angeles is on the 14th in Copenhagen', async 
   await expect.poll(async () => (await member.pullPage()).documents).toHaveLength(1);
 
   const copenhagen = await openDeviceAt(openDevice, 'Europe/Copenhagen', '2027-03-10T12:00Z');
-  await copenhagen.signIn(member, 'calendar');
+  await copenhagen.openAs(member, 'calendar');
   await getDay(copenhagen, /14 March, Planned/).click();
   await expect(copenhagen.getByRole('button', 'First Steps Planned · 23:30')).toBeVisible();
 });
@@ -66,7 +66,7 @@ test.describe('a missed plan', () => {
   test.beforeEach(async ({ app, member, page }) => {
     await page.clock.setFixedTime(new Date('2027-01-06T12:00'));
     await member.pushDocuments(createPlanDocument({ date: '2027-01-04' }));
-    await app.signIn(member, 'calendar');
+    await app.openAs(member, 'calendar');
     await getDay(app, / 4 January, Missed/).click();
   });
 
@@ -95,7 +95,7 @@ test.describe('a missed plan', () => {
 test('a deleted session leaves the calendar and the server', async ({ app, member, page }) => {
   await page.clock.setFixedTime(new Date('2027-01-04T20:00'));
   await member.pushDocuments(createSessionDocument({ localDate: '2027-01-04' }));
-  await app.signIn(member, 'calendar');
+  await app.openAs(member, 'calendar');
   await app.pressButton(/^First Steps Done/);
   await app.pressButton('Delete');
   await app.pressDialogButton('Delete');

@@ -3,7 +3,7 @@ import { test } from './fixtures';
 
 test('acceptance 9: liking twice counts 1 and then 0', async ({ app, member, server }) => {
   const { id } = await (await server.createMember()).postPhoto();
-  await app.signIn(member, `photo/${id}`);
+  await app.openAs(member, `photo/${id}`);
   for (const expectedCount of [1, 0]) {
     await app.getByRole('checkbox', /^Like/).click();
     await expect.poll(async () => (await member.callApi('getPhoto', { id })).likeCount).toBe(expectedCount);
@@ -12,7 +12,7 @@ test('acceptance 9: liking twice counts 1 and then 0', async ({ app, member, ser
 });
 
 test('a like shows at once, and is rolled back with a toast if it fails', async ({ app, member, page }) => {
-  await app.signIn(member, `photo/${(await member.postPhoto()).id}`);
+  await app.openAs(member, `photo/${(await member.postPhoto()).id}`);
   const heldRequest = new Promise((resolve) => page.route('**/like', resolve));
   await app.getByRole('checkbox', 'Like, 0 likes').click();
   await expect(app.getByRole('checkbox', 'Like, 1 like')).toBeChecked();
@@ -41,7 +41,7 @@ test('polling updates counts in place, and offers new photos without inserting t
   const photo = await author.postPhoto({ caption: 'Older' });
   await member.callApi('followMember', { id: author.id });
   await page.clock.install();
-  await app.signIn(member, 'community');
+  await app.openAs(member, 'community');
   await app.getByRole('radio', 'Following').click();
   await expect(app.getByRole('article')).toHaveText([/Older/]);
 
@@ -65,7 +65,7 @@ test('Community says that it is offline, and Retry loads it', async ({ app, memb
 
 test('a member is found by name and followed', async ({ app, member, server }) => {
   await server.createMember({ displayName: 'Zoë Searched' });
-  await app.signIn(member, 'member-search');
+  await app.openAs(member, 'member-search');
   await app.getByRole('searchbox').fill('zoe sea');
   await app.pressButton('Zoë Searched');
   await app.pressButton('Follow');
@@ -75,7 +75,7 @@ test('a member is found by name and followed', async ({ app, member, server }) =
 
 test('a member is blocked from their profile and unblocked in the settings', async ({ app, member, server }) => {
   const { id } = await server.createMember({ displayName: 'Pest' });
-  await app.signIn(member, `member/${id}`);
+  await app.openAs(member, `member/${id}`);
   await app.pressButton('More');
   await app.pressDialogButton('Block');
   await app.pressDialogButton('Block');
@@ -99,7 +99,7 @@ test('opening the activity list clears its badge', async ({ app, member, server 
 test.describe('without location permission', () => {
   test.beforeEach(async ({ app, member, server }) => {
     await server.createMember({ displayName: 'Located', geohash5: 'wtw3s' });
-    await app.signIn(member, 'community');
+    await app.openAs(member, 'community');
     await app.getByRole('radio', 'Nearby').click();
   });
 

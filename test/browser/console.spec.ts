@@ -67,7 +67,7 @@ for (const [decision, buttonNames, expectedCount] of [
     }
 
     await expectCountInFeed(1);
-    await app.signIn(member, `photo/${id}`);
+    await app.openAs(member, `photo/${id}`);
     await app.pressButton('More');
     await app.pressDialogButton('Report');
     await app.pressDialogButton('Nudity');
@@ -84,7 +84,7 @@ for (const [decision, buttonNames, expectedCount] of [
 }
 
 test('an unsent support message survives a restart', async ({ app, member }) => {
-  await app.signIn(member, 'support');
+  await app.openAs(member, 'support');
   await app.getField('Message').fill('Unsent question');
   await app.setOffline(true);
   await app.pressButton('Send');

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { test } from './fixtures';
 
 test.beforeEach(async ({ app, member }) => {
-  await app.signIn(member, 'workouts');
+  await app.openAs(member, 'workouts');
   await app.pressButton('Start a free session');
   await app.pressButton('New exercise');
 });
@@ -16,7 +16,8 @@ test('a custom exercise that is removed from the library stays in history', asyn
   await app.getField('Name').fill('Tyre Flip');
   for (const name of ['Save', 'Add 1 exercise', 'Log set 1 of 3']) await app.pressButton(name);
   await app.finishEarly();
-  for (const name of [/^Tyre Flip/, 'Edit', 'Remove from my library', 'Back']) await app.pressButton(name);
+  for (const name of [/^Tyre Flip/, 'About this exercise', 'Edit', 'Remove from my library', 'Back', 'Back'])
+    await app.pressButton(name);
   await expect(app.getByRole('button', 'Tyre Flip 10 reps')).toBeVisible();
 
   await app.openPath();

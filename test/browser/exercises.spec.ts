@@ -79,7 +79,7 @@ test("a guest's Add to workout continues after sign-up", async ({ app }) => {
 
 test('Add to workout appends to an existing workout', async ({ app, member }) => {
   await member.pushDocuments(createWorkoutDocument());
-  await app.signIn(member, 'exercise/plank');
+  await app.openAs(member, 'exercise/plank');
   await app.pressButton('Add to workout');
   await app.pressDialogButton(/^Push day/);
   await expect

@@ -43,3 +43,8 @@ export const test = baseTest.extend({
     await Promise.all(pages.map((page) => page.close()));
   },
 });
+
+/** Returns the bodies of the member's documents of one kind, as the server has them. */
+export async function pullBodies(member, kind) {
+  return (await member.pullPage()).documents.filter((document) => document.kind === kind).map(({ body }) => body);
+}

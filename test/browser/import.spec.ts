@@ -19,7 +19,7 @@ async function pullSessions(member, state) {
   return (await member.pullPage()).documents.map(({ body }) => body).filter((body) => body.state === state);
 }
 
-test.beforeEach(({ app, member }) => app.signIn(member, 'import'));
+test.beforeEach(({ app, member }) => app.openAs(member, 'import'));
 
 test('the first session after an import is prefilled from its work sets', async ({ app, member }) => {
   const workout = createWorkoutDocument();
@@ -65,7 +65,7 @@ test('an import on two devices, one of them offline, adds each session once', as
   await expect(app.getByRole('button', 'Choose file')).toBeVisible();
   await app.setOffline(true);
   const otherDevice = await openDevice({ timezoneId: 'Asia/Shanghai' });
-  await otherDevice.signIn(member, 'import');
+  await otherDevice.openAs(member, 'import');
   for (const device of [app, otherDevice]) {
     await previewStrongFile(device);
     await confirmImport(device);

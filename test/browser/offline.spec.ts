@@ -36,7 +36,8 @@ test('a new member builds, plans and trains offline, and finds the session on a 
   await app.setOffline(false);
   await expect(app.getText('Everything is synced')).toBeVisible();
   const secondDevice = await openDevice();
-  await secondDevice.signIn(credentials, 'calendar');
+  await secondDevice.signIn(credentials);
+  await secondDevice.openTab('Calendar');
   await secondDevice.pressButton(/^Basement Done/);
   await expect(secondDevice.getText('16 kg × 10 16 kg × 10')).toBeVisible();
 });

@@ -29,7 +29,7 @@ async function recordRequestBytes(runSteps) {
 }
 
 test('acceptance 8: an offline post keeps its draft, and Retry publishes it', async ({ app, member }) => {
-  await app.signIn(member, 'community');
+  await app.openAs(member, 'community');
   await app.pressButton('New post');
   await app.setOffline(true);
   await app.pickFile('Choose photo', await createImage(3200, 2400).png().toBuffer());
@@ -44,7 +44,7 @@ test('acceptance 8: an offline post keeps its draft, and Retry publishes it', as
 });
 
 test('a draft survives a restart', async ({ app, member }) => {
-  await app.signIn(member, 'new-post');
+  await app.openAs(member, 'new-post');
   await app.getField('Caption').fill('Unsent');
   await app.pickFile('Choose photo', await createCameraJpeg(1));
   await expect(app.getByRole('img', 'Selected photo')).toBeVisible();
@@ -54,7 +54,7 @@ test('a draft survives a restart', async ({ app, member }) => {
 });
 
 test('a file that is no image is explained', async ({ app, member }) => {
-  await app.signIn(member, 'new-post');
+  await app.openAs(member, 'new-post');
   await app.pickFile('Choose photo', Buffer.from('plain text'));
   await expect(app.getText(/^That file can't be used/)).toBeVisible();
 });
@@ -77,7 +77,7 @@ test("no request contains coordinates, not even in a photo's bytes", async ({ op
       permissions: ['geolocation'],
       geolocation: { latitude: 52.5163, longitude: 13.3777 },
     });
-    await app.signIn(member, 'community');
+    await app.openAs(member, 'community');
     await app.getByRole('radio', 'Nearby').click();
     await expect(app.getByRole('button', 'Neighbour In your area')).toBeVisible();
     await app.getByRole('switch', 'Share location').click();

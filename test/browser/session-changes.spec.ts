@@ -1,10 +1,6 @@
 import { expect } from '@playwright/test';
 import { BENCH_PRESS_ITEM, createWorkoutDocument, PLANK_ITEM } from '../harness/documents';
-import { test } from './fixtures';
-
-async function pullBodies(member, kind) {
-  return (await member.pullPage()).documents.filter((document) => document.kind === kind).map(({ body }) => body);
-}
+import { pullBodies, test } from './fixtures';
 
 test('an added set survives a reload', async ({ app, member }) => {
   await app.startWorkout(member, createWorkoutDocument());
@@ -39,7 +35,7 @@ for (const [choice, expectedItems] of [
 }
 
 test('changes to a ready-made workout can be saved as a copy', async ({ app, member }) => {
-  await app.signIn(member, 'workout/first-steps');
+  await app.openAs(member, 'workout/first-steps');
   for (const name of ['Start', 'Add set', 'Finish']) await app.pressButton(name);
   await app.pressDialogButton('Finish');
   await app.pressDialogButton('Save as my workout');
@@ -47,7 +43,7 @@ test('changes to a ready-made workout can be saved as a copy', async ({ app, mem
 });
 
 test('a free session takes exercises as it goes', async ({ app, member }) => {
-  await app.signIn(member, 'workouts');
+  await app.openAs(member, 'workouts');
   await app.pressButton('Start a free session');
   await app.getByRole('checkbox', /^Arnold Press/).click();
   await app.pressButton('Add 1 exercise');

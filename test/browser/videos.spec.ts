@@ -37,7 +37,7 @@ test('an exercise plays its video with sound', async ({ app }) => {
 
 test('the videos of a planned workout play offline', async ({ app, member }) => {
   await member.pushDocuments(createPlanDocument({ workoutId: 'first-steps' }));
-  await app.signIn(member, 'exercise/march-in-place');
+  await app.openAs(member, 'exercise/march-in-place');
   await expect(app.getByRole('button', 'This video is available offline')).toBeVisible();
   await goOfflineWithoutHttpCache(app);
 
@@ -47,7 +47,7 @@ test('the videos of a planned workout play offline', async ({ app, member }) => 
 });
 
 test('the player remembers that sound was turned on', async ({ app, member }) => {
-  await app.signIn(member, 'workout/first-steps');
+  await app.openAs(member, 'workout/first-steps');
   await app.pressButton('Start');
   await app.pressButton('Turn sound on');
   await expectPlayback(app, { isMuted: false });

@@ -23,7 +23,7 @@ async function dragByTouch(page, source, target) {
 async function openEditor(app, member) {
   const workout = createWorkoutDocument({ items: [BENCH_PRESS_ITEM, PLANK_ITEM] });
   await member.pushDocuments(workout);
-  await app.signIn(member, `workout/${workout.id}`);
+  await app.openAs(member, `workout/${workout.id}`);
   await app.pressButton('Edit');
 }
 
@@ -82,7 +82,7 @@ test('Move up reorders an item together with its typed values', async ({ app, me
 });
 
 test('a workout without exercises is not saved', async ({ app, member }) => {
-  await app.signIn(member, 'workout-editor');
+  await app.openAs(member, 'workout-editor');
   await app.getField('Name').fill('Empty');
   await app.pressButton('Save');
   await expect(app.getByRole('alert')).toHaveText('A workout needs 1–40 exercises');
@@ -107,7 +107,7 @@ test('deleting a workout says how many plans it removes', async ({ app, member }
     workout,
     ...['2020-01-01', '2099-01-01', '2099-01-02'].map((date) => createPlanDocument({ workoutId: workout.id, date })),
   );
-  await app.signIn(member, `workout/${workout.id}`);
+  await app.openAs(member, `workout/${workout.id}`);
   await app.pressButton('Delete workout');
   await expect(app.getText(/^This also removes 2 upcoming plans/)).toBeVisible();
   await app.pressDialogButton('Delete');
