@@ -28,7 +28,7 @@ import { createLoggingOptions } from './http/logging';
 import { createOpenApiDocument } from './http/openapi';
 import { createRateLimiter, type HourlyLimits } from './http/rate-limit';
 import { registerRoutes, type Handlers } from './http/routes';
-import { addSecurityHeaders, CONSOLE_HEADERS, WEB_APP_HEADERS } from './http/security-headers';
+import { addSecurityHeaders, CONSOLE_HEADERS, DEFAULT_HEADERS, WEB_APP_HEADERS } from './http/security-headers';
 import { serveMedia, serveSinglePageApp } from './http/static-files';
 import { startJobRunner, type JobHandlers } from './jobs/queue';
 import type { ReportError } from './outside/monitoring';
@@ -94,7 +94,8 @@ export async function createServer({
     ...createLoggingOptions(logLevel),
     trustProxy: trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
-    frameworkErrors: handleError,
+    // A malformed URL is refused before any hook runs.
+    frameworkErrors: (error, request, reply) => handleError(error, request, reply.headers(DEFAULT_HEADERS)),
     // A request that arrives on an open connection during a shutdown is still served.
     return503OnClosing: false,
   });

@@ -43,7 +43,7 @@ test.each([
   expect(await fetchPath(path)).toMatchObject({ status: 200, 'content-type': expect.stringContaining(contentType) });
 });
 
-test.each(['/health', '/me', '/unknown', '/privacy', '/app/', '/app/calendar', '/console/'])(
+test.each(['/health', '/me', '/unknown', '/%E0%A4%A', '/privacy', '/app/', '/app/calendar', '/console/'])(
   '%s has security headers',
   async (path) => {
     expect(await fetchPath(path)).toMatchObject({

@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 const GOOGLE_SIGN_IN_URL = 'https://accounts.google.com/gsi/';
 
 /** Sent with every response. A browser ignores Strict-Transport-Security over plain HTTP. */
-const DEFAULT_HEADERS = {
+export const DEFAULT_HEADERS = {
   'content-security-policy': "default-src 'none'; media-src 'self'; frame-ancestors 'none'",
   // Google's sign-in button needs the origin.
   'referrer-policy': 'strict-origin',
