@@ -66,3 +66,11 @@ test("the archive has none of another member's data", () => {
 test('the archive has no password hash', () => {
   expect(allText).not.toContain('$2b$');
 });
+
+test('an image whose file is missing is left out of the archive', async () => {
+  const author = await server.createMember();
+  const [lostPhoto, { mediaKey }] = [await author.postPhoto(), await author.postPhoto()];
+  await server.runSql('update uploads set key = gen_random_uuid() where key = $1', [lostPhoto.mediaKey]);
+  const names = Object.keys(unzipSync((await author.sendRequest('GET', '/me/archive')).body));
+  expect(names.filter((name) => name.startsWith('images/'))).toEqual([`images/${mediaKey}.jpg`]);
+});

@@ -1,4 +1,5 @@
 import type { ARCHIVE_ROUTES } from '@workout/core/api/archive';
+import { hasErrorCode } from '@workout/core/api/errors';
 import { makeZip } from 'client-zip';
 import type { Handlers } from '../../http/routes';
 import type { FileStore } from '../../outside/files';
@@ -14,8 +15,14 @@ async function* generateEntries(
   imageKeys: readonly string[],
 ): AsyncGenerator<{ name: string; input: string | Uint8Array }> {
   for (const [name, input] of Object.entries(textsByName)) yield { name, input };
-  for (const key of imageKeys)
-    yield { name: `images/${key}.jpg`, input: await files.readFile(getFileName(key, 'full')) };
+  for (const key of imageKeys) {
+    try {
+      yield { name: `images/${key}.jpg`, input: await files.readFile(getFileName(key, 'full')) };
+    } catch (error) {
+      // A file can be missing after a restore, which must not keep the member from the rest.
+      if (!hasErrorCode(error, 'not_found')) throw error;
+    }
+  }
 }
 
 function formatJson(value: object): string {
