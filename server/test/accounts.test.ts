@@ -107,3 +107,13 @@ test('the current user reflects synced settings', async () => {
   await member.pushDocuments({ kind: 'setting', id: 'units', body: { units: 'lb' } });
   expect((await getCurrentUser(member.token)).body).toMatchObject({ language: 'fr', units: 'lb' });
 });
+
+test('each of many simultaneous requests is authenticated by its own token', async () => {
+  const [signedOutMember, ...members] = await server.createMembers(30);
+  await signedOutMember.callApi('signOut');
+  const responses = await Promise.all([...members, signedOutMember].map((member) => member.sendRequest('GET', '/me')));
+  expect(responses.map(({ body }) => body.id ?? body.code)).toEqual([
+    ...members.map(({ id }) => id),
+    'unauthenticated',
+  ]);
+});

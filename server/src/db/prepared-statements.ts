@@ -1,12 +1,11 @@
 import { fillPlaceholders, sql, type SQL } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
-import type { QueryResultRow } from 'pg';
-import type { Database } from './database';
+import type { Pool, PoolClient, QueryResultRow } from 'pg';
 
 const dialect = new PgDialect({ casing: 'snake_case' });
 
 /** The subquery hides the value from the planner, which would otherwise plan many statements anew for each value. */
-export function defineParameter(name: string, type: 'uuid' | 'uuid[]' | 'boolean' | 'timestamptz'): SQL {
+export function defineParameter(name: string, type: 'uuid' | 'uuid[]' | 'boolean' | 'float8' | 'timestamptz'): SQL {
   return sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
 }
 
@@ -17,7 +16,7 @@ export function defineParameter(name: string, type: 'uuid' | 'uuid[]' | 'boolean
 export function prepareStatement<Values extends object, Row extends QueryResultRow>(
   name: string,
   statement: SQL,
-): (database: Database, values: Values) => Promise<Row[]> {
+): (database: { $client: Pool | PoolClient }, values: Values) => Promise<Row[]> {
   const { sql: text, params } = dialect.sqlToQuery(sql`${statement}`.inlineParams());
   return async function executeStatement(database, valuesByName) {
     const values = fillPlaceholders(params, valuesByName as Record<string, unknown>);

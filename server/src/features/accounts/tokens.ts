@@ -1,22 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@workout/core/api/errors';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { createSigner, createVerifier } from 'fast-jwt';
 import { signIns, users } from '../../db/account-tables';
 import type { Database } from '../../db/database';
-import { defineParameter, prepareStatement } from '../../db/prepared-statements';
 import type { Caller } from '../../http/routes';
+import { createCallerLookup } from './caller-lookup';
 
 const TOKEN_LIFETIME = '180d';
-
-const selectCaller = prepareStatement<{ signInId: string }, Caller & { isActivityStale: boolean }>(
-  'select_caller',
-  sql`
-    select user_id as "userId", sign_ins.id as "signInId", role = 'agent' as "isAgent",
-      suspended_at is not null as "isSuspended", last_active_at < now() - interval '1 hour' as "isActivityStale"
-    from sign_ins join users on users.id = user_id
-    where sign_ins.id = ${defineParameter('signInId', 'uuid')} and deleted_at is null`,
-);
 
 export interface Tokens {
   /** Fails if `verifiedHash` is no longer the password hash, because a reset has overtaken the sign-in. */
@@ -28,6 +19,7 @@ export interface Tokens {
 export function createTokens(database: Database, tokenSecret: string): Tokens {
   const signToken = createSigner({ key: tokenSecret, algorithm: 'HS256', expiresIn: TOKEN_LIFETIME });
   const verifyToken = createVerifier({ key: tokenSecret, algorithms: ['HS256'] });
+  const findCaller = createCallerLookup(database);
 
   function readSignInId(authorizationHeader = ''): string | undefined {
     try {
@@ -55,7 +47,7 @@ export function createTokens(database: Database, tokenSecret: string): Tokens {
 
     async authenticate(authorizationHeader) {
       const signInId = readSignInId(authorizationHeader);
-      const [caller] = signInId ? await selectCaller(database, { signInId }) : [];
+      const caller = signInId ? await findCaller(signInId) : undefined;
       if (caller?.isActivityStale)
         await database.update(users).set({ lastActiveAt: new Date() }).where(eq(users.id, caller.userId));
       if (caller) return caller;
