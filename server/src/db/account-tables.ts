@@ -45,7 +45,7 @@ export const users = pgTable(
   },
   (table) => [
     index('users_by_creation').on(table.createdAt, table.id),
-    index('users_by_name').using('gin', table.nameWords),
+    index('users_by_name_prefix').using('gin', sql`list_prefixes(${table.nameWords})`),
     index('users_by_cell')
       .on(table.geohash5, table.lastActiveAt, table.id)
       .where(sql`${table.geohash5} is not null`),

@@ -74,8 +74,9 @@ export const likes = pgTable(
   'likes',
   { ...PHOTO_COLUMNS, userId: defineUserReference(), ...CREATION_COLUMN },
   (table) => [
-    primaryKey({ columns: [table.photoId, table.userId] }),
-    index('likes_by_user').on(table.userId),
+    // With the user first, one index page tells which photos of a feed the viewer has liked.
+    primaryKey({ columns: [table.userId, table.photoId] }),
+    index('likes_by_photo').on(table.photoId),
     index('likes_by_recipient').on(table.photoAuthorId, table.createdAt),
   ],
 );

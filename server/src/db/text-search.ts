@@ -14,15 +14,21 @@ const SCANNED_ROW_COUNT = 2000;
 interface SearchedList {
   id: PgColumn;
   words: PgColumn;
+  /** The form of the match that the index on `words` serves. */
+  matchesIndex: typeof matchesWords;
   condition: SQL | undefined;
   order: SQL[];
 }
 
-/** A word contains no ASCII punctuation, so it needs no escaping inside its quotes. */
-function quoteWords(text: string): string[] {
+function listSearchWords(text: string): string[] {
   return [...new Set(splitWords(text))]
     .slice(0, MAX_WORD_COUNT)
-    .map((word) => `'${truncateCodePoints(word, MAX_WORD_LENGTH)}'`);
+    .map((word) => truncateCodePoints(word, MAX_WORD_LENGTH));
+}
+
+/** A word contains no ASCII punctuation, so it needs no escaping inside its quotes. */
+function quoteWords(text: string): string[] {
+  return listSearchWords(text).map((word) => `'${word}'`);
 }
 
 export function toSearchWords(text: string): string {
@@ -30,9 +36,15 @@ export function toSearchWords(text: string): string {
 }
 
 /** True if each word of `query` starts a word in `column`. */
-function matchesWords(column: SQLWrapper, query: string): SQL {
+export function matchesWords(column: SQLWrapper, query: string): SQL {
   const prefixes = quoteWords(query).map((word) => `${word}:*`);
   return prefixes.length === 0 ? sql`false` : sql`${column} @@ ${prefixes.join(' & ')}::tsquery`;
+}
+
+/** Equals `matchesWords`. An index of all prefixes is larger, but intersects common words without reading them whole. */
+export function containsPrefixes(column: SQLWrapper, query: string): SQL {
+  const prefixes = listSearchWords(query);
+  return prefixes.length === 0 ? sql`false` : sql`list_prefixes(${column}) @> ${sql.param(prefixes)}::text[]`;
 }
 
 /**
@@ -42,11 +54,10 @@ function matchesWords(column: SQLWrapper, query: string): SQL {
  */
 export async function createSearchCondition(
   queryable: Queryable,
-  { id, words, condition, order }: SearchedList,
+  { id, words, matchesIndex, condition, order }: SearchedList,
   query: string,
 ): Promise<SQL> {
   const { table } = id;
-  const isMatch = matchesWords(words, query);
   const listClauses = sql`where ${condition} order by ${sql.join(order, sql`, `)}`;
 
   async function selectIds(innerClauses: SQL, outerClauses: SQL): Promise<string[]> {
@@ -56,7 +67,10 @@ export async function createSearchCondition(
     return rows.map((row) => row.id);
   }
 
-  const firstIds = await selectIds(sql`${listClauses} limit ${SCANNED_ROW_COUNT}`, sql`where ${isMatch}`);
+  const firstIds = await selectIds(
+    sql`${listClauses} limit ${SCANNED_ROW_COUNT}`,
+    sql`where ${matchesWords(words, query)}`,
+  );
   if (firstIds.length > PAGE_SIZE) return inArray(id, firstIds);
-  return inArray(id, await selectIds(sql`where ${isMatch} offset 0`, listClauses));
+  return inArray(id, await selectIds(sql`where ${matchesIndex(words, query)} offset 0`, listClauses));
 }

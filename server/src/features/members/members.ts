@@ -6,7 +6,7 @@ import { users } from '../../db/account-tables';
 import { follows } from '../../db/community-tables';
 import type { Queryable } from '../../db/database';
 import { createPage, isPastCursor } from '../../db/paging';
-import { createSearchCondition } from '../../db/text-search';
+import { containsPrefixes, createSearchCondition } from '../../db/text-search';
 import { getFileUrl } from '../uploads/uploads';
 import { canSeeMember, type Viewer } from './visibility';
 
@@ -16,7 +16,12 @@ export type MemberRow = Pick<typeof users.$inferSelect, keyof typeof MEMBER_COLU
 /** A `MemberRow` as one column, for plain SQL. */
 export const MEMBER_JSON = sql`json_build_object('id', users.id, 'displayName', display_name, 'avatarKey', avatar_key)`;
 
-export const MEMBER_SEARCH = { id: users.id, words: users.nameWords, order: [desc(users.createdAt), desc(users.id)] };
+export const MEMBER_SEARCH = {
+  id: users.id,
+  words: users.nameWords,
+  matchesIndex: containsPrefixes,
+  order: [desc(users.createdAt), desc(users.id)],
+};
 
 export function toMember({ id, displayName, avatarKey }: MemberRow): Member {
   return { id, displayName, avatarUrl: avatarKey && getFileUrl(avatarKey) };

@@ -2,7 +2,7 @@ import type { ParsedRouteInput, RouteOutput } from '@workout/core/api/contract';
 import type { Page } from '@workout/core/api/route';
 import { listNeighbourCells } from '@workout/core/model/geohash';
 import { DISTANCE_BANDS, type DistanceBand, type Member } from '@workout/core/model/member';
-import { and, eq, isNotNull, ne, notInArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, ne, sql, type SQL } from 'drizzle-orm';
 import { users } from '../../db/account-tables';
 import type { Database } from '../../db/database';
 import { createCursorError, createPage, isPastCursor, limitToPage, PAGE_SIZE, type Position } from '../../db/paging';
@@ -61,10 +61,12 @@ export async function listNearbyMembers(
   { geohash, cursor }: ParsedRouteInput<'listNearbyMembers'>,
 ): Promise<RouteOutput<'listNearbyMembers'>> {
   const neighbours = listNeighbourCells(geohash);
+  // With a list in place of the subquery, the planner can expect no match and sort all members.
+  const isFarther = sql`geohash5 is not null and geohash5 not in (select unnest(${sql.param([geohash, ...neighbours])}::text[]))`;
   const selectByBand: Record<DistanceBand, (position: string | undefined) => SQL> = {
     same_cell: (position) => selectUsersInCells(caller, position, [geohash]),
     neighbouring: (position) => selectUsersInCells(caller, position, neighbours),
-    farther: (position) => selectSharingUsers(caller, position, notInArray(users.geohash5, [geohash, ...neighbours])),
+    farther: (position) => selectSharingUsers(caller, position, isFarther),
   };
   const [firstBand, position] = cursor?.split('.') ?? [DISTANCE_BANDS[0]];
   const firstBandIndex = DISTANCE_BANDS.findIndex((band) => band === firstBand);

@@ -5,7 +5,14 @@ import type { Comment } from '@workout/core/model/photo';
 import { and, eq, or, sql } from 'drizzle-orm';
 import { comments, photos } from '../../db/community-tables';
 import type { Database, Queryable } from '../../db/database';
-import { createPage, decodeCursor, isPastCursorParameter, limitToPage, type CursorValues, type Position } from '../../db/paging';
+import {
+  createPage,
+  decodeCursor,
+  isPastCursorParameter,
+  limitToPage,
+  type CursorValues,
+  type Position,
+} from '../../db/paging';
 import { defineParameter, prepareStatement } from '../../db/prepared-statements';
 import { MEMBER_JSON, toMember, type MemberRow } from '../members/members';
 import { bindViewer, canSeeMember, VIEWER_PARAMETER, type Viewer, type ViewerValues } from '../members/visibility';

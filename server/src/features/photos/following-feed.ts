@@ -3,7 +3,7 @@ import type { Photo } from '@workout/core/model/photo';
 import { sql } from 'drizzle-orm';
 import { photos } from '../../db/community-tables';
 import type { Database } from '../../db/database';
-import { createPage, decodeCursor, isPastCursorParameter, limitToPage, type CursorValues } from '../../db/paging';
+import { decodeCursor, isPastCursorParameter, limitToPage, type CursorValues } from '../../db/paging';
 import {
   canSeeMemberWithId,
   canSeePublishedPhoto,
@@ -11,7 +11,10 @@ import {
   VIEWER_PARAMETER,
   type Viewer,
 } from '../members/visibility';
-import { NEWEST_FIRST, preparePhotoQuery, toPhoto } from './photo-query';
+import { createPhotoPage, NEWEST_FIRST, NEWEST_PAGE, preparePhotoQuery } from './photo-query';
+
+// In this order, successive lookups of photos share the upper pages of their index.
+const FOLLOWEES = sql`select followee_id from follows where follower_id = ${VIEWER_PARAMETER.userId} order by followee_id`;
 
 const NEWEST_OF_FOLLOWEE = sql`
   select id, created_at from photos
@@ -21,18 +24,15 @@ const NEWEST_OF_FOLLOWEE = sql`
 // A page can only contain authors whose newest photo is among the newest, so only those are read further.
 const AUTHORS_ON_PAGE = sql`
   select followee_id from (
-    select followee_id, photos.* from follows cross join lateral (${NEWEST_OF_FOLLOWEE} limit 1) as photos
-    where follower_id = ${VIEWER_PARAMETER.userId}
+    select followee_id, photos.* from (${FOLLOWEES}) as followees, lateral (${NEWEST_OF_FOLLOWEE} limit 1) as photos
     order by ${NEWEST_FIRST}
   ) as photos
   where ${canSeeMemberWithId(VIEWER_PARAMETER, sql`followee_id`)}
-  order by ${NEWEST_FIRST}
-  ${limitToPage()}`;
+  ${NEWEST_PAGE}`;
 
 const IDS_ON_PAGE = sql`
   select id from (${AUTHORS_ON_PAGE}) as authors cross join lateral (${NEWEST_OF_FOLLOWEE} ${limitToPage()}) as photos
-  order by ${NEWEST_FIRST}
-  ${limitToPage()}`;
+  ${NEWEST_PAGE}`;
 
 const selectFollowingPhotos = preparePhotoQuery<CursorValues>('select_following_photos', {
   source: sql`select * from photos where id = any(array(${IDS_ON_PAGE}))`,
@@ -44,5 +44,5 @@ export async function listFollowingPhotos(
   viewer: NonNullable<Viewer>,
   cursor: string | undefined,
 ): Promise<Page<Photo>> {
-  return createPage(await selectFollowingPhotos(database, viewer, decodeCursor(cursor, 'desc')), toPhoto);
+  return createPhotoPage(await selectFollowingPhotos(database, viewer, decodeCursor(cursor, 'desc')));
 }

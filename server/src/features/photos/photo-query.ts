@@ -1,13 +1,15 @@
+import type { Page } from '@workout/core/api/route';
 import { computeTopScore, type Photo } from '@workout/core/model/photo';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import { limitToPage } from '../../db/paging';
+import { createPage, limitToPage } from '../../db/paging';
 import { prepareStatement } from '../../db/prepared-statements';
 import { toMember, type MemberRow } from '../members/members';
 import { bindViewer, canSeePhoto, VIEWER_PARAMETER, type Viewer, type ViewerValues } from '../members/visibility';
 import { getFileUrl } from '../uploads/uploads';
 
-type PhotoRow = Omit<Photo, 'author' | 'url' | 'score' | 'createdAt'> & Omit<MemberRow, 'id'> & { time: Date };
+export type PhotoRow = Omit<Photo, 'author' | 'url' | 'score' | 'createdAt'> &
+  Omit<MemberRow, 'id'> & { createdAtMs: number };
 
 interface PhotoQuery {
   /** Selects whole rows of `photos`, sorted by `order`. Only as many are read as fill the page. */
@@ -18,6 +20,7 @@ interface PhotoQuery {
 }
 
 export const NEWEST_FIRST = sql`photos.created_at desc, photos.id desc`;
+export const NEWEST_PAGE = sql`order by ${NEWEST_FIRST} ${limitToPage()}`;
 
 /** The returned function selects at most one page plus one of the photos in `source` that `viewer` may see. */
 export function preparePhotoQuery<Values extends object>(
@@ -30,8 +33,8 @@ export function preparePhotoQuery<Values extends object>(
     sql`
       select photos.id, author_id as "authorId", media_key as "mediaKey", width, height,
         placeholder_color as "placeholderColor", caption, audience, like_count as "likeCount",
-        comment_count as "commentCount", state = 'hidden' as hidden, photos.created_at as time,
-        display_name as "displayName", avatar_key as "avatarKey",
+        comment_count as "commentCount", state = 'hidden' as hidden, display_name as "displayName",
+        avatar_key as "avatarKey", round(date_part('epoch', photos.created_at) * 1000) as "createdAtMs",
         exists (select from likes where photo_id = photos.id and user_id = ${VIEWER_PARAMETER.userId} offset 0) as "isLiked"
       from (${source}) as photos
       cross join lateral (select * from users where id = author_id offset 0) as users
@@ -56,9 +59,17 @@ export function toPhoto(row: PhotoRow, scoredAt = Date.now()): Photo {
     audience: row.audience,
     likeCount: row.likeCount,
     commentCount: row.commentCount,
-    score: computeTopScore(row.likeCount, scoredAt - row.time.getTime()),
+    score: computeTopScore(row.likeCount, scoredAt - row.createdAtMs),
     isLiked: row.isLiked,
     hidden: row.hidden,
-    createdAt: row.time.toISOString(),
+    createdAt: new Date(row.createdAtMs).toISOString(),
   };
+}
+
+/** @param rows Sorted by `NEWEST_FIRST`. */
+export function createPhotoPage(rows: PhotoRow[]): Page<Photo> {
+  return createPage(
+    rows.map((row) => ({ row, id: row.id, time: new Date(row.createdAtMs) })),
+    ({ row }) => toPhoto(row),
+  );
 }

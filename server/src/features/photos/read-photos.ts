@@ -4,10 +4,10 @@ import type { Photo } from '@workout/core/model/photo';
 import { sql } from 'drizzle-orm';
 import { photos } from '../../db/community-tables';
 import type { Database } from '../../db/database';
-import { createPage, decodeCursor, isPastCursorParameter, limitToPage, type CursorValues } from '../../db/paging';
+import { decodeCursor, isPastCursorParameter, type CursorValues } from '../../db/paging';
 import { defineParameter } from '../../db/prepared-statements';
 import { canSeePhotoAsMember, VIEWER_PARAMETER, type Viewer } from '../members/visibility';
-import { NEWEST_FIRST, preparePhotoQuery, toPhoto } from './photo-query';
+import { createPhotoPage, NEWEST_PAGE, preparePhotoQuery, toPhoto } from './photo-query';
 
 const selectPhotosById = preparePhotoQuery<{ photoIds: string[] }>('select_photos_by_id', {
   source: sql`select * from photos where id = any(${defineParameter('photoIds', 'uuid[]')}::uuid[])`,
@@ -18,8 +18,7 @@ const selectMemberPhotos = preparePhotoQuery<CursorValues & { authorId: string }
     select photos.* from photos join users on users.id = author_id
     where author_id = ${defineParameter('authorId', 'uuid')} and ${canSeePhotoAsMember(VIEWER_PARAMETER)}
       and ${isPastCursorParameter(photos.createdAt, photos.id, 'desc')}
-    order by ${NEWEST_FIRST}
-    ${limitToPage()}`,
+    ${NEWEST_PAGE}`,
 });
 
 /** Returns those of `photoIds` that `viewer` may see, and at most one page plus one. */
@@ -39,5 +38,5 @@ export async function listMemberPhotos(
   authorId: string,
   cursor: string | undefined,
 ): Promise<Page<Photo>> {
-  return createPage(await selectMemberPhotos(database, viewer, { authorId, ...decodeCursor(cursor, 'desc') }), toPhoto);
+  return createPhotoPage(await selectMemberPhotos(database, viewer, { authorId, ...decodeCursor(cursor, 'desc') }));
 }

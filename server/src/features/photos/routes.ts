@@ -5,10 +5,11 @@ import { deleteComment, listComments, putComment } from './comments';
 import { listFollowingPhotos } from './following-feed';
 import { setLike } from './likes';
 import { listMemberPhotos, readPhoto } from './read-photos';
-import { listTopPhotos } from './top-feed';
+import { createTopFeed } from './top-feed';
 import { deletePhoto, putPhoto } from './write-photos';
 
 export function createPhotoHandlers({ database, consumeRateLimit }: Services): Handlers<keyof typeof PHOTO_ROUTES> {
+  const listTopPhotos = createTopFeed(database);
   return {
     async putPhoto({ caller, input }) {
       if (input.audience === 'everyone') assertNotSuspended(caller);
@@ -27,7 +28,7 @@ export function createPhotoHandlers({ database, consumeRateLimit }: Services): H
     },
     deleteComment: ({ caller, input }) =>
       database.transaction((transaction) => deleteComment(transaction, caller.userId, input.id)),
-    listTopPhotos: ({ caller, input }) => listTopPhotos(database, caller, input.cursor),
+    listTopPhotos: ({ caller, input }) => listTopPhotos(caller, input.cursor),
     listFollowingPhotos: ({ caller, input }) => listFollowingPhotos(database, caller, input.cursor),
     listMemberPhotos: ({ caller, input }) => listMemberPhotos(database, caller, input.id, input.cursor),
   };

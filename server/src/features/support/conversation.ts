@@ -1,8 +1,15 @@
 import type { ParsedRouteInput, RouteOutput } from '@workout/core/api/contract';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 import { supportMessages, supportThreads } from '../../db/agent-tables';
 import type { Database, Queryable } from '../../db/database';
-import { createPage, isPastCursor } from '../../db/paging';
+import {
+  createPage,
+  decodeCursor,
+  isPastCursorParameter,
+  limitToPage,
+  type CursorValues,
+  type Position,
+} from '../../db/paging';
 import { defineParameter, prepareStatement } from '../../db/prepared-statements';
 import { toSearchWords } from '../../db/text-search';
 import { readUser } from '../accounts/users';
@@ -10,45 +17,44 @@ import { attachUpload, getFileUrl } from '../uploads/uploads';
 
 const MESSAGE_PAGE_SIZE = 50;
 
-const selectUnreadThread = prepareStatement<{ threadId: string }, object>(
-  'select_unread_thread',
-  sql`select from support_threads where id = ${defineParameter('threadId', 'uuid')} and has_unread_reply`,
+const THREAD_ID = defineParameter('threadId', 'uuid');
+
+type ThreadRow = Pick<typeof supportThreads.$inferSelect, 'status' | 'hasUnreadReply'>;
+type MessageRow = Position & Pick<typeof supportMessages.$inferSelect, 'from' | 'text' | 'attachmentKey'>;
+
+const selectThread = prepareStatement<{ threadId: string }, ThreadRow>(
+  'select_support_thread',
+  sql`select status, has_unread_reply as "hasUnreadReply" from support_threads where id = ${THREAD_ID}`,
 );
 
-async function findThread(
-  queryable: Queryable,
-  threadId: string,
-): Promise<typeof supportThreads.$inferSelect | undefined> {
-  const [thread] = await queryable.select().from(supportThreads).where(eq(supportThreads.id, threadId));
-  return thread;
-}
+const selectMessages = prepareStatement<CursorValues & { threadId: string }, MessageRow>(
+  'select_support_messages',
+  sql`
+    select id, "from", text, attachment_key as "attachmentKey", created_at as time from support_messages
+    where thread_id = ${THREAD_ID} and ${isPastCursorParameter(supportMessages.createdAt, supportMessages.id, 'desc')}
+    order by created_at desc, id desc
+    ${limitToPage(MESSAGE_PAGE_SIZE)}`,
+);
 
 export async function hasUnreadReply(database: Database, threadId: string): Promise<boolean> {
-  return (await selectUnreadThread(database, { threadId })).length > 0;
+  const [thread] = await selectThread(database, { threadId });
+  return thread?.hasUnreadReply ?? false;
 }
 
-export async function markReplyRead(queryable: Queryable, threadId: string): Promise<void> {
-  await queryable
-    .update(supportThreads)
-    .set({ hasUnreadReply: false })
-    .where(and(eq(supportThreads.id, threadId), supportThreads.hasUnreadReply));
+export async function markReplyRead(database: Database, threadId: string): Promise<void> {
+  if (await hasUnreadReply(database, threadId))
+    await database.update(supportThreads).set({ hasUnreadReply: false }).where(eq(supportThreads.id, threadId));
 }
 
 export async function readConversation(
-  queryable: Queryable,
+  database: Database,
   threadId: string,
   cursor: string | undefined,
 ): Promise<RouteOutput<'getSupportConversation'>> {
-  const thread = await findThread(queryable, threadId);
+  const [thread] = await selectThread(database, { threadId });
   if (!thread) return { status: null, messages: [], next: null };
 
-  const { id, from, text, attachmentKey, createdAt } = supportMessages;
-  const rows = await queryable
-    .select({ id, from, text, attachmentKey, time: createdAt })
-    .from(supportMessages)
-    .where(and(eq(supportMessages.threadId, threadId), isPastCursor(createdAt, id, 'desc', cursor)))
-    .orderBy(desc(createdAt), desc(id))
-    .limit(MESSAGE_PAGE_SIZE + 1);
+  const rows = await selectMessages(database, { threadId, ...decodeCursor(cursor, 'desc') });
   const { items, next } = createPage(
     rows,
     ({ attachmentKey: key, time, ...message }) => ({
@@ -85,8 +91,13 @@ export async function putMemberMessage(
     await attachUpload(transaction, { key: input.attachmentKey, ownerId: userId, usage: 'support' }, 'attachmentKey');
 
   const { language, displayName } = await readUser(transaction, userId);
-  const { messages } = await readConversation(transaction, userId, undefined);
-  const words = toSearchWords([displayName, ...messages.map((message) => message.text).reverse()].join(' '));
+  const latestMessages = await transaction
+    .select({ text: supportMessages.text })
+    .from(supportMessages)
+    .where(eq(supportMessages.threadId, userId))
+    .orderBy(desc(supportMessages.createdAt))
+    .limit(MESSAGE_PAGE_SIZE);
+  const words = toSearchWords([displayName, ...latestMessages.map((message) => message.text)].join(' '));
   // A second message must not move the thread to the back of the queue.
   const statusChangedAt = sql`case ${supportThreads.status} when 'open' then ${supportThreads.statusChangedAt} else now() end`;
   await transaction

@@ -4,7 +4,7 @@ import { users } from '../../db/account-tables';
 import { supportMessages, supportThreads } from '../../db/agent-tables';
 import type { Database } from '../../db/database';
 import { createPage, isPastCursor, PAGE_SIZE } from '../../db/paging';
-import { createSearchCondition } from '../../db/text-search';
+import { createSearchCondition, matchesWords } from '../../db/text-search';
 
 export async function listThreads(
   database: Database,
@@ -18,6 +18,7 @@ export async function listThreads(
     filter.language && eq(language, filter.language),
     isPastCursor(statusChangedAt, id, direction, filter.cursor),
   );
+  const searchedList = { id, words, matchesIndex: matchesWords, condition, order };
   const lastMessageText = sql<string>`(
     select left(text, 200) from ${supportMessages} where thread_id = ${id} order by created_at desc limit 1
   )`;
@@ -25,11 +26,7 @@ export async function listThreads(
     .select({ id, status, language, time: statusChangedAt, displayName: users.displayName, lastMessageText })
     .from(supportThreads)
     .innerJoin(users, eq(users.id, id))
-    .where(
-      filter.query === ''
-        ? condition
-        : await createSearchCondition(database, { id, words, condition, order }, filter.query),
-    )
+    .where(filter.query === '' ? condition : await createSearchCondition(database, searchedList, filter.query))
     .orderBy(...order)
     .limit(PAGE_SIZE + 1);
   return createPage(rows, ({ time, ...thread }) => ({ ...thread, statusChangedAt: time.toISOString() }));
