@@ -28,7 +28,9 @@ const KEEP_AWAKE_TAG = 'player';
 const secretStore: SecretStore = {
   read: () => SecureStore.getItemAsync(SECRET_KEY),
   write: (secret) =>
-    SecureStore.setItemAsync(SECRET_KEY, secret, { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK }),
+    SecureStore.setItemAsync(SECRET_KEY, secret, {
+      keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    }),
   clear: () => SecureStore.deleteItemAsync(SECRET_KEY),
 };
 
