@@ -6,17 +6,48 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { getLocales } from 'expo-localization';
 import { router } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
+import { completeSignIn, connectApi } from '../../src/data/accounts';
+import { saveDocument } from '../../src/data/documents';
+import { openAppData } from '../../src/data/open-app-data';
 import { createDevice } from '../../src/device/create-device';
 import { App } from '../../src/features/shell/app';
 
 // The preset replaces the global fetch with a stub; Node's own is outside Jest's sandbox.
 const nodeFetch = runInThisContext('fetch');
 
-/** Renders the real routes on the real phone device, against the real server. */
-export async function renderApp(languageTag = 'en-GB') {
+export const ROUTE_CONTEXT = getMockContext(join(__dirname, '../../src/routes'));
+
+/** Returns the real phone device, connected to the real server. */
+export function createTestDevice(languageTag = 'en-GB') {
   getLocales.mockReturnValue([{ languageTag, measurementSystem: 'metric' }]);
-  const device = { ...createDevice(process.env.TEST_API_URL), fetch: nodeFetch, GoogleButton: () => null };
-  render(<App device={device} routes={getMockContext(join(__dirname, '../../src/routes'))} />);
+  return { ...createDevice(process.env.TEST_API_URL), fetch: nodeFetch, GoogleButton: () => null };
+}
+
+export function createCredentials() {
+  return { email: `${randomUUID()}@example.com`, password: 'chalk-and-iron', displayName: 'New member' };
+}
+
+/** Returns a device on which a new member is signed in, with `documents` in the outbox. */
+export async function createMemberDevice(documents = []) {
+  const guestDevice = createTestDevice();
+  const storage = await guestDevice.openStorage();
+  const device = { ...guestDevice, openStorage: async () => storage };
+  const authentication = await connectApi(device)('signUp', createCredentials());
+
+  const data = await openAppData({ ...device, fetch: () => Promise.reject(new TypeError('Network request failed')) });
+  const account = await completeSignIn(data, authentication);
+  for (const document of documents) await saveDocument(account, document);
+  data.close();
+  return { ...device, userId: account.userId };
+}
+
+export function mountApp(device) {
+  render(<App device={device} routes={ROUTE_CONTEXT} />);
+}
+
+/** Mounts the app and waits for its first screen. */
+export async function renderApp(device = createTestDevice()) {
+  mountApp(device);
   await screen.findAllByRole('tab');
 }
 
@@ -39,12 +70,4 @@ export async function typeText(label, text) {
 export async function setSwitch(label, isOn) {
   const control = await screen.findByLabelText(label);
   await act(async () => fireEvent(control, 'valueChange', isOn));
-}
-
-/** Fills in the sign-up form, which must be open. */
-export async function signUp() {
-  await typeText('E-mail', `${randomUUID()}@example.com`);
-  await typeText('Password', 'chalk-and-iron');
-  await typeText('Display name', 'New member');
-  await pressControl('Create account');
 }

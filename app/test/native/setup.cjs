@@ -1,12 +1,16 @@
-/* global jest */
+/* global beforeEach, jest */
 require('react-native-gesture-handler/jestSetup');
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });
+beforeEach(() => void jest.clearAllMocks());
 
 // Hermes has none of these.
 for (const name of ['PluralRules', 'Locale', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'DisplayNames'])
   delete Intl[name];
 delete globalThis.crypto;
 delete Array.prototype.toSorted;
+
+// The tests use Node's fetch, whose bodies pipe only into Node's streams.
+globalThis.WritableStream = require('node:stream/web').WritableStream;
 
 // Without a layout, FlashList would mount every row.
 require('react-native').View.prototype.measureLayout = (_relativeView, reportLayout) => reportLayout(0, 0, 390, 400);
@@ -23,6 +27,10 @@ jest.mock('expo-audio', () => ({
 }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: jest.fn() }) }));
 jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
+jest.mock('expo-notifications', () => require('./notifications-mock.cjs'));
+jest.mock('expo-location', () => ({ getForegroundPermissionsAsync: async () => ({ granted: false }) }));
 jest.mock('expo-localization', () => ({
   getLocales: jest.fn(),
   getCalendars: () => [{ firstWeekday: 2, uses24hourClock: true }],
@@ -46,21 +54,6 @@ jest.mock('expo-video', () => ({
       return player;
     }, [uri]),
 }));
-
-jest.mock('expo-notifications', () => {
-  const requests = new Map();
-  return {
-    AndroidImportance: {},
-    AndroidNotificationVisibility: {},
-    SchedulableTriggerInputTypes: { DATE: 'date' },
-    setNotificationHandler: jest.fn(),
-    setNotificationChannelAsync: jest.fn(),
-    requestPermissionsAsync: async () => ({ granted: true }),
-    scheduleNotificationAsync: async (request) => void requests.set(request.identifier, request),
-    cancelScheduledNotificationAsync: async (identifier) => void requests.delete(identifier),
-    getAllScheduledNotificationsAsync: async () => [...requests.values()],
-  };
-});
 
 // Installs expo-router's own mocks before any test imports the router.
 require('expo-router/testing-library');

@@ -1,12 +1,16 @@
 import { describe, beforeEach, expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
-import { File } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getAllScheduledNotificationsAsync } from 'expo-notifications';
-import { openRoute, pressControl, renderApp, signUp, typeText } from './render-app';
+import { expectNotifications, tapFirstNotification } from '../notifications';
+import { createCredentials, createMemberDevice, openRoute, pressControl, renderApp, typeText } from '../render-app';
 
-function expectNotifications(expected) {
-  return waitFor(async () => expect(await getAllScheduledNotificationsAsync()).toMatchObject(expected));
+async function signUp() {
+  const { email, password, displayName } = createCredentials();
+  await typeText('E-mail', email);
+  await typeText('Password', password);
+  await typeText('Display name', displayName);
+  await pressControl('Create account');
 }
 
 test('a new member builds, plans and finishes a workout, and it syncs', async () => {
@@ -32,18 +36,6 @@ test('a new member builds, plans and finishes a workout, and it syncs', async ()
   expect(await screen.findByText('Everything is synced')).toBeVisible();
 });
 
-test('a picked history file is imported', async () => {
-  const text = 'Date,Exercise,Weight (kgs),Reps\n2025-01-02,Tyre Flip,80,5';
-  File.pickFileAsync = async () => ({ canceled: false, result: { size: text.length, text: async () => text } });
-  await renderApp();
-  await pressControl('Profile', 'tab');
-  await pressControl(/^Import history/);
-  await signUp();
-  await pressControl('Choose file');
-  await pressControl('Import');
-  expect(await screen.findByText('Sessions in the last import: 1')).toBeVisible();
-});
-
 test("a video mixes with the member's music", async () => {
   await renderApp();
   await openRoute('/exercise/plank');
@@ -53,24 +45,11 @@ test("a video mixes with the member's music", async () => {
   });
 });
 
-test.each([
-  ['ru-RU', /^8 упражнений/],
-  ['zh-Hans-CN', /^8 ?个动作/],
-  ['de-CH', /^8 Übungen/],
-])('plurals work in %s without the Intl parts that Hermes lacks', async (languageTag, expectedText) => {
-  await renderApp(languageTag);
-  await openRoute('/workout/first-steps');
-  expect(await screen.findByText(expectedText)).toBeVisible();
-});
-
 describe('during a rest', () => {
   beforeEach(async () => {
-    activateKeepAwakeAsync.mockClear();
-    deactivateKeepAwake.mockClear();
-    await renderApp();
+    await renderApp(await createMemberDevice());
     await openRoute('/workout/full-body-strength');
     await pressControl('Start');
-    await signUp();
     await pressControl(/Full-Body Strength/);
     await pressControl(/^Barbell Back Squat/, 'radio');
     await pressControl('Log set 1 of 3');
@@ -97,6 +76,13 @@ describe('during a rest', () => {
     await pressControl('Close');
     await pressControl('Discard');
     await expectNotifications([]);
+  });
+
+  test('a tap on the notification opens the player', async () => {
+    await pressControl('Close');
+    await pressControl('Continue later');
+    await tapFirstNotification();
+    expect(await screen.findByRole('button', { name: 'Skip rest' })).toBeVisible();
   });
 
   test('the screen stays awake until the player closes', async () => {
