@@ -16,6 +16,7 @@ export async function openSqliteConnection() {
       database.each(source, parameters, (row) => rows.push(row));
       return rows;
     },
+    closeSync: () => database.close(),
 
     /** Discards an open transaction, as the death of a process does. The savepoint opens one if there is none. */
     abortTransaction: () => void database.exec('savepoint killed; rollback'),

@@ -101,7 +101,10 @@ export async function openTestDevice(server) {
     },
   };
   await device.restartApp();
-  onTestFinished(() => device.data.close());
+  onTestFinished(() => {
+    device.data.close();
+    connection.closeSync();
+  });
   return device;
 }
 
