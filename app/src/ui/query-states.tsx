@@ -1,15 +1,15 @@
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { ApiError, hasErrorCode } from '@workout/core/api/errors';
 import type { Page } from '@workout/core/api/route';
 import { router } from 'expo-router';
-import { useState, type ReactNode, type Ref } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocale } from './locale';
 import { getRequestErrorId } from './request-errors';
 import { EmptyState, LoadingState } from './states';
 import { GUTTER } from './theme';
 import { VirtualList } from './virtual-list';
+import type { VirtualListProps } from './virtual-list-props';
 
 /** Stands in for server data that has not arrived: it is loading, or `error` says why not. */
 export function PendingState({ error, onRetry }: { error: Error | null; onRetry: () => unknown }): ReactNode {
@@ -36,8 +36,10 @@ export function usePullToRefresh(refresh: () => Promise<unknown>): { refreshing:
   return { refreshing, onRefresh };
 }
 
-interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'renderItem' | 'numColumns' | 'ListHeaderComponent'> {
-  ref?: Ref<FlashListRef<Item>>;
+interface PagedListProps<Item> extends Pick<
+  VirtualListProps<Item>,
+  'ref' | 'renderItem' | 'numColumns' | 'ListHeaderComponent'
+> {
   query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
   emptyState: ReactNode;
   onRefresh?: () => Promise<unknown>;
@@ -62,7 +64,6 @@ export function PagedList<Item extends { id: string }>({
       data={items}
       keyExtractor={(item) => item.id}
       {...usePullToRefresh(onRefresh)}
-      onEndReachedThreshold={1}
       onEndReached={() => hasNextPage && !query.isFetchingNextPage && void fetchNextPage()}
       ListFooterComponent={
         <>

@@ -8,6 +8,7 @@ const DATA_SET = { touchable: '' };
 const styleSheet = new CSSStyleSheet();
 styleSheet.replaceSync(`
   [data-touchable] { cursor: pointer; touch-action: manipulation; user-select: none; }
+  [data-touchable]:focus-visible { outline-offset: -2px; }
   [data-touchable]:active { opacity: ${PRESSED_OPACITY}; }
   [data-touchable][aria-disabled] { cursor: default; opacity: ${DISABLED_OPACITY}; }
 `);

@@ -1,16 +1,15 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
-import { Platform } from 'react-native';
+import type { VirtualListProps } from './virtual-list-props';
 
-// react-native-web would also dismiss the keyboard when a search scrolls its list to the top.
-const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
-
-export function VirtualList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactNode {
+export function VirtualList<Item>({ ref, ...props }: VirtualListProps<Item>): ReactNode {
   return (
     <FlashList
+      ref={ref as Ref<FlashListRef<Item>>}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
+      keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
+      onEndReachedThreshold={1}
       {...props}
     />
   );

@@ -1,5 +1,3 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import type { Photo } from '@workout/core/model/photo';
 import { router } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,11 +8,12 @@ import { PagedList } from '../../ui/query-states';
 import { getRequestErrorId } from '../../ui/request-errors';
 import { EmptyState } from '../../ui/states';
 import { GUTTER } from '../../ui/theme';
+import type { VirtualListHandle } from '../../ui/virtual-list-props';
 import { PhotoCard } from './photo-card';
 
 export function Feed({ name }: { name: FeedName }): ReactNode {
   const { formatMessage } = useLocale();
-  const listRef = useRef<FlashListRef<Photo>>(null);
+  const listRef = useRef<VirtualListHandle>(null);
   const { query, isOutdated, pollError, refreshFeed } = useFeed(name);
   const showLatest = (): Promise<void> => refreshFeed().then(() => listRef.current?.scrollToTop());
 

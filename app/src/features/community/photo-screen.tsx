@@ -1,6 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { hasErrorCode } from '@workout/core/api/errors';
-import type { Comment } from '@workout/core/model/photo';
 import { useLocalSearchParams } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
 import { usePhoto } from '../../data/photos';
@@ -9,6 +7,7 @@ import { useLocale } from '../../ui/locale';
 import { PagedList, PendingState } from '../../ui/query-states';
 import { StackScreen } from '../../ui/screen';
 import { EmptyState, NotFoundScreen } from '../../ui/states';
+import type { VirtualListHandle } from '../../ui/virtual-list-props';
 import { CommentComposer, CommentRow } from './comments';
 import { PhotoCard } from './photo-card';
 import { PhotoMenu } from './photo-menu';
@@ -16,7 +15,7 @@ import { PhotoMenu } from './photo-menu';
 export function PhotoScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { formatMessage } = useLocale();
-  const listRef = useRef<FlashListRef<Comment>>(null);
+  const listRef = useRef<VirtualListHandle>(null);
   const { data: photo, error, refetch } = usePhoto(id);
   const comments = usePagedQuery('listComments', { id }, { isPolling: true });
   if (hasErrorCode(error, 'not_found')) return <NotFoundScreen />;

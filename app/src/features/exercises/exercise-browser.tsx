@@ -1,8 +1,7 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { EQUIPMENT, MUSCLES, type Equipment, type ExerciseSummary, type Muscle } from '@workout/core/model/exercise';
-import { createSearchIndex, searchExercises } from '@workout/core/model/exercise-search';
+import { EQUIPMENT, MUSCLES } from '@workout/core/model/exercise';
+import { createSearchIndex, searchExercises, type ExerciseFilter } from '@workout/core/model/exercise-search';
 import memoizeOne from 'memoize-one';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppData } from '../../data/app-data';
 import { useCatalog } from '../../data/catalog';
@@ -14,9 +13,11 @@ import { EmptyState } from '../../ui/states';
 import { layout } from '../../ui/theme';
 import { useRunWrite } from '../../ui/toast';
 import { VirtualList } from '../../ui/virtual-list';
+import type { VirtualListHandle } from '../../ui/virtual-list-props';
 import { describeExercise, ExerciseRow } from './exercise-row';
 import { GearFilterChip } from './own-gear';
 
+const EMPTY_FILTER: ExerciseFilter = { query: '', muscles: [], equipment: [] };
 const getSearchIndex = memoizeOne(createSearchIndex);
 
 interface ExerciseBrowserProps {
@@ -29,30 +30,25 @@ export function ExerciseBrowser({ picker }: ExerciseBrowserProps): ReactNode {
   const runWrite = useRunWrite();
   const locale = useLocale();
   const { formatMessage } = locale;
-  const [query, setQuery] = useState('');
-  const [muscles, setMuscles] = useState<Muscle[]>([]);
-  const [equipment, setEquipment] = useState<Equipment[]>([]);
+  const [filter, setFilter] = useState(EMPTY_FILTER);
   const isGearFilterOn = useSetting('isGearFilterOn') ?? false;
   const ownGear = useSetting('gear');
   const searchIndex = getSearchIndex(useCatalog().exercises, locale.language);
-  const exercises = searchExercises(searchIndex, {
-    query,
-    muscles,
-    equipment,
-    ownGear: isGearFilterOn ? (ownGear ?? []) : undefined,
-  });
+  const exercises = searchExercises(searchIndex, { ...filter, ownGear: isGearFilterOn ? (ownGear ?? []) : undefined });
 
-  const listRef = useRef<FlashListRef<ExerciseSummary>>(null);
-  useEffect(() => listRef.current?.scrollToTop(), [query, muscles, equipment, isGearFilterOn]);
+  const listRef = useRef<VirtualListHandle>(null);
+
+  function changeFilter(changes: Partial<ExerciseFilter>): void {
+    setFilter((current) => ({ ...current, ...changes }));
+    listRef.current?.scrollToTop();
+  }
 
   function clearGearFilter(): void {
     if (isGearFilterOn) runWrite(() => saveSetting(data, 'isGearFilterOn', false));
   }
 
   function clearFilters(): void {
-    setQuery('');
-    setMuscles([]);
-    setEquipment([]);
+    changeFilter(EMPTY_FILTER);
     clearGearFilter();
   }
 
@@ -60,30 +56,29 @@ export function ExerciseBrowser({ picker }: ExerciseBrowserProps): ReactNode {
     <>
       <SearchField
         label={formatMessage('exercises.search', { count: searchIndex.length })}
-        value={query}
-        onChange={setQuery}
+        value={filter.query}
+        onChange={(query) => changeFilter({ query })}
       />
       <ChipRow
         anyLabel={formatMessage('exercises.allMuscles')}
         values={MUSCLES}
         getLabel={(muscle) => formatMessage(`muscle.${muscle}`)}
-        selection={muscles}
-        onChange={setMuscles}
+        selection={filter.muscles}
+        onChange={(muscles) => changeFilter({ muscles })}
       />
       <ChipRow
         anyLabel={formatMessage('exercises.anyEquipment')}
         values={EQUIPMENT}
         getLabel={(kind) => formatMessage(`equipment.${kind}`)}
-        selection={equipment}
-        onChange={setEquipment}
+        selection={filter.equipment}
+        onChange={(equipment) => changeFilter({ equipment })}
         extraFilter={{ control: <GearFilterChip />, isOn: isGearFilterOn, onClear: clearGearFilter }}
       />
       <View style={styles.list}>
         <VirtualList
           ref={listRef}
-          data={exercises}
           // Without a keyExtractor, each keystroke updates the rows instead of remounting them.
-          drawDistance={60}
+          data={exercises}
           contentContainerStyle={layout.list}
           ListEmptyComponent={
             <EmptyState

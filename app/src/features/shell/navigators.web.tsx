@@ -1,5 +1,4 @@
-// The stock navigators hide a screen with `display: none`, which discards its layout: showing it again is slow,
-// and a FlashList in it measures its rows as 0 high and mounts them all.
+// The stock navigators hide a screen with `display: none`, which discards its layout: showing it again is slow.
 import { Navigator, TabRouter } from 'expo-router';
 import type { ParamListBase, StackNavigationState } from 'expo-router/react-navigation';
 import { startTransition, useEffect, useState, type CSSProperties, type ReactNode } from 'react';

@@ -1,0 +1,95 @@
+// FlashList recycles rows out of document order, which Tab and screen readers follow. This list appends rows as
+// they approach the viewport, and the browser skips the layout of those that are far from it.
+import {
+  memo,
+  startTransition,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import { View } from 'react-native';
+import type { VirtualListProps } from './virtual-list-props';
+
+const BATCH_SIZE = 8;
+const SCROLLER_STYLE = { flex: 1, minHeight: 0, overflowX: 'hidden', overflowY: 'auto' } as const;
+const GRID_STYLE = { display: 'flex', flexWrap: 'wrap' } as const;
+const CELL_STYLE = {
+  display: 'flex',
+  flexDirection: 'column',
+  contentVisibility: 'auto',
+  containIntrinsicHeight: 'auto 100px',
+} as const;
+
+type CellProps<Item> = Pick<VirtualListProps<Item>, 'renderItem'> & { item: Item; index: number; width: string };
+
+function Cell<Item>({ renderItem, item, index, width }: CellProps<Item>): ReactNode {
+  return <div style={{ ...CELL_STYLE, width }}>{renderItem({ item, index })}</div>;
+}
+const MemoizedCell = memo(Cell) as typeof Cell;
+
+export function VirtualList<Item>({
+  ref,
+  data,
+  renderItem,
+  keyExtractor,
+  numColumns = 1,
+  contentContainerStyle,
+  ListHeaderComponent,
+  ListFooterComponent,
+  ListEmptyComponent,
+  onEndReached,
+}: VirtualListProps<Item>): ReactNode {
+  const scrollerRef = useRef<HTMLDivElement>(null);
+  const endRef = useRef<HTMLDivElement>(null);
+  const [maxCount, setMaxCount] = useState(BATCH_SIZE);
+  const isComplete = maxCount >= data.length;
+
+  useImperativeHandle(ref, () => ({
+    scrollToTop() {
+      setMaxCount(BATCH_SIZE);
+      scrollerRef.current?.scrollTo(0, 0);
+    },
+    scrollToEnd() {
+      setMaxCount(Infinity);
+      requestAnimationFrame(() => endRef.current?.scrollIntoView({ block: 'nearest' }));
+    },
+  }));
+
+  const extendList = useEffectEvent(() =>
+    isComplete ? onEndReached?.() : startTransition(() => setMaxCount(maxCount + BATCH_SIZE)),
+  );
+  // A new observer reports at once, so the list keeps growing while its end is near.
+  useEffect(() => {
+    const observer = new IntersectionObserver((entries) => entries.at(-1)?.isIntersecting && extendList(), {
+      root: scrollerRef.current,
+      rootMargin: '0px 0px 100%',
+    });
+    if (endRef.current) observer.observe(endRef.current);
+    return () => observer.disconnect();
+  }, [maxCount, data.length]);
+
+  return (
+    <div ref={scrollerRef} style={SCROLLER_STYLE}>
+      <View style={contentContainerStyle}>
+        {ListHeaderComponent}
+        <div style={numColumns > 1 ? GRID_STYLE : undefined}>
+          {data.slice(0, maxCount).map((item, index) => (
+            <MemoizedCell
+              key={keyExtractor?.(item) ?? index}
+              renderItem={renderItem}
+              item={item}
+              index={index}
+              width={`${100 / numColumns}%`}
+            />
+          ))}
+        </div>
+        <div ref={endRef} />
+        {data.length === 0 && ListEmptyComponent}
+        {isComplete && ListFooterComponent}
+      </View>
+    </div>
+  );
+}
