@@ -8,6 +8,7 @@ import * as v from 'valibot';
 import { expect, test } from 'vitest';
 import { createSessionDocument } from '../../test/harness/documents';
 import { planImport } from '../src/data/import-plan';
+import { EMPTY_ACCOUNT_RECORDS } from '../src/data/records';
 
 const CUSTOM_ID = '0b0e6c7a-52d1-4c0f-8a57-0f4f0a1e9b11';
 const exercises = readSnapshot().exercises.filter(({ id }) => ['plank', 'barbell-bench-press'].includes(id));
@@ -55,10 +56,12 @@ function exportLog(sessions, customName = 'Plank') {
   }));
 }
 
-function importLog(text, storedSessions = []) {
+function importLog(text, storedSessions = [], version = {}) {
   const { sessions, problems } = readHistory(text, { exercises });
   expect(problems).toEqual([]);
   const records = {
+    ...EMPTY_ACCOUNT_RECORDS,
+    version,
     session: Object.fromEntries(storedSessions.map((session) => [session.id, session])),
     customExercise: {},
   };
@@ -94,9 +97,14 @@ test('an export adds nothing to the log that it came from', () => {
   );
 });
 
+test('a session keeps its id on a device that has not pulled it yet', () => {
+  const { id, body } = createSessionDocument();
+  expect([...importLog(exportLog([{ id, ...body }])).sessions.keys()]).toEqual([id]);
+});
+
 test('a deleted session is restored under an id that has no tombstone', () => {
   const { id, body } = createSessionDocument();
-  const { sessions } = importLog(exportLog([{ id, ...body }]));
+  const { sessions } = importLog(exportLog([{ id, ...body }]), [], { [`session/${id}`]: {} });
   expect(sessions.size).toBe(1);
   expect(sessions.has(id)).toBe(false);
 });

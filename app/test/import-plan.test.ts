@@ -1,6 +1,7 @@
 import { readHistory } from '@workout/core/history/read-history';
 import { expect, test } from 'vitest';
 import { planImport } from '../src/data/import-plan';
+import { EMPTY_ACCOUNT_RECORDS } from '../src/data/records';
 
 const IMPORTED_AT = '2027-01-04T10:00:00.000Z';
 const JANUARY_ROW = '2025-01-02,My Bench,1,80,5';
@@ -10,6 +11,7 @@ const FEBRUARY_ROW = '2025-02-02,My Bench,1,85,5';
 function planRows(rows, { earlierPlan, corrections = [] } = {}) {
   const { sessions } = readHistory(['Date,Exercise,Set Order,kg,Reps', ...rows].join('\n'), { exercises: [] });
   const records = {
+    ...EMPTY_ACCOUNT_RECORDS,
     session: Object.fromEntries(
       Array.from(earlierPlan?.sessions ?? [], ([id, session]) => [id, { ...session, importedAt: IMPORTED_AT }]),
     ),

@@ -12,7 +12,8 @@ const createSession = (workoutId, ...setLists) => ({
 const PYRAMID = [createSet(60, 12), createSet(70, 8)];
 const WARM_UP = { ...createSet(20, 15), kind: 'warm_up' };
 const getValues = (...parameters) => getPrefill(...parameters).values;
-const findPreviousSets = (...parameters) => listRecentAttempts(...parameters)[0];
+const findPreviousSets = (sessions, workoutId, exerciseId, occurrenceIndex, sets = 3) =>
+  listRecentAttempts(sessions, workoutId, { exerciseId, sets }, occurrenceIndex)[0];
 
 test('without history, a set has the target reps and no weight', () => {
   expect(getValues(createItem(), 0, [])).toEqual({ reps: 10 });
@@ -82,6 +83,20 @@ test.each([
   ['failure', undefined],
 ])('a %s set of last time is prefilled with the kind %s', (kind, expectedKind) => {
   expect(getValues(createItem(), 2, [...PYRAMID, { ...createSet(40, 9), kind }]).kind).toBe(expectedKind);
+});
+
+test.each([
+  [3, [WARM_UP, ...PYRAMID]],
+  [5, PYRAMID],
+])("%d planned sets take another workout's warm-up only if the counts match", (setCount, expectedSets) => {
+  expect(findPreviousSets([createSession('other', [WARM_UP, ...PYRAMID])], 'push', 'bench', 0, setCount)).toEqual(
+    expectedSets,
+  );
+});
+
+test('a value that was entered for an open set overrides only its own field', () => {
+  const item = { ...createItem(), enteredValues: { 1: { reps: 5 } } };
+  expect(getValues(item, 1, PYRAMID)).toEqual(createSet(70, 5));
 });
 
 const createNotedSession = (notes, importedAt) => ({

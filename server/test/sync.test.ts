@@ -84,6 +84,20 @@ test('a stale write does not turn a completed session into an abandoned one', as
   expect(await pullDocuments()).toEqual([session]);
 });
 
+test.each([
+  ['a session that was logged in the app', {}, { workoutTitle: 'Imported' }],
+  ['an edited import', { importedAt: '2027-01-05T10:00:00.000Z', isEdited: true, items: [] }, {}],
+  ['a logged session, when it is undone,', {}, { state: 'removed', items: [] }],
+])('a late import does not replace %s', async (_, storedFields, importedFields) => {
+  const session = createSessionDocument(storedFields);
+  await member.pushDocuments(session);
+  await member.pushDocuments({
+    ...createSessionDocument({ importedAt: '2027-01-06T10:00:00.000Z', ...importedFields }),
+    id: session.id,
+  });
+  expect((await member.pullPage()).documents).toEqual([session]);
+});
+
 test('an import with fewer sets does not replace an earlier import of the session', async () => {
   const session = createSessionDocument({ importedAt: '2027-01-05T10:00:00.000Z' });
   await member.pushDocuments(session);

@@ -42,7 +42,7 @@ test('in German, 33,5 and 33.5 both save 33.5', async ({ app, member }) => {
 test('a change of unit during a session leaves earlier sets as they were logged', async ({ app, member }) => {
   await app.startWorkout(member, createWorkoutDocument());
   await logWeight(app, 1, '50');
-  await app.pressButton('Switch to lb');
+  await app.pressButton(/Switch to lb$/);
   await expect(app.getField('Weight, set 2')).toHaveValue('110');
   await logWeight(app, 2, '115');
   await app.finishEarly();

@@ -67,3 +67,19 @@ test('a suggestion applies only when asked', async ({ app, member }) => {
   await app.pressButton('Use');
   await expect(app.getField('Weight, set 3')).toHaveValue('14');
 });
+
+test('changes to an open set survive a reload', async ({ app, member }) => {
+  await app.startWorkout(member, createWorkoutDocument());
+  await app.getField('Weight, set 3').fill('70');
+  await app.pressButton('Log set 1 of 3');
+  await expect(app.getByRole('timer')).toBeVisible();
+  await app.page.reload();
+  await expect(app.getField('Weight, set 3')).toHaveValue('70');
+});
+
+test('a prefilled weight is shown for an exercise that usually has none', async ({ app, member }) => {
+  const sets = [{ kind: 'normal', reps: 12, weight: { value: 10, unit: 'kg' } }];
+  await member.pushDocuments(createSessionDocument({ items: [{ exerciseId: 'russian-twist', sets }] }));
+  await app.startWorkout(member, createWorkoutDocument({ items: [{ ...CURL_ITEM, exerciseId: 'russian-twist' }] }));
+  await expect(app.getField('Weight, set 1')).toHaveValue('10');
+});

@@ -33,6 +33,26 @@ test.describe('a series on Mondays', () => {
     await expect(getDays(app, 'Missed')).toHaveText(['4', '11']);
   });
 
+  test('ends as a whole after a later part was changed', async ({ app }) => {
+    await getDays(app, 'Planned').last().click();
+    await app.pressButton(/^First Steps/);
+    await app.pressDialogButton('Change weekly plan');
+    await app.getByRole('checkbox', 'Fri').click();
+    await app.pressButton('Save');
+    await expect(app.getByRole('heading', 'Calendar')).toBeVisible();
+    await getDays(app, 'Planned').first().click();
+    await app.pressButton(/^First Steps/);
+    await app.pressDialogButton('End weekly plan');
+    await expect(getDays(app, 'Planned')).toHaveCount(0);
+  });
+
+  test("is today's workout on a later Monday", async ({ app, page }) => {
+    await app.openTab('Workouts');
+    await page.clock.setSystemTime(new Date('2027-01-18T12:00'));
+    await page.clock.fastForward('01:00');
+    await expect(app.getByRole('button', 'Start')).toBeVisible();
+  });
+
   test('can have one day moved', async ({ app }) => {
     await getDays(app, 'Planned').first().click();
     await app.pressButton(/^First Steps/);

@@ -5,8 +5,8 @@ import { MESSAGES } from '@workout/core/messages/messages';
 import { createSampleTraining } from '../../dev/sample-training';
 import { test as baseTest } from '../browser/fixtures';
 
-// Longer than the animation of a dialog.
-const SETTLE_MS = 400;
+// Lets deferred content and requests arrive.
+const SETTLE_MS = 300;
 
 export const test = baseTest.extend({
   /** Gives `member` training, photos, a friend and a support thread. Returns their ids. */
@@ -74,6 +74,8 @@ export async function visitStates(app, { steps = [] }, language, inspectState) {
         .click();
     if (name === 'common.close' && steps[index - 1]?.name !== name) continue;
     await app.page.waitForTimeout(SETTLE_MS);
+    // A dialog gets its role when its animation ends.
+    await expect(app.page.locator('[aria-modal]:not([role])')).toHaveCount(0);
     await inspectState(index + 1);
   }
 }

@@ -1,11 +1,14 @@
 import type { BodyWeight } from '@workout/core/model/body-weight';
+import { compareBy } from '@workout/core/model/order';
 import memoizeOne from 'memoize-one';
 import { useAccountRecords, type Account } from './app-data';
 import { saveDocument, writeDocument } from './documents';
 import { listWithIds, type AccountRecords, type WithId } from './records';
 
 const listBodyWeights = memoizeOne((records: AccountRecords['bodyWeight']) =>
-  listWithIds(records).sort((left, right) => (left.date < right.date ? 1 : -1)),
+  listWithIds(records)
+    .sort(compareBy(({ date }) => date))
+    .reverse(),
 );
 
 /** Newest first. */

@@ -1,12 +1,12 @@
 // Ids derive from the file's contents, so that a second import, on any device, addresses the same documents.
 // Changing the namespace or the keys would make it add them again.
+import { getDocumentKey } from '@workout/core/api/sync';
 import type { HistorySession } from '@workout/core/history/session-builder';
 import { countSets, isCompleted, type LoggedSet, type Session } from '@workout/core/model/session';
 import { v5 as deriveUuid } from 'uuid';
 import { listWithIds, type AccountRecords, type WithId } from './records';
 
 const ID_NAMESPACE = '6f1d3c52-8a47-4b0e-9d26-3e5c7b91a4f8';
-const DERIVED_UUID_PATTERN = /^.{14}5/;
 
 export function deriveExerciseId(lowerCaseName: string): string {
   return deriveUuid(`exercise/${lowerCaseName}`, ID_NAMESPACE);
@@ -43,20 +43,27 @@ function isSameSession(stored: Session, source: HistorySession): boolean {
 }
 
 /** Returns a function that gives each session of a file its id: a stored one if the log has it, else a new one. */
-export function createSessionIdResolver(storedSessions: AccountRecords['session']): (source: HistorySession) => string {
+export function createSessionIdResolver(
+  records: Pick<AccountRecords, 'session' | 'version' | 'outbox'>,
+): (source: HistorySession) => string {
   const usedIds = new Set<string>();
   const sessionsByDate: Record<string, WithId<Session>[]> = {};
-  for (const session of listWithIds(storedSessions).filter(isCompleted))
+  for (const session of listWithIds(records.session).filter(isCompleted))
     (sessionsByDate[session.localDate] ??= []).push(session);
 
+  function hasTombstone(id: string): boolean {
+    const key = getDocumentKey({ kind: 'session', id });
+    return !records.session[id] && (key in records.version || key in records.outbox);
+  }
+
   function findId(source: HistorySession): string {
-    const fileId = source.origin?.sessionId ?? '';
-    // An imported session never has a tombstone, and its id lets a later import of its own file recognize it.
-    if (!usedIds.has(fileId) && (storedSessions[fileId] || DERIVED_UUID_PATTERN.test(fileId))) return fileId;
+    const fileId = source.origin && !usedIds.has(source.origin.sessionId) ? source.origin.sessionId : undefined;
+    if (fileId && records.session[fileId]) return fileId;
     const sameSession = sessionsByDate[source.localDate]?.find(
       (stored) => !usedIds.has(stored.id) && isSameSession(stored, source),
     );
     if (sameSession) return sameSession.id;
+    if (fileId && !hasTombstone(fileId)) return fileId;
     for (let occurrenceIndex = 0; ; occurrenceIndex += 1) {
       const id = deriveUuid(`session/${getSessionKey(source)}/${occurrenceIndex}`, ID_NAMESPACE);
       if (!usedIds.has(id)) return id;

@@ -1,6 +1,7 @@
 import type { HistoryItem, HistorySession } from '@workout/core/history/session-builder';
 import { CUSTOM_NAME_RANGE, EMPTY_CUSTOM_EXERCISE, type CustomExercise } from '@workout/core/model/custom-exercise';
 import { truncateCodePoints } from '@workout/core/model/fields';
+import { compareBy } from '@workout/core/model/order';
 import { countSets, isCompleted, type Session } from '@workout/core/model/session';
 import { countSharedSets, createSessionIdResolver, deriveExerciseId } from './import-ids';
 import type { AccountRecords } from './records';
@@ -15,7 +16,7 @@ export interface ImportPlan {
 }
 
 interface PlanOptions {
-  records: Pick<AccountRecords, 'session' | 'customExercise'>;
+  records: Pick<AccountRecords, 'session' | 'customExercise' | 'version' | 'outbox'>;
   /** The exercise ids that the member chose, by the name in the file. */
   corrections: ReadonlyMap<string, string>;
   defaultTitle: string;
@@ -23,7 +24,7 @@ interface PlanOptions {
 
 function listStoredCorrections(sessions: AccountRecords['session']): [string, string][] {
   return Object.values(sessions)
-    .sort((left, right) => ((left.importedAt ?? '') < (right.importedAt ?? '') ? -1 : 1))
+    .sort(compareBy(({ importedAt }) => importedAt ?? ''))
     .flatMap(({ items }) => items)
     .flatMap(({ sourceName, exerciseId }): [string, string][] => (sourceName ? [[sourceName, exerciseId]] : []));
 }
@@ -36,7 +37,7 @@ function createExerciseIdResolver({ records, corrections }: PlanOptions): (item:
   );
   return function resolveExerciseId({ exerciseName, exerciseId, customExerciseId }) {
     const name = exerciseName.toLowerCase();
-    const knownId = corrections.get(exerciseName) ?? exerciseId ?? customExerciseId ?? customIdsByName.get(name);
+    const knownId = corrections.get(name) ?? exerciseId ?? customExerciseId ?? customIdsByName.get(name);
     if (knownId) return knownId;
     const derivedId = deriveExerciseId(name);
     customIdsByName.set(name, derivedId);
@@ -69,7 +70,7 @@ function planExercises(
     exerciseIds.set(item.exerciseName, id);
     // The member may have edited or retired the exercise of an earlier import.
     const isStored = loggedExerciseIds.has(id) || records.customExercise[id]?.isRetired === false;
-    const isMatched = item.exerciseId !== null || corrections.has(item.exerciseName);
+    const isMatched = item.exerciseId !== null || corrections.has(item.exerciseName.toLowerCase());
     if (!isMatched && !isStored && !customExercises.has(id)) customExercises.set(id, toCustomExercise(item));
   }
   return { customExercises, exerciseIds };
@@ -93,7 +94,7 @@ function toSession(
     localDate: source.localDate,
     items: source.items.map((item, index) => ({
       exerciseId: resolveExerciseId(item),
-      sourceName: corrections.has(item.exerciseName)
+      sourceName: corrections.has(item.exerciseName.toLowerCase())
         ? truncateCodePoints(item.exerciseName, CUSTOM_NAME_RANGE.max)
         : undefined,
       sets: item.sets,
@@ -121,9 +122,10 @@ export function planImport(
   const sources = fileSessions.filter(({ items, origin }) => origin ?? items.some(({ sets }) => sets.length > 0));
   // This app's own export has ids, which earlier corrections of a name must not override.
   const storedCorrections = sources.some(({ origin }) => origin) ? [] : listStoredCorrections(records.session);
-  const options = { records, defaultTitle, corrections: new Map([...storedCorrections, ...corrections]) };
+  const allCorrections = new Map([...storedCorrections, ...corrections].map(([name, id]) => [name.toLowerCase(), id]));
+  const options = { records, defaultTitle, corrections: allCorrections };
   const resolveExerciseId = createExerciseIdResolver(options);
-  const resolveSessionId = createSessionIdResolver(records.session);
+  const resolveSessionId = createSessionIdResolver(records);
 
   const sessions = new Map<string, Session>();
   for (const source of sources) {

@@ -12,11 +12,15 @@ import { createRetryingTask } from './retrying-task';
 
 const CATALOG_POLL_INTERVAL_MS = 15 * 60_000;
 
+function joinActiveExerciseIds({ local }: AccountRecords): string | undefined {
+  return local.activeSession?.items.map(({ target }) => target.exerciseId).join();
+}
+
 function affectsDownloads(records: AccountRecords, previous: AccountRecords): boolean {
   return (
     records.workout !== previous.workout ||
     records.plan !== previous.plan ||
-    records.local.activeSession?.id !== previous.local.activeSession?.id
+    joinActiveExerciseIds(records) !== joinActiveExerciseIds(previous)
   );
 }
 

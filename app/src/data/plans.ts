@@ -18,33 +18,39 @@ export interface PlanSelection {
   scope: 'day' | 'series';
 }
 
-function removeSelection(plan: Plan, { date, scope }: PlanSelection): Plan | null {
-  if (scope === 'day') return removeOccurrence(plan, date);
+function getSeriesId(id: string, plan: Plan | undefined): string {
+  return plan?.repeat?.seriesId ?? id;
+}
+
+/** Returns what remains of each plan that has selected days. */
+function removeSelection(
+  plans: AccountRecords['plan'],
+  { id, date, scope }: PlanSelection,
+): { id: string; body: Plan | null }[] {
+  const selectedPlan = plans[id];
+  if (!selectedPlan) return [];
+  if (scope === 'day') return [{ id, body: removeOccurrence(selectedPlan, date) }];
   // The past days of a series never change.
   const today = toLocalDate(Date.now());
-  return truncatePlan(plan, date > today ? date : today);
+  return Object.entries(plans)
+    .filter(([partId, part]) => getSeriesId(partId, part) === getSeriesId(id, selectedPlan))
+    .map(([partId, part]) => ({ id: partId, body: truncatePlan(part, date > today ? date : today) }));
 }
 
-export function savePlan(account: Account, plan: Plan, replacedDays?: PlanSelection): Promise<void> {
+/** Removes `removedDays` and adds `plan`, in one transaction. Either can be omitted. */
+export function changePlans(
+  account: Account,
+  { plan, removedDays }: { plan?: Plan; removedDays?: PlanSelection },
+): Promise<void> {
   return account.store.runTransaction(async (transaction) => {
-    const writePlan = (id: string, body: Plan): Promise<void> =>
-      writeDocument(account, transaction, { kind: 'plan', id, body });
-    const storedPlan = replacedDays && (await transaction.get('plan', replacedDays.id));
-    if (!storedPlan) return writePlan(account.createUuid(), plan);
-    const remainder = removeSelection(storedPlan, replacedDays);
-    await writePlan(replacedDays.id, remainder ?? plan);
-    if (remainder) await writePlan(account.createUuid(), plan);
-  });
-}
-
-export function removePlannedDays(account: Account, selection: PlanSelection): Promise<void> {
-  return account.store.runTransaction(async (transaction) => {
-    const plan = await transaction.get('plan', selection.id);
+    const plans = await transaction.getAll('plan');
+    const changes = removedDays ? removeSelection(plans, removedDays) : [];
+    const seriesId = removedDays?.scope === 'series' ? getSeriesId(removedDays.id, plans[removedDays.id]) : undefined;
     if (plan)
-      await writeDocument(account, transaction, {
-        kind: 'plan',
-        id: selection.id,
-        body: removeSelection(plan, selection),
+      changes.push({
+        id: account.createUuid(),
+        body: { ...plan, repeat: plan.repeat && { ...plan.repeat, seriesId } },
       });
+    for (const change of changes) await writeDocument(account, transaction, { kind: 'plan', ...change });
   });
 }

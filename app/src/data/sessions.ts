@@ -1,3 +1,4 @@
+import { compareBy } from '@workout/core/model/order';
 import { isCompleted, isRecoverable, type Session } from '@workout/core/model/session';
 import memoizeOne from 'memoize-one';
 import { useDeferredValue } from 'react';
@@ -6,7 +7,9 @@ import { resolveDocumentId, writeDocument } from './documents';
 import { listWithIds, type AccountRecords, type WithId } from './records';
 
 const indexSessions = memoizeOne((records: AccountRecords['session']) => {
-  const sessions = listWithIds(records).sort((left, right) => (left.endedAt < right.endedAt ? 1 : -1));
+  const sessions = listWithIds(records)
+    .sort(compareBy(({ endedAt }) => endedAt))
+    .reverse();
   return { completed: sessions.filter(isCompleted), recoverable: sessions.find(isRecoverable) };
 });
 

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { MUSCLES, type Muscle } from '../model/exercise';
 import { truncateCodePoints, UuidSchema } from '../model/fields';
+import { compareBy } from '../model/order';
 import { LOG_LIMITS, type LoggedSet } from '../model/session';
 import { splitWords } from '../model/words';
 import { WORKOUT_LIMITS } from '../model/workout';
@@ -71,7 +72,7 @@ export class SessionBuilder {
   /** Returns the sessions, oldest first. */
   listSessions(): HistorySession[] {
     for (const item of this.keysByItem.keys()) this.sortSets(item.sets);
-    return [...this.sessionsByKey].sort(([key], [otherKey]) => (key < otherKey ? -1 : 1)).map(([, session]) => session);
+    return [...this.sessionsByKey].sort(compareBy(([key]) => key)).map(([, session]) => session);
   }
 
   /** Some of Strong's exports shuffle an exercise's rows. A letter or a repeated number leaves only the row order. */

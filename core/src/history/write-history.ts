@@ -1,12 +1,10 @@
 import Papa from 'papaparse';
 import type { Muscle } from '../model/exercise';
+import { compareBy } from '../model/order';
 import type { LoggedSet, Session, SetKind } from '../model/session';
 import { listSupersetIndexes } from '../model/superset';
 import { escapeCell } from './cell-escaping';
 import { COLUMN_HEADERS, type Column } from './columns';
-
-// Makes Excel read the file as UTF-8.
-const BYTE_ORDER_MARK = '\uFEFF';
 
 const COLUMNS: Column[] = [
   'start',
@@ -83,18 +81,17 @@ export function writeHistory(
   sessions: readonly (Session & { id: string })[],
   describeExercise: DescribeExercise,
 ): string {
-  const rows = [...sessions]
-    .sort((left, right) => (left.startedAt < right.startedAt ? -1 : 1))
-    .flatMap((session, index) => {
-      const { id, workoutId, workoutTitle, localDate, startedAt, endedAt, notes } = session;
-      return extendRows(
-        listItemRows(session, describeExercise),
-        { start: localDate, sessionNumber: index + 1, title: workoutTitle },
-        { sessionId: id, workoutId, startedAt, endedAt, sessionNotes: notes },
-      );
-    });
+  const rows = [...sessions].sort(compareBy(({ startedAt }) => startedAt)).flatMap((session, index) => {
+    const { id, workoutId, workoutTitle, localDate, startedAt, endedAt, notes } = session;
+    return extendRows(
+      listItemRows(session, describeExercise),
+      { start: localDate, sessionNumber: index + 1, title: workoutTitle },
+      { sessionId: id, workoutId, startedAt, endedAt, sessionNotes: notes },
+    );
+  });
   const records = rows.map((row) =>
     COLUMNS.map((column) => (typeof row[column] === 'string' ? escapeCell(row[column]) : row[column])),
   );
-  return BYTE_ORDER_MARK + Papa.unparse([COLUMNS.map((column) => COLUMN_HEADERS[column][0]), ...records]);
+  // The mark makes Excel read the file as UTF-8.
+  return Papa.BYTE_ORDER_MARK + Papa.unparse([COLUMNS.map((column) => COLUMN_HEADERS[column][0]), ...records]);
 }

@@ -14,6 +14,8 @@ export interface ActiveItem {
   target: WorkoutItem;
   /** One entry per planned set; null until that set is logged. */
   sets: (LoggedSet | null)[];
+  /** What the member has changed in the sets that are not logged yet, by set index. */
+  enteredValues?: Record<number, SetValues>;
   /** Undefined unless the member has changed the note in this session. */
   notes?: string;
 }
@@ -112,13 +114,21 @@ function getSet(session: ActiveSession, position: SetPosition): LoggedSet | null
   return session.items[position.itemIndex]?.sets[position.setIndex];
 }
 
+function updateItem(
+  session: ActiveSession,
+  itemIndex: number,
+  getChanges: (item: ActiveItem) => Partial<ActiveItem>,
+): ActiveSession {
+  return {
+    ...session,
+    items: session.items.map((item, index) => (index === itemIndex ? { ...item, ...getChanges(item) } : item)),
+  };
+}
+
 function replaceSet(session: ActiveSession, position: SetPosition, replacement: LoggedSet | null): ActiveSession {
-  const items = session.items.map((item, itemIndex) =>
-    itemIndex === position.itemIndex
-      ? { ...item, sets: item.sets.map((set, setIndex) => (setIndex === position.setIndex ? replacement : set)) }
-      : item,
-  );
-  return { ...session, items };
+  return updateItem(session, position.itemIndex, ({ sets }) => ({
+    sets: sets.map((set, setIndex) => (setIndex === position.setIndex ? replacement : set)),
+  }));
 }
 
 function isTimedAt({ timer }: ActiveSession, { itemIndex, setIndex }: SetPosition): boolean {
@@ -158,21 +168,30 @@ export function logSet(session: ActiveSession, position: SetPosition, values: Se
   };
 }
 
-/** Corrects a logged set, or a timed set that is running, except for its duration. */
-export function editSet(session: ActiveSession, position: SetPosition, values: SetValues): ActiveSession {
+/** Changes the given fields of a set. A running timed set keeps its duration. */
+export function editSet(session: ActiveSession, position: SetPosition, changes: SetValues): ActiveSession {
   const { timer } = session;
   if (timer?.kind === 'set' && isTimedAt(session, position))
-    return { ...session, timer: { ...timer, values: { ...values, durationSec: timer.values.durationSec } } };
+    return {
+      ...session,
+      timer: { ...timer, values: { ...timer.values, ...changes, durationSec: timer.values.durationSec } },
+    };
   const set = getSet(session, position);
-  return set ? replaceSet(session, position, { ...set, ...values }) : session;
+  if (set) return replaceSet(session, position, { ...set, ...changes });
+  return updateItem(session, position.itemIndex, ({ enteredValues }) => ({
+    enteredValues: { ...enteredValues, [position.setIndex]: { ...enteredValues?.[position.setIndex], ...changes } },
+  }));
 }
 
+/** Opens a logged set again, with its values. */
 export function undoSet(session: ActiveSession, position: SetPosition): ActiveSession {
-  return { ...replaceSet(session, position, null), timer: findOtherSetTimer(session, position) };
+  const { kind, reps, durationSec, weight, rpe } = getSet(session, position) ?? {};
+  const reopenedSession = { ...replaceSet(session, position, null), timer: findOtherSetTimer(session, position) };
+  return kind ? editSet(reopenedSession, position, { kind, reps, durationSec, weight, rpe }) : reopenedSession;
 }
 
 export function setItemNotes(session: ActiveSession, itemIndex: number, notes: string): ActiveSession {
-  return { ...session, items: session.items.map((item, index) => (index === itemIndex ? { ...item, notes } : item)) };
+  return updateItem(session, itemIndex, () => ({ notes }));
 }
 
 /** Shows the item at `itemIndex`. A rest keeps running; a timed set is cancelled. */

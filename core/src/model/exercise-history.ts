@@ -1,5 +1,6 @@
 // All functions take the completed sessions, newest first.
 import { isWorkSet, type LoggedSet, type Session } from './session';
+import type { WorkoutItem } from './workout';
 
 export interface ExerciseEntry<Source extends Session = Session> {
   session: Source;
@@ -28,14 +29,13 @@ const RECENT_ATTEMPT_COUNT = 2;
 /**
  * Returns the sets of the last two times that the member did an exercise, newest first.
  * Sessions of the same workout are preferred, since another workout can have a different rep range.
- * Only they keep their warm-ups.
  *
  * @param occurrenceIndex Distinguishes repeats of `exerciseId` in one workout.
  */
 export function listRecentAttempts(
   sessions: readonly Session[],
   workoutId: string | null,
-  exerciseId: string,
+  { exerciseId, sets: setCount }: Pick<WorkoutItem, 'exerciseId' | 'sets'>,
   occurrenceIndex: number,
 ): LoggedSet[][] {
   const sameWorkoutAttempts: LoggedSet[][] = [];
@@ -47,7 +47,9 @@ export function listRecentAttempts(
     const sameAttempt = workoutId === null || session.workoutId === workoutId ? attempts[occurrenceIndex] : undefined;
     if (sameAttempt?.some(isWorkSet)) sameWorkoutAttempts.push(sameAttempt);
     const lastAttempt = attempts.findLast((sets) => sets.some(isWorkSet));
-    if (lastAttempt) anyWorkoutAttempts.push(lastAttempt.filter(isWorkSet));
+    // The planned sets include the warm-ups if the workout was saved from that session's changes.
+    const keepsWarmUps = !session.importedAt && lastAttempt?.length === setCount;
+    if (lastAttempt) anyWorkoutAttempts.push(keepsWarmUps ? lastAttempt : lastAttempt.filter(isWorkSet));
   }
   return sameWorkoutAttempts.length > 0 ? sameWorkoutAttempts : anyWorkoutAttempts.slice(0, RECENT_ATTEMPT_COUNT);
 }

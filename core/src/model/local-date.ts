@@ -15,6 +15,11 @@ export const LocalDateSchema = v.pipe(
   v.check((text) => isValid(parseISO(text)), 'Expected a date that exists'),
 );
 
+/** Returns `text` if it is a date that a calendar can show, else `fallback`. */
+export function parseCalendarDate(text: string | undefined, fallback: LocalDate): LocalDate {
+  return v.is(LocalDateSchema, text) && text >= '1970' && text < '2100' ? text : fallback;
+}
+
 /** Returns the date of `instant` in the time zone of the device. */
 export function toLocalDate(instant: Date | number): LocalDate {
   return lightFormat(instant, 'yyyy-MM-dd');
@@ -49,9 +54,8 @@ export function isInDateRange(date: LocalDate, { firstDate, lastDate }: DateRang
 }
 
 export function listDates({ firstDate, lastDate }: DateRange): LocalDate[] {
-  const dates: LocalDate[] = [];
-  for (let date = firstDate; date <= lastDate; date = addLocalDays(date, 1)) dates.push(date);
-  return dates;
+  const dayCount = (Date.parse(lastDate) - Date.parse(firstDate)) / millisecondsInDay + 1;
+  return Array.from({ length: dayCount }, (_, offset) => addLocalDays(firstDate, offset));
 }
 
 export function getWeek(date: LocalDate, firstWeekday: Day): DateRange {

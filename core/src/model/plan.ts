@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { createArraySchema, createIntegerSchema, SlugSchema } from './fields';
+import { createArraySchema, createIntegerSchema, SlugSchema, UuidSchema } from './fields';
 import {
   addLocalDays,
   getWeekday,
@@ -9,10 +9,13 @@ import {
   type DateRange,
   type LocalDate,
 } from './local-date';
+import { compareBy } from './order';
 import { isCompleted, type Session } from './session';
 import { WorkoutTitleSchema } from './workout';
 
 const WeeklyRepeatSchema = v.object({
+  /** The id of the first plan of the series, if a change has split it into several. */
+  seriesId: v.optional(UuidSchema),
   /** 0 is Sunday. */
   weekdays: createArraySchema(createIntegerSchema({ min: 0, max: 6 }), { min: 1, max: 7 }),
   /** Null repeats for ever. */
@@ -43,10 +46,6 @@ function listPlanDates({ date: startDate, repeat }: Plan, range: DateRange): Loc
   );
 }
 
-function getSortKey(plan: Plan): string {
-  return `${plan.date} ${plan.time ?? '24:00'}`;
-}
-
 /**
  * Returns a copy of each plan for each of its days in `range`, with that day as `date`.
  * They are in chronological order; one without a time is the last of its day.
@@ -54,7 +53,7 @@ function getSortKey(plan: Plan): string {
 export function listOccurrences<Source extends Plan>(plans: readonly Source[], range: DateRange): Source[] {
   return plans
     .flatMap((plan) => listPlanDates(plan, range).map((date) => ({ ...plan, date })))
-    .sort((left, right) => (getSortKey(left) < getSortKey(right) ? -1 : 1));
+    .sort(compareBy(({ date, time }) => `${date} ${time ?? '24:00'}`));
 }
 
 /** Returns `plan` without its day `date`, or null if nothing remains. */

@@ -3,9 +3,13 @@ import { isWorkSet, type LoggedSet, type SetValues } from './session';
 import { haveEqualWeight } from './weight';
 
 /** An open set is a warm-up if it was one last time, provided that the item also has room for all work sets. */
-function isWarmUpAt({ sets }: ActiveItem, setIndex: number, previousSets: readonly LoggedSet[]): boolean {
-  const loggedSet = sets[setIndex];
-  if (loggedSet) return !isWorkSet(loggedSet);
+function isWarmUpAt(
+  { sets, enteredValues }: ActiveItem,
+  setIndex: number,
+  previousSets: readonly LoggedSet[],
+): boolean {
+  const kind = (sets[setIndex] ?? enteredValues?.[setIndex])?.kind;
+  if (kind ?? sets[setIndex]) return kind === 'warm_up';
   const warmUpCount = Math.min(sets.length, previousSets.length) - previousSets.filter(isWorkSet).length;
   return setIndex < warmUpCount && !sets.slice(0, setIndex).some((set) => set && isWorkSet(set));
 }
@@ -41,5 +45,5 @@ export function getPrefill(item: ActiveItem, setIndex: number, allPreviousSets: 
   values.weight = source?.weight;
   if (isWarmUp) values.kind = 'warm_up';
   else if (source === previousSet && previousSet?.kind === 'drop') values.kind = 'drop';
-  return { values, previousSet };
+  return { values: { ...values, ...item.enteredValues?.[setIndex] }, previousSet };
 }

@@ -78,6 +78,11 @@ export function swapItemExercise(item: WorkoutItem, defaultItem: WorkoutItem): W
     : { ...defaultItem, sets: item.sets, isSupersetWithNext: item.isSupersetWithNext };
 }
 
+/** Counts the items before `itemIndex` that have the same exercise. */
+export function getOccurrenceIndex(items: readonly WorkoutItem[], itemIndex: number): number {
+  return items.slice(0, itemIndex).filter(({ exerciseId }) => exerciseId === items[itemIndex]?.exerciseId).length;
+}
+
 /** Returns `formatCopyTitle(title)`, with `title` truncated so that the result fits the title limit. */
 export function createCopyTitle(title: string, formatCopyTitle: (title: string) => string): string {
   const maxLength = WORKOUT_LIMITS.title.max - countCodePoints(formatCopyTitle(''));

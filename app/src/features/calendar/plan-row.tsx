@@ -3,7 +3,7 @@ import { findCoverExerciseId } from '@workout/core/model/workout';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useToday } from '../../data/clock';
-import { removePlannedDays, type PlanSelection } from '../../data/plans';
+import { changePlans, type PlanSelection } from '../../data/plans';
 import type { WithId } from '../../data/records';
 import { useWorkout } from '../../data/workouts';
 import { showDialog } from '../../ui/dialog';
@@ -33,7 +33,7 @@ export function PlanRow({ plan, isMissed }: { plan: WithId<Plan>; isMissed: bool
   const editDays = (scope: PlanSelection['scope']): void =>
     router.navigate({ pathname: '/plan', params: { id: plan.id, date: plan.date, scope } });
   const removeDays = (scope: PlanSelection['scope']): void =>
-    runAsMember((account) => removePlannedDays(account, { id: plan.id, date: plan.date, scope }));
+    runAsMember((account) => changePlans(account, { removedDays: { id: plan.id, date: plan.date, scope } }));
 
   function showActions(): void {
     const seriesActions = [

@@ -1,12 +1,11 @@
-import { getWeek, getWeekday, listDates, LocalDateSchema } from '@workout/core/model/local-date';
+import { getWeek, getWeekday, listDates, parseCalendarDate } from '@workout/core/model/local-date';
 import type { Plan } from '@workout/core/model/plan';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import * as v from 'valibot';
 import { useAccountRecords, useDevice } from '../../data/app-data';
 import { useToday } from '../../data/clock';
-import { savePlan, type PlanSelection } from '../../data/plans';
+import { changePlans, type PlanSelection } from '../../data/plans';
 import { useWorkout } from '../../data/workouts';
 import { Button } from '../../ui/button';
 import { Card, ListCard } from '../../ui/card';
@@ -58,7 +57,7 @@ export function PlanScreen(): ReactNode {
   const existingPlan = useAccountRecords((records) => records.plan[params.id ?? '']);
   const existingRepeat = params.scope === 'series' ? existingPlan?.repeat : undefined;
 
-  const requestedDate = v.is(LocalDateSchema, params.date) ? params.date : today;
+  const requestedDate = parseCalendarDate(params.date, today);
   const [date, setDate] = useState(requestedDate > today ? requestedDate : today);
   const [time, setTime] = useState(existingPlan?.time ?? null);
   const [weekdays, setWeekdays] = useState(existingRepeat?.weekdays ?? []);
@@ -73,10 +72,11 @@ export function PlanScreen(): ReactNode {
 
   function submitPlan(): void {
     if (!workout) return setIsPicking(true);
-    const repeat = weekdays.length > 0 ? { lastDate: null, skippedDates: [], ...existingRepeat, weekdays } : undefined;
+    const repeat =
+      weekdays.length > 0 ? { weekdays, lastDate: null, skippedDates: existingRepeat?.skippedDates ?? [] } : undefined;
     const plan: Plan = { workoutId: workout.id, workoutTitle: workout.title, date, time, repeat };
     runAsMember(async (account) => {
-      await savePlan(account, plan, params.id ? selectReplacedDays(params.id) : undefined);
+      await changePlans(account, { plan, removedDays: params.id ? selectReplacedDays(params.id) : undefined });
       showToast(
         formatMessage(repeat ? 'plan.seriesSaved' : 'plan.saved', {
           date: formatDate(date, { month: 'long', day: 'numeric' }),

@@ -134,9 +134,7 @@ export function SummaryScreen(): ReactNode {
           ]}
         />
         <NewRecords session={session} />
-        {hasDuration(session) && (
-          <SessionSharing session={session} streakDays={streakDays} isNew={params.isNew !== undefined} />
-        )}
+        <SessionSharing session={session} streakDays={streakDays} isNew={params.isNew !== undefined} />
         <ListCard>
           {session.items.map((item, index) => (
             <ExerciseRow

@@ -20,7 +20,7 @@ export function PlatesButton({ row, actions }: { row: SetRowData; actions: SetAc
         <PlateCalculator
           initialText={row.weightText}
           unit={row.unit}
-          onUse={(weightText) => actions.changeRow(row, { weightText })}
+          onUse={(value) => actions.changeRow(row, { weight: { value, unit: row.unit } })}
           onClose={() => setIsOpen(false)}
         />
       )}

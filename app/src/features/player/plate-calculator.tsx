@@ -17,7 +17,7 @@ import { LoadedBar } from './loaded-bar';
 interface PlateCalculatorProps {
   initialText: string;
   unit: WeightUnit;
-  onUse: (weightText: string) => void;
+  onUse: (totalWeight: number) => void;
   onClose: () => void;
 }
 
@@ -36,7 +36,7 @@ export function PlateCalculator({ initialText, unit, onUse, onClose }: PlateCalc
     runWrite(() => savePreference(data, 'barSetups', { ...setups, [unit]: { ...setup, ...changes } }));
 
   function confirmWeight(): void {
-    onUse(formatNumber(totalWeight));
+    onUse(totalWeight);
     onClose();
   }
 

@@ -36,6 +36,8 @@ function HeaderRow({
   const { formatMessage } = useLocale();
   const unit = useWeightUnit();
   const otherUnit = unit === 'kg' ? 'lb' : 'kg';
+  const weightTitle =
+    weightMode !== 'none' && formatMessage(`player.column.${weightMode}`, { unit: formatMessage(`unit.${unit}`) });
   return (
     <View style={styles.headerRow}>
       <Text variant="overline" color="mutedText" numberOfLines={1} style={styles.numberCell}>
@@ -44,14 +46,14 @@ function HeaderRow({
       <Text variant="overline" color="mutedText" style={styles.previousCell}>
         {formatMessage('player.column.previous')}
       </Text>
-      {weightMode !== 'none' && (
+      {weightTitle && (
         <Touchable
-          aria-label={formatMessage('player.switchUnit', { unit: formatMessage(`unit.${otherUnit}`) })}
+          aria-label={`${weightTitle}, ${formatMessage('player.switchUnit', { unit: formatMessage(`unit.${otherUnit}`) })}`}
           onPress={() => runWrite(() => saveSetting(data, 'units', otherUnit))}
           style={[styles.valueCell, styles.unitButton]}
         >
           <Text variant="overline" color="accentText" style={styles.centered}>
-            {formatMessage(`player.column.${weightMode}`, { unit: formatMessage(`unit.${unit}`) })}
+            {weightTitle}
           </Text>
         </Touchable>
       )}
@@ -97,7 +99,7 @@ const SetRow = memo(function SetRow({
               inputMode="decimal"
               selectTextOnFocus
               isInvalid={invalidField === 'weight'}
-              onChangeText={(weightText) => actions.changeRow(row, { weightText })}
+              onChangeText={(text) => actions.typeInRow(row, 'weightText', text)}
               style={inputStyle}
             />
             {row.unit !== preferredUnit && (
@@ -113,7 +115,7 @@ const SetRow = memo(function SetRow({
           inputMode="numeric"
           selectTextOnFocus
           isInvalid={invalidField === 'count'}
-          onChangeText={(countText) => actions.changeRow(row, { countText })}
+          onChangeText={(text) => actions.typeInRow(row, 'countText', text)}
           style={[styles.valueCell, inputStyle]}
         />
         <Touchable
@@ -138,7 +140,9 @@ const SetRow = memo(function SetRow({
   );
 });
 
-export function SetTable({ rows, weightMode, actions }: SetTableProps): ReactNode {
+export function SetTable({ rows, weightMode: exerciseWeightMode, actions }: SetTableProps): ReactNode {
+  // An imported log can have a weight for an exercise that usually has none.
+  const weightMode = exerciseWeightMode === 'none' && rows.some((row) => row.hadWeight) ? 'added' : exerciseWeightMode;
   return (
     <View style={useStyles().table}>
       <HeaderRow countField={rows[0]?.countField ?? 'reps'} weightMode={weightMode} />

@@ -31,7 +31,7 @@ export function SuggestionRow({
   const weightText = next.weight ? locale.formatNumber(next.weight.value) : '';
   const affectedRows = rows
     .filter((row) => row.loggedAt === undefined && row.kind !== 'warm_up' && row.kind !== 'drop')
-    .filter((row) => row.weightText !== weightText || row.countText !== countText);
+    .filter((row) => (next.weight !== undefined && row.weightText !== weightText) || row.countText !== countText);
   return (
     <View style={[layout.row, useStyles().row]}>
       <Icon name="suggestion" color="accentText" size={18} />
@@ -45,7 +45,7 @@ export function SuggestionRow({
         <Button
           variant="link"
           label={locale.formatMessage('suggestion.apply')}
-          onPress={() => affectedRows.forEach((row) => actions.changeRow(row, { weightText, countText }))}
+          onPress={() => affectedRows.forEach((row) => actions.changeRow(row, next))}
         />
       )}
     </View>

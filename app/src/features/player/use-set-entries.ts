@@ -1,5 +1,6 @@
 import {
   editSet,
+  listTargets,
   logSet,
   undoSet,
   type ActiveItem,
@@ -8,8 +9,9 @@ import {
 } from '@workout/core/model/active-session';
 import { listRecentAttempts } from '@workout/core/model/exercise-history';
 import { getPrefill } from '@workout/core/model/prefill';
-import type { LoggedSet } from '@workout/core/model/session';
+import type { LoggedSet, SetValues } from '@workout/core/model/session';
 import { startTimedSet } from '@workout/core/model/session-timer';
+import { getOccurrenceIndex } from '@workout/core/model/workout';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDevice } from '../../data/app-data';
@@ -26,11 +28,13 @@ export interface SetRowData extends SetEntry, SetPosition {
   loggedAt: string | undefined;
   isCurrent: boolean;
   previousText: string | undefined;
+  hadWeight: boolean;
 }
 
 /** An action on an invalid row does nothing. */
 export interface SetActions {
-  changeRow: (row: SetRowData, draft: SetDraft) => void;
+  typeInRow: (row: SetRowData, field: 'weightText' | 'countText', text: string) => void;
+  changeRow: (row: SetRowData, changes: SetValues) => void;
   logRow: (row: SetRowData) => void;
   undoRow: (row: SetRowData) => void;
   startCountdown: (row: SetRowData, sideCount: 1 | 2) => void;
@@ -52,13 +56,20 @@ export function useSetActions(): [SetActions, SetDrafts] {
   const [drafts, setDrafts] = useState<SetDrafts>({});
   const saveDraft = (key: string, draft: SetDraft): void =>
     setDrafts((current) => ({ ...current, [key]: { ...current[key], ...draft } }));
+  const clearDraft = (key: string): void => setDrafts((current) => ({ ...current, [key]: {} }));
 
   const actions: SetActions = {
-    changeRow(row, draft) {
+    typeInRow(row, field, text) {
       // A logged set keeps its unit while its weight is retyped.
-      saveDraft(getDraftKey(row, row.loggedAt), row.loggedAt ? { ...draft, unit: row.unit } : draft);
-      const { values } = parseSetEntry({ ...row, ...draft });
-      if (values) updateSession((session) => editSet(session, row, values));
+      saveDraft(getDraftKey(row, row.loggedAt), row.loggedAt ? { [field]: text, unit: row.unit } : { [field]: text });
+      const { values } = parseSetEntry({ ...row, [field]: text });
+      const valueField = field === 'weightText' ? 'weight' : row.countField;
+      if (values)
+        updateSession((session) => editSet(session, row, row.loggedAt ? values : { [valueField]: values[valueField] }));
+    },
+    changeRow(row, changes) {
+      clearDraft(getDraftKey(row, row.loggedAt));
+      updateSession((session) => editSet(session, row, changes));
     },
     logRow(row) {
       const { values } = parseSetEntry(row);
@@ -68,8 +79,7 @@ export function useSetActions(): [SetActions, SetDrafts] {
       Keyboard.dismiss();
     },
     undoRow(row) {
-      const { weightText, unit, countText, kind, rpe } = row;
-      saveDraft(getDraftKey(row, undefined), { weightText, unit, countText, kind, rpe });
+      clearDraft(getDraftKey(row, undefined));
       updateSession((session) => undoSet(session, row));
     },
     startCountdown(row, sideCount) {
@@ -87,11 +97,8 @@ export function useSetActions(): [SetActions, SetDrafts] {
 
 /** Returns the sets of the last two times that the member did the exercise of `item`, the current one. */
 export function useRecentAttempts(session: ActiveSession, item: ActiveItem): LoggedSet[][] {
-  const { exerciseId } = item.target;
-  const occurrenceIndex = session.items
-    .slice(0, session.currentItemIndex)
-    .filter((other) => other.target.exerciseId === exerciseId).length;
-  return listRecentAttempts(useCompletedSessions(), session.workoutId, exerciseId, occurrenceIndex);
+  const occurrenceIndex = getOccurrenceIndex(listTargets(session), session.currentItemIndex);
+  return listRecentAttempts(useCompletedSessions(), session.workoutId, item.target, occurrenceIndex);
 }
 
 export function useSetRows(
@@ -111,6 +118,7 @@ export function useSetRows(
       exerciseId,
       loggedAt: set?.loggedAt,
       isCurrent: item.sets.indexOf(null) === setIndex,
+      hadWeight: previousSets.some(({ weight }) => weight),
       previousText: previousSet && formatSet(previousSet, locale),
       ...createSetEntry(item, setIndex, values, unit, locale.formatNumber),
       ...drafts[getDraftKey({ itemIndex, setIndex, exerciseId }, set?.loggedAt)],

@@ -16,7 +16,12 @@ import { layout } from '../../ui/theme';
 import { useRunWrite } from '../../ui/toast';
 
 function getDocumentTitle(records: AccountRecords, { id }: OutboxEntry): string | undefined {
-  return records.workout[id]?.title ?? (records.session[id] ?? records.plan[id])?.workoutTitle;
+  return (
+    records.workout[id]?.title ??
+    (records.session[id] ?? records.plan[id] ?? records.share[id])?.workoutTitle ??
+    records.customExercise[id]?.name ??
+    records.bodyWeight[id]?.date
+  );
 }
 
 function getStatusMessageId({ hasRun, error }: TaskStatus, unsentCount: number): MessageId {

@@ -1,5 +1,5 @@
 import { buildPath } from '@workout/core/api/client';
-import { getDurationMinutes, type Session } from '@workout/core/model/session';
+import { getDurationMinutes, hasDuration, type Session } from '@workout/core/model/session';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useAccountRecords, useDevice } from '../../data/app-data';
 import { saveDocument } from '../../data/documents';
@@ -59,7 +59,9 @@ export function SessionSharing({ session, streakDays, isNew }: SessionSharingPro
 
   return (
     <>
-      <Button variant="secondary" icon="share" label={formatMessage('share.toFacebook')} onPress={shareSession} />
+      {hasDuration(session) && (
+        <Button variant="secondary" icon="share" label={formatMessage('share.toFacebook')} onPress={shareSession} />
+      )}
       {shareIds.length > 0 && <Button variant="link" label={formatMessage('share.revoke')} onPress={revokeLinks} />}
     </>
   );

@@ -1,4 +1,4 @@
-import { getPlanState } from '@workout/core/model/plan';
+import { getPlanState, listOccurrences } from '@workout/core/model/plan';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useToday } from '../../data/clock';
@@ -17,8 +17,8 @@ export function TodayCard(): ReactNode {
   const { describeWorkout } = useWorkoutFacts();
   const today = useToday();
   const sessions = useCompletedSessions();
-  const plan = usePlans().find(
-    (candidate) => candidate.date === today && getPlanState(candidate, sessions, today) === 'planned',
+  const plan = listOccurrences(usePlans(), { firstDate: today, lastDate: today }).find(
+    (candidate) => getPlanState(candidate, sessions, today) === 'planned',
   );
   const workout = useWorkout(plan?.workoutId);
   if (!plan || !workout) return null;

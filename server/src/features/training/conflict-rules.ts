@@ -14,11 +14,15 @@ export const IS_REPLAY = 'excluded.edit_ids[1] = any(stored.edit_ids)';
 // A new edit has the last revision of its push as its version. A document that is sent again has an older one.
 const IS_NEW_EDIT = 'excluded.version >= excluded.revision';
 
-// The sender imported a session before it had pulled an earlier import of the same one.
+// The sender imported a session, and perhaps undid that, before it had pulled the stored one. Only a longer
+// version of an unedited import replaces it.
 const REPEATS_IMPORT = `(
-  ${IS_NEW_EDIT} and stored.body->>'importedAt' <> excluded.body->>'importedAt'
-  and stored.body->>'state' = 'completed' and excluded.body->>'state' = 'completed'
-  and ${countSets('excluded.body')} < ${countSets('stored.body')}
+  ${IS_NEW_EDIT} and excluded.body ? 'importedAt' and not excluded.body ? 'isEdited'
+  and stored.body->>'state' = 'completed' and stored.body->>'importedAt' is distinct from excluded.body->>'importedAt'
+  and (
+    stored.body ? 'isEdited' or not stored.body ? 'importedAt'
+    or ${countSets('excluded.body')} <= ${countSets('stored.body')}
+  )
 ) is true`;
 
 // The second case is an old edit whose response was lost, and whose retry after a restore got a new version.

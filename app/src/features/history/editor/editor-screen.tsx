@@ -1,11 +1,10 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { LocalDateSchema } from '@workout/core/model/local-date';
+import { parseCalendarDate } from '@workout/core/model/local-date';
 import { isCompleted, type Session } from '@workout/core/model/session';
 import { rescheduleSession } from '@workout/core/model/session-schedule';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useFieldArray, useForm, useFormState } from 'react-hook-form';
-import * as v from 'valibot';
 import { useAccountRecords } from '../../../data/app-data';
 import { useToday } from '../../../data/clock';
 import { saveSession, useCompletedSessions } from '../../../data/sessions';
@@ -39,7 +38,7 @@ function SessionEditor({ session, sessionId }: { session: Session; sessionId: st
   const [isPicking, setIsPicking] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
 
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, getValues, setValue } = useForm({
     defaultValues: toSessionFormValues(session, numberStyle),
     resolver: valibotResolver(SessionFormSchema),
   });
@@ -51,6 +50,12 @@ function SessionEditor({ session, sessionId }: { session: Session; sessionId: st
   useEffect(() => {
     if (isSaved) goBack();
   }, [isSaved]);
+
+  function removeItem(index: number): void {
+    const endsSuperset = index > 0 && !getValues(`items.${index}.stored.isSupersetWithNext`);
+    if (endsSuperset) setValue(`items.${index - 1}.stored.isSupersetWithNext`, undefined);
+    remove(index);
+  }
 
   function saveValues({ schedule, notes, ...content }: SessionFormOutput): void {
     const editedSession = { ...rescheduleSession(session, schedule), ...content, notes: notes || undefined };
@@ -82,7 +87,7 @@ function SessionEditor({ session, sessionId }: { session: Session; sessionId: st
             item={stored}
             itemIndex={itemIndex}
             numberStyle={numberStyle}
-            onRemove={() => remove(itemIndex)}
+            onRemove={() => removeItem(itemIndex)}
           />
         ))}
         <Button
@@ -116,9 +121,11 @@ export function SessionEditorScreen(): ReactNode {
   const sessions = useCompletedSessions();
   const storedSession = useAccountRecords((records) => records.session[params.id ?? '']);
   const workout = useWorkout(params.workoutId) ?? { id: null, title: formatMessage('workouts.freeSession'), items: [] };
-  const date = v.is(LocalDateSchema, params.date) && params.date < today ? params.date : today;
+  const date = parseCalendarDate(params.date, today);
   // A snapshot, so that a change from another device does not close or reset the form.
-  const [session] = useState(() => (params.id ? storedSession : createPastSession(workout, date, sessions)));
+  const [session] = useState(() =>
+    params.id ? storedSession : createPastSession(workout, date < today ? date : today, sessions),
+  );
   return session && isCompleted(session) ? (
     <SessionEditor session={session} sessionId={params.id} />
   ) : (

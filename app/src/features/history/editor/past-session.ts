@@ -4,7 +4,7 @@ import type { LocalDate } from '@workout/core/model/local-date';
 import { getPrefill } from '@workout/core/model/prefill';
 import type { Session, SessionItem } from '@workout/core/model/session';
 import { toSessionTimes } from '@workout/core/model/session-schedule';
-import type { WorkoutItem } from '@workout/core/model/workout';
+import { getOccurrenceIndex, type WorkoutItem } from '@workout/core/model/workout';
 import { lightFormat } from 'date-fns/lightFormat';
 
 const DEFAULT_MINUTES = 45;
@@ -14,9 +14,10 @@ export function createPrefilledItem(
   target: WorkoutItem,
   workoutId: string | null,
   sessions: readonly Session[],
+  occurrenceIndex = 0,
 ): SessionItem {
   const { exerciseId, isSupersetWithNext } = target;
-  const [previousSets = []] = listRecentAttempts(sessions, workoutId, exerciseId, 0);
+  const [previousSets = []] = listRecentAttempts(sessions, workoutId, target, occurrenceIndex);
   const item = createActiveItem(target);
   return {
     exerciseId,
@@ -38,6 +39,6 @@ export function createPastSession(
     state: 'completed',
     isDiscarded: false,
     ...toSessionTimes({ date, startTime, minutes: DEFAULT_MINUTES }),
-    items: items.map((target) => createPrefilledItem(target, id, sessions)),
+    items: items.map((target, index) => createPrefilledItem(target, id, sessions, getOccurrenceIndex(items, index))),
   };
 }

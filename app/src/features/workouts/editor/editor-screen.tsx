@@ -30,7 +30,7 @@ export function WorkoutEditorScreen(): ReactNode {
   const [isFinished, setIsFinished] = useState(false);
 
   const initialItems = workout?.items ?? (firstExercise ? [createDefaultItem(firstExercise)] : []);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, getValues, setValue } = useForm({
     defaultValues: { title: workout?.title ?? '', items: initialItems.map(toItemFormValues) },
     resolver: valibotResolver(EditorFormSchema),
   });
@@ -42,6 +42,12 @@ export function WorkoutEditorScreen(): ReactNode {
   useEffect(() => {
     if (isFinished) router.dismissTo('/workouts');
   }, [isFinished]);
+
+  function removeItem(index: number): void {
+    const endsSuperset = index > 0 && !getValues(`items.${index}.isSupersetWithNext`);
+    if (endsSuperset) setValue(`items.${index - 1}.isSupersetWithNext`, false);
+    remove(index);
+  }
 
   function saveContent(content: WorkoutContent): void {
     runAsMember((account) => saveWorkout(account, content, params.id).then(() => setIsFinished(true)));
@@ -95,7 +101,7 @@ export function WorkoutEditorScreen(): ReactNode {
             isLast={index === fields.length - 1}
             onDragStart={onDragStart}
             onMove={move}
-            onRemove={remove}
+            onRemove={removeItem}
           />
         )}
         footer={
