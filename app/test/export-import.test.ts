@@ -7,7 +7,7 @@ import fc from 'fast-check';
 import * as v from 'valibot';
 import { expect, test } from 'vitest';
 import { createSessionDocument } from '../../test/harness/documents';
-import { planImport } from '../src/data/import-plan';
+import { planImport } from '../src/data/import/import-plan';
 import { EMPTY_ACCOUNT_RECORDS } from '../src/data/records';
 
 const CUSTOM_ID = '0b0e6c7a-52d1-4c0f-8a57-0f4f0a1e9b11';

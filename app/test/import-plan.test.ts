@@ -1,6 +1,6 @@
 import { readHistory } from '@workout/core/history/read-history';
 import { expect, test } from 'vitest';
-import { planImport } from '../src/data/import-plan';
+import { planImport } from '../src/data/import/import-plan';
 import { EMPTY_ACCOUNT_RECORDS } from '../src/data/records';
 
 const IMPORTED_AT = '2027-01-04T10:00:00.000Z';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { usePolledPages } from './api';
-import { PagedItems, Timestamp } from './controls';
+import { PagedItems } from './controls/paged-items';
+import { Timestamp } from './controls/timestamp';
 
 const DELETED_NAME = 'deleted account';
 

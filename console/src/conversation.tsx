@@ -3,7 +3,9 @@ import { countCodePoints } from '@workout/core/model/fields';
 import { SUPPORT_TEXT_RANGE, type SupportMessage } from '@workout/core/model/support';
 import { useState, type KeyboardEvent, type ReactNode } from 'react';
 import { useAgentAction, usePolledPages } from './api';
-import { AuthorizedImage, ErrorNotice, Timestamp } from './controls';
+import { AuthorizedImage } from './controls/authorized-image';
+import { ErrorNotice } from './controls/error-notice';
+import { Timestamp } from './controls/timestamp';
 
 interface ReplyDraft {
   id: string;

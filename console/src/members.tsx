@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { usePolledPages } from './api';
-import { PagedItems } from './controls';
+import { PagedItems } from './controls/paged-items';
 import { PhotoContext, ProfileContext, SuspensionControl, type ModeratedMember } from './moderation-controls';
 
 function MemberDetail({ member }: { member: ModeratedMember }): ReactNode {

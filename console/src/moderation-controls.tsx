@@ -2,7 +2,11 @@ import type { RouteInput, RouteOutput } from '@workout/core/api/contract';
 import type { Photo } from '@workout/core/model/photo';
 import { useState, type ReactNode } from 'react';
 import { useAgentAction, usePolledPages } from './api';
-import { AuthorizedImage, ErrorNotice, PagedItems, ReasonAction, Timestamp } from './controls';
+import { AuthorizedImage } from './controls/authorized-image';
+import { ErrorNotice } from './controls/error-notice';
+import { PagedItems } from './controls/paged-items';
+import { ReasonAction } from './controls/reason-action';
+import { Timestamp } from './controls/timestamp';
 
 export type ModeratedMember = RouteOutput<'listModeratedMembers'>['items'][number];
 

@@ -1,7 +1,10 @@
 import type { RouteOutput } from '@workout/core/api/contract';
 import type { ReactNode } from 'react';
 import { useAgentAction, usePolledPages } from './api';
-import { ErrorNotice, PagedItems, ReasonAction, Timestamp } from './controls';
+import { ErrorNotice } from './controls/error-notice';
+import { PagedItems } from './controls/paged-items';
+import { ReasonAction } from './controls/reason-action';
+import { Timestamp } from './controls/timestamp';
 import { HideButton, PhotoContext, ProfileContext, SuspensionControl } from './moderation-controls';
 
 const TARGET_TEXTS = {

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { ApiError } from '@workout/core/api/errors';
 import { useState, type ReactNode } from 'react';
 import { callApi } from './api';
-import { ErrorNotice } from './controls';
+import { ErrorNotice } from './controls/error-notice';
 
 export function SignIn({ onSignedIn }: { onSignedIn: (token: string) => void }): ReactNode {
   const [email, setEmail] = useState('');

@@ -3,7 +3,7 @@ import { LANGUAGES } from '@workout/core/model/language';
 import { THREAD_STATUSES } from '@workout/core/model/support';
 import { useState, type KeyboardEvent, type ReactNode } from 'react';
 import { usePolledPages } from './api';
-import { PagedItems } from './controls';
+import { PagedItems } from './controls/paged-items';
 import { Conversation } from './conversation';
 
 type Thread = RouteOutput<'listThreads'>['items'][number];

@@ -2,7 +2,7 @@ import { afterAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { signOut } from '../../app/src/data/accounts';
 import { saveDocument } from '../../app/src/data/documents';
 import { openAppData } from '../../app/src/data/open-app-data';
-import { isTokenExpired } from '../../app/src/data/sync';
+import { isTokenExpired } from '../../app/src/data/sync/sync-task';
 import { createSessionDocument, createWorkoutDocument, editDocument } from '../harness/documents';
 import { openSignedInDevice } from '../harness/test-device';
 import { startTestServer } from '../harness/test-server';

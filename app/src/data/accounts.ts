@@ -6,8 +6,8 @@ import type { Account, BaseData } from './app-data';
 import { openRecordStore } from './record-store';
 import { EMPTY_ACCOUNT_RECORDS, type AccountRecords, type AccountTransaction } from './records';
 import { abandonTimedOutSession } from './active-session';
-import { copyTraining, isServerHistoryIntact } from './restore-recovery';
-import { createSyncTask } from './sync';
+import { copyTraining, isServerHistoryIntact } from './sync/restore-recovery';
+import { createSyncTask } from './sync/sync-task';
 
 interface Credentials {
   userId: string;

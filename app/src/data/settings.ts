@@ -1,5 +1,5 @@
 import { resolveLanguage, type Language } from '@workout/core/model/language';
-import { mergeSettings, type Settings } from '@workout/core/model/settings';
+import type { Settings } from '@workout/core/model/settings';
 import type { WeightUnit } from '@workout/core/model/weight';
 import { useStore } from 'zustand';
 import { useAccountRecords, useAppData, useDevice, type Account, type BaseData } from './app-data';
@@ -27,7 +27,7 @@ export function saveAccountSetting<Name extends keyof Settings>(
 }
 
 export function useAccountSetting<Name extends keyof Settings>(name: Name): Settings[Name] {
-  return useAccountRecords((records) => mergeSettings(records.setting)[name]);
+  return useAccountRecords((records) => records.setting[name]?.[name]);
 }
 
 /** Saves to the account, and also to the device, so that the choice still applies after sign-out. */

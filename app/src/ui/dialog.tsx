@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { create } from 'zustand';
 import { Button } from './button';
+import { useLocale } from './locale';
 import { Sheet } from './sheet';
 import { Text } from './text';
 import { layout } from './theme';
@@ -11,6 +12,7 @@ interface Dialog {
   message?: string;
   /** In a menu all actions are equal; otherwise the first is the primary one. */
   isMenu?: boolean;
+  hasCancel?: boolean;
   /** Each closes the dialog. */
   actions: { label: string; onPress?: () => void }[];
 }
@@ -23,18 +25,28 @@ export function showDialog(dialog: Dialog): void {
   useOpenDialog.setState(dialog, true);
 }
 
+/** Offers `action` and Cancel. */
+export function showConfirmation({
+  action,
+  ...texts
+}: Pick<Dialog, 'title' | 'message'> & { action: Dialog['actions'][number] }): void {
+  showDialog({ ...texts, actions: [action], hasCancel: true });
+}
+
 function closeDialog(): void {
   useOpenDialog.setState(null, true);
 }
 
 export function DialogHost(): ReactNode {
+  const { formatMessage } = useLocale();
   const dialog = useOpenDialog();
   if (!dialog) return null;
+  const actions = dialog.hasCancel ? [...dialog.actions, { label: formatMessage('common.cancel') }] : dialog.actions;
   return (
     <Sheet title={dialog.title} onClose={closeDialog}>
       <View style={layout.page}>
         {dialog.message !== undefined && <Text color="mutedText">{dialog.message}</Text>}
-        {dialog.actions.map(({ label, onPress }, index) => (
+        {actions.map(({ label, onPress }, index) => (
           <Button
             key={label}
             label={label}

@@ -77,6 +77,7 @@ const ICONS = {
   hide: EyeOff,
   history: List,
   image: Image,
+  info: Info,
   like: Heart,
   location: MapPin,
   more: Ellipsis,
@@ -98,7 +99,6 @@ const ICONS = {
   swap: ArrowLeftRight,
   up: ChevronUp,
   voice: AudioLines,
-  warning: Info,
   workouts: ClipboardList,
 };
 export type IconName = keyof typeof ICONS;

@@ -21,6 +21,10 @@ export interface ListRowProps {
   onPress: () => void;
 }
 
+export function getRowPosition(index: number, rows: readonly unknown[]): ListRowProps['position'] {
+  return { isFirst: index === 0, isLast: index === rows.length - 1 };
+}
+
 export function ListRow({
   title,
   subtitle,

@@ -20,7 +20,7 @@ export function PendingState({ error, onRetry }: { error: Error | null; onRetry:
     : { label: formatMessage('common.retry'), onPress: () => void onRetry() };
   return (
     <EmptyState
-      icon={error instanceof ApiError ? 'warning' : 'offline'}
+      icon={error instanceof ApiError ? 'info' : 'offline'}
       title={formatMessage(getRequestErrorId(error))}
       action={action}
     />

@@ -22,12 +22,6 @@ export type Settings = v.InferOutput<typeof SettingsSchema>;
 
 /** Takes each field from the document that has its name as id. */
 export function mergeSettings(documents: Record<string, Settings>): Settings {
-  return {
-    language: documents.language?.language,
-    units: documents.units?.units,
-    autoShareFacebook: documents.autoShareFacebook?.autoShareFacebook,
-    gear: documents.gear?.gear,
-    isGearFilterOn: documents.isGearFilterOn?.isGearFilterOn,
-    weeklyGoal: documents.weeklyGoal?.weeklyGoal,
-  };
+  const names = Object.keys(SettingsSchema.entries) as (keyof Settings)[];
+  return Object.fromEntries(names.map((name) => [name, documents[name]?.[name]]));
 }

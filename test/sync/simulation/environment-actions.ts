@@ -1,6 +1,6 @@
 // What happens to a device, its network and the server.
 import { completeSignIn } from '../../../app/src/data/accounts';
-import { isTokenExpired } from '../../../app/src/data/sync';
+import { isTokenExpired } from '../../../app/src/data/sync/sync-task';
 import { authenticateMember } from '../../harness/test-device';
 import { backUpMember } from '../member-backup';
 import { pickItem } from './member-actions';

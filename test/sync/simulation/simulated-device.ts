@@ -1,6 +1,6 @@
 import { setImmediate as flushMicrotasks } from 'node:timers/promises';
 import { vi } from 'vitest';
-import { isTokenExpired } from '../../../app/src/data/sync';
+import { isTokenExpired } from '../../../app/src/data/sync/sync-task';
 import { openSqlStorage } from '../../../app/src/device/phone/sql-storage';
 import { openTestDevice } from '../../harness/test-device';
 

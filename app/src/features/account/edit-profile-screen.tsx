@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { BioSchema, DisplayNameSchema, USER_LIMITS } from '@workout/core/model/user';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
@@ -16,7 +16,7 @@ import { goBack } from '../../ui/navigation';
 import { FormScreen, useServerForm } from '../../ui/server-form';
 import { NotFoundScreen } from '../../ui/states';
 import { layout } from '../../ui/theme';
-import { useLeaveGuard } from '../drafts/use-leave-guard';
+import { useFormExit } from '../drafts/use-leave-guard';
 import { Avatar } from '../images/avatar';
 import { usePickPhoto } from '../images/use-pick-photo';
 import { DisplayNameField } from '../sign-in/account-fields';
@@ -31,7 +31,6 @@ export function EditProfileScreen(): ReactNode {
   const { formatMessage } = useLocale();
   // Undefined keeps the avatar, and null removes it.
   const [newAvatar, setNewAvatar] = useState<PreparedImage | null>();
-  const [isSaved, setIsSaved] = useState(false);
   const pickPhoto = usePickPhoto(setNewAvatar);
   const form = useServerForm({
     schema: ProfileFormSchema,
@@ -41,14 +40,11 @@ export function EditProfileScreen(): ReactNode {
       const avatarKey = newAvatar && (await uploadImage(data.device, account, newAvatar));
       await saveUser(data, await account.callApi('updateProfile', { ...values, avatarKey }));
       void queryClient.invalidateQueries();
-      setIsSaved(true);
+      finishForm();
     },
   });
   const { isDirty } = useFormState({ control: form.methods.control });
-  useLeaveGuard((isDirty || newAvatar !== undefined) && !isSaved);
-  useEffect(() => {
-    if (isSaved) goBack();
-  }, [isSaved]);
+  const { finishForm } = useFormExit(isDirty || newAvatar !== undefined, goBack);
   if (!user) return <NotFoundScreen />;
 
   const avatarUrl = newAvatar === null ? null : user.avatarUrl;

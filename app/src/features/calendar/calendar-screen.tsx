@@ -7,7 +7,7 @@ import { ListCard } from '../../ui/card';
 import { useLocale } from '../../ui/locale';
 import { ScrollPage, SectionHeader, TabScreen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
-import { useRunAsMember } from '../sign-in/member-action';
+import { useOpenAsMember } from '../sign-in/member-action';
 import { useCalendarDays } from './calendar-days';
 import { CalendarStats } from './calendar-stats';
 import { LogSessionButton } from './log-session-button';
@@ -17,7 +17,7 @@ import { SessionRow } from './session-row';
 
 export function CalendarScreen(): ReactNode {
   const { formatMessage, formatDate } = useLocale();
-  const runAsMember = useRunAsMember();
+  const openAsMember = useOpenAsMember();
   const today = useToday();
   const [selectedDate, setSelectedDate] = useState<LocalDate>();
   const date = selectedDate ?? today;
@@ -51,7 +51,7 @@ export function CalendarScreen(): ReactNode {
               variant="link"
               icon="add"
               label={formatMessage('plan.add')}
-              onPress={() => runAsMember(() => router.navigate({ pathname: '/plan', params: { date } }))}
+              onPress={() => openAsMember({ pathname: '/plan', params: { date } })}
             />
           }
         />

@@ -37,7 +37,7 @@ function ActivityRow({ activity, position }: { activity: Activity } & Pick<ListR
           <Avatar member={actor} />
         ) : (
           <View style={styles.icon}>
-            <Icon name={kind === 'cheer' ? 'cheer' : 'warning'} color="accentText" />
+            <Icon name={kind === 'cheer' ? 'cheer' : 'info'} color="accentText" />
           </View>
         )
       }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAccount, useAccountRecords } from '../../data/app-data';
@@ -11,7 +10,7 @@ import { TabScreen } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { createThemedStyles, GUTTER } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { useRunAsMember } from '../sign-in/member-action';
+import { useOpenAsMember, useRunAsMember } from '../sign-in/member-action';
 import { Feed } from './feed';
 import { Nearby } from './nearby';
 
@@ -21,11 +20,11 @@ export function CommunityScreen(): ReactNode {
   const styles = useStyles();
   const { formatMessage } = useLocale();
   const runAsMember = useRunAsMember();
+  const openAsMember = useOpenAsMember();
   const { activityCount } = useUnread();
   const hasDraft = useAccountRecords((records) => records.draftImage.post !== undefined);
   const [selectedSegment, setSelectedSegment] = useState<(typeof SEGMENTS)[number]>('top');
   const segment = useAccount() ? selectedSegment : 'top';
-  const openAsMember = (path: string): void => runAsMember(() => router.navigate(path));
 
   return (
     <TabScreen

@@ -8,7 +8,7 @@ import { useAccountRecords, useDevice, type Account } from '../../data/app-data'
 import { discardPostDraft, sendDraft, setDraftImage, toDataUri, updateDraft } from '../../data/drafts';
 import { refetchPhotoLists } from '../../data/photos';
 import { Button, IconButton } from '../../ui/button';
-import { showDialog } from '../../ui/dialog';
+import { showConfirmation } from '../../ui/dialog';
 import { Picture } from '../../ui/graphics';
 import { useLocale } from '../../ui/locale';
 import { goBack } from '../../ui/navigation';
@@ -49,15 +49,12 @@ export function NewPostScreen(): ReactNode {
   const publishPost = (): void =>
     runAsMember((account) => mutate(account, { onSuccess: (id) => id && router.replace(`/photo/${id}`) }));
   const confirmDiscard = (): void =>
-    showDialog({
+    showConfirmation({
       title: formatMessage('post.confirmDiscard'),
-      actions: [
-        {
-          label: formatMessage('common.discard'),
-          onPress: () => runAsMember((account) => discardPostDraft(account).then(goBack)),
-        },
-        { label: formatMessage('common.cancel') },
-      ],
+      action: {
+        label: formatMessage('common.discard'),
+        onPress: () => runAsMember((account) => discardPostDraft(account).then(goBack)),
+      },
     });
 
   return (

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useAccount } from '../../data/app-data';
 import { refetchPhotoLists, updateCachedPhotos } from '../../data/photos';
 import { IconButton } from '../../ui/button';
-import { showDialog } from '../../ui/dialog';
+import { showConfirmation, showDialog } from '../../ui/dialog';
 import { useLocale } from '../../ui/locale';
 import { goBack } from '../../ui/navigation';
 import { useRequestAsMember } from '../sign-in/member-action';
@@ -18,7 +18,6 @@ export function PhotoMenu({ photo }: { photo: Photo }): ReactNode {
   const isOwn = useAccount()?.userId === photo.authorId;
   const { id, mediaKey, caption } = photo;
   const otherAudience = photo.audience === 'everyone' ? 'only_me' : 'everyone';
-  const cancelAction = { label: formatMessage('common.cancel') };
 
   function removeAndLeave(): void {
     updateCachedPhotos(queryClient, (cachedPhoto) => (cachedPhoto.id === id ? undefined : cachedPhoto));
@@ -42,15 +41,15 @@ export function PhotoMenu({ photo }: { photo: Photo }): ReactNode {
     {
       label: audienceLabel,
       onPress: () =>
-        showDialog({
+        showConfirmation({
           title: audienceLabel,
           message: formatMessage(`audience.${otherAudience}.hint`),
-          actions: [{ label: audienceLabel, onPress: changeAudience }, cancelAction],
+          action: { label: audienceLabel, onPress: changeAudience },
         }),
     },
     {
       label: deleteAction.label,
-      onPress: () => showDialog({ title: formatMessage('photo.confirmDelete'), actions: [deleteAction, cancelAction] }),
+      onPress: () => showConfirmation({ title: formatMessage('photo.confirmDelete'), action: deleteAction }),
     },
   ];
   const reportAction = {

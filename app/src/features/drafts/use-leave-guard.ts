@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useDevice } from '../../data/app-data';
 import { showDialog } from '../../ui/dialog';
 import { useLocale } from '../../ui/locale';
@@ -21,4 +21,19 @@ export function useLeaveGuard(hasUnsavedChanges: boolean): void {
       ],
     }),
   );
+}
+
+/** Guards a form while `isDirty`. `finishForm` lifts the guard and then calls `leaveScreen`. */
+export function useFormExit(
+  isDirty: boolean,
+  leaveScreen: () => void,
+): { isFinished: boolean; finishForm: () => void } {
+  const [isFinished, setIsFinished] = useState(false);
+  useLeaveGuard(isDirty && !isFinished);
+  // Navigates in an effect, because the guard is lifted only by the render that precedes it.
+  const handleFinish = useEffectEvent(leaveScreen);
+  useEffect(() => {
+    if (isFinished) handleFinish();
+  }, [isFinished]);
+  return { isFinished, finishForm: () => setIsFinished(true) };
 }

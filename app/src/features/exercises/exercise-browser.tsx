@@ -7,6 +7,7 @@ import { useAppData } from '../../data/app-data';
 import { useCatalog } from '../../data/catalog';
 import { saveSetting, useSetting } from '../../data/settings';
 import { ChipRow } from '../../ui/chip-row';
+import { getRowPosition } from '../../ui/list-row';
 import { useLocale } from '../../ui/locale';
 import { SearchField } from '../../ui/search-field';
 import { EmptyState } from '../../ui/states';
@@ -89,7 +90,7 @@ export function ExerciseBrowser({ picker }: ExerciseBrowserProps): ReactNode {
           }
           renderItem={({ item: exercise, index }) => (
             <ExerciseRow
-              position={{ isFirst: index === 0, isLast: index === exercises.length - 1 }}
+              position={getRowPosition(index, exercises)}
               exerciseId={exercise.id}
               subtitle={describeExercise(exercise, locale)}
               selection={picker && { role: 'checkbox', isSelected: picker.selectedIds.includes(exercise.id) }}

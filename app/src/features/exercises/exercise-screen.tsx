@@ -1,5 +1,6 @@
 import { isCustomExercise } from '@workout/core/model/custom-exercise';
 import type { ExerciseSummary } from '@workout/core/model/exercise';
+import { hasExerciseSets } from '@workout/core/model/exercise-history';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -44,9 +45,7 @@ function ExerciseTags({ exercise }: { exercise: ExerciseSummary }): ReactNode {
 
 function HistoryButton({ exerciseId }: { exerciseId: string }): ReactNode {
   const { formatMessage } = useLocale();
-  const hasHistory = useCompletedSessions().some(({ items }) =>
-    items.some((item) => item.exerciseId === exerciseId && item.sets.length > 0),
-  );
+  const hasHistory = useCompletedSessions().some((session) => hasExerciseSets(session, exerciseId));
   return (
     hasHistory && (
       <Button
@@ -68,7 +67,7 @@ function ExerciseGuide({ exerciseId }: { exerciseId: string }): ReactNode {
       <ExerciseSteps steps={guide.instructions[language]} />
       <View style={styles.mistake}>
         <View style={layout.row}>
-          <Icon name="warning" color="accentText" size={18} />
+          <Icon name="info" color="accentText" size={18} />
           <Text role="heading" variant="strong">
             {formatMessage('exercise.commonMistake')}
           </Text>

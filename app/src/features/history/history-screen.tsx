@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useToday } from '../../data/clock';
 import { useCompletedSessions } from '../../data/sessions';
+import { getRowPosition } from '../../ui/list-row';
 import { useLocale } from '../../ui/locale';
 import { StackScreen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
@@ -9,11 +9,11 @@ import { layout } from '../../ui/theme';
 import { VirtualList } from '../../ui/virtual-list';
 import { LogSessionButton } from '../calendar/log-session-button';
 import { SessionRow } from '../calendar/session-row';
-import { useRunAsMember } from '../sign-in/member-action';
+import { useOpenAsMember } from '../sign-in/member-action';
 
 export function HistoryScreen(): ReactNode {
   const { formatMessage, formatDate } = useLocale();
-  const runAsMember = useRunAsMember();
+  const openAsMember = useOpenAsMember();
   const sessions = useCompletedSessions();
   const today = useToday();
   return (
@@ -28,7 +28,7 @@ export function HistoryScreen(): ReactNode {
             title={formatMessage('history.empty')}
             action={{
               label: formatMessage('import.title'),
-              onPress: () => runAsMember(() => router.navigate('/import')),
+              onPress: () => openAsMember('/import'),
             }}
           />
         }
@@ -36,7 +36,7 @@ export function HistoryScreen(): ReactNode {
           <SessionRow
             session={session}
             caption={formatDate(session.localDate, { day: 'numeric', month: 'short', year: 'numeric' })}
-            position={{ isFirst: index === 0, isLast: index === sessions.length - 1 }}
+            position={getRowPosition(index, sessions)}
           />
         )}
       />

@@ -14,7 +14,7 @@ import { deleteSessions, useCompletedSessions } from '../../data/sessions';
 import { saveWorkout, useWorkout } from '../../data/workouts';
 import { Button, IconButton } from '../../ui/button';
 import { ListCard } from '../../ui/card';
-import { showDialog } from '../../ui/dialog';
+import { showConfirmation } from '../../ui/dialog';
 import { useLocale } from '../../ui/locale';
 import { goBack } from '../../ui/navigation';
 import { ScrollPage, StackScreen } from '../../ui/screen';
@@ -36,18 +36,15 @@ function openCalendar(): void {
 function DeleteSessionButton({ sessionId, onDeleted }: { sessionId: string; onDeleted: () => void }): ReactNode {
   const { formatMessage } = useLocale();
   const runAsMember = useRunAsMember();
-  const actions = [
-    {
-      label: formatMessage('common.delete'),
-      onPress: () => runAsMember((account) => deleteSessions(account, [sessionId]).then(onDeleted)),
-    },
-    { label: formatMessage('common.cancel') },
-  ];
+  const action = {
+    label: formatMessage('common.delete'),
+    onPress: () => runAsMember((account) => deleteSessions(account, [sessionId]).then(onDeleted)),
+  };
   return (
     <IconButton
       icon="delete"
       label={formatMessage('common.delete')}
-      onPress={() => showDialog({ title: formatMessage('summary.confirmDelete'), actions })}
+      onPress={() => showConfirmation({ title: formatMessage('summary.confirmDelete'), action })}
     />
   );
 }

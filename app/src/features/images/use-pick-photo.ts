@@ -1,6 +1,6 @@
 import { useDevice } from '../../data/app-data';
 import type { PhotoSource, PreparedImage } from '../../device/device';
-import { showDialog } from '../../ui/dialog';
+import { showConfirmation } from '../../ui/dialog';
 import { useLocale } from '../../ui/locale';
 import { showToast } from '../../ui/toast';
 
@@ -11,12 +11,9 @@ export function usePickPhoto(onPicked: (image: PreparedImage) => void): (source:
   function handleResult(result: PreparedImage | 'cancelled' | 'denied'): void {
     if (typeof result === 'object') onPicked(result);
     if (result !== 'denied') return;
-    showDialog({
+    showConfirmation({
       title: formatMessage('image.cameraDenied'),
-      actions: [
-        { label: formatMessage('alerts.openSettings'), onPress: openAppSettings },
-        { label: formatMessage('common.cancel') },
-      ],
+      action: { label: formatMessage('alerts.openSettings'), onPress: openAppSettings },
     });
   }
 

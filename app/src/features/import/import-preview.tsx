@@ -3,10 +3,10 @@ import { countSets } from '@workout/core/model/session';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAccountRecords } from '../../data/app-data';
-import { planImport, type ImportPlan } from '../../data/import-plan';
-import { runImport } from '../../data/imports';
+import { planImport, type ImportPlan } from '../../data/import/import-plan';
+import { runImport } from '../../data/import/imports';
 import { Button } from '../../ui/button';
-import { ListRow } from '../../ui/list-row';
+import { getRowPosition, ListRow } from '../../ui/list-row';
 import { useLocale } from '../../ui/locale';
 import { ProgressBar } from '../../ui/progress-bar';
 import { StackScreen } from '../../ui/screen';
@@ -80,7 +80,7 @@ export function ImportPreview({ history, onClose }: { history: History; onClose:
         ListHeaderComponent={<PlanSummary plan={plan} history={history} />}
         renderItem={({ item: [name, exerciseId], index }) => (
           <ListRow
-            position={{ isFirst: index === 0, isLast: index === matches.length - 1 }}
+            position={getRowPosition(index, matches)}
             title={name}
             subtitle={
               plan.customExercises.has(exerciseId) ? formatMessage('customExercise.new') : getExerciseName(exerciseId)

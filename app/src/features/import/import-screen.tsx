@@ -3,11 +3,11 @@ import { assertFileSize, readHistory, type History } from '@workout/core/history
 import { WEIGHT_UNITS, type WeightUnit } from '@workout/core/model/weight';
 import { useState, type ReactNode } from 'react';
 import { useAppData } from '../../data/app-data';
-import { undoImport, useLatestImport, type PastImport } from '../../data/imports';
+import { undoImport, useLatestImport, type PastImport } from '../../data/import/imports';
 import type { PickedFile } from '../../device/device';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { showDialog } from '../../ui/dialog';
+import { showConfirmation, showDialog } from '../../ui/dialog';
 import { useLocale } from '../../ui/locale';
 import { ScrollPage, StackScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -19,10 +19,10 @@ function LatestImportCard({ pastImport }: { pastImport: PastImport }): ReactNode
   const { formatMessage, formatTimestamp } = useLocale();
   const runAsMember = useRunAsMember();
   const summary = formatMessage('import.latest', { count: pastImport.sessionIds.length });
-  const actions = [
-    { label: formatMessage('common.delete'), onPress: () => runAsMember((account) => undoImport(account, pastImport)) },
-    { label: formatMessage('common.cancel') },
-  ];
+  const action = {
+    label: formatMessage('common.delete'),
+    onPress: () => runAsMember((account) => undoImport(account, pastImport)),
+  };
   return (
     <Card>
       <Text variant="strong">{summary}</Text>
@@ -32,7 +32,7 @@ function LatestImportCard({ pastImport }: { pastImport: PastImport }): ReactNode
       <Button
         variant="secondary"
         label={formatMessage('import.undo')}
-        onPress={() => showDialog({ title: formatMessage('import.undo'), message: summary, actions })}
+        onPress={() => showConfirmation({ title: formatMessage('import.undo'), message: summary, action })}
       />
     </Card>
   );

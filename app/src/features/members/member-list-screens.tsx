@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { setBlock } from '../../data/members';
 import { usePagedQuery } from '../../data/server-queries';
-import { showDialog } from '../../ui/dialog';
+import { showConfirmation } from '../../ui/dialog';
 import { useLocale } from '../../ui/locale';
 import { StackScreen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
@@ -46,15 +46,12 @@ export function BlockedMembersScreen(): ReactNode {
   const query = usePagedQuery('listBlockedMembers', {});
 
   function confirmUnblock(member: Member): void {
-    showDialog({
+    showConfirmation({
       title: member.displayName,
-      actions: [
-        {
-          label: formatMessage('block.undo'),
-          onPress: () => requestAsMember((account) => setBlock(queryClient, account, member.id, false)),
-        },
-        { label: formatMessage('common.cancel') },
-      ],
+      action: {
+        label: formatMessage('block.undo'),
+        onPress: () => requestAsMember((account) => setBlock(queryClient, account, member.id, false)),
+      },
     });
   }
 

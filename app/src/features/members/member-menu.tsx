@@ -3,7 +3,7 @@ import type { Member } from '@workout/core/model/member';
 import type { ReactNode } from 'react';
 import { setBlock } from '../../data/members';
 import { IconButton } from '../../ui/button';
-import { showDialog } from '../../ui/dialog';
+import { showConfirmation, showDialog } from '../../ui/dialog';
 import { useLocale } from '../../ui/locale';
 import { goBack } from '../../ui/navigation';
 import { useReport } from '../community/use-report';
@@ -16,16 +16,13 @@ export function MemberMenu({ member }: { member: Member }): ReactNode {
   const reportItem = useReport();
 
   function confirmBlock(): void {
-    showDialog({
+    showConfirmation({
       title: formatMessage('block.confirm', { name: member.displayName }),
       message: formatMessage('block.consequence'),
-      actions: [
-        {
-          label: formatMessage('block.action'),
-          onPress: () => requestAsMember((account) => setBlock(queryClient, account, member.id, true).then(goBack)),
-        },
-        { label: formatMessage('common.cancel') },
-      ],
+      action: {
+        label: formatMessage('block.action'),
+        onPress: () => requestAsMember((account) => setBlock(queryClient, account, member.id, true).then(goBack)),
+      },
     });
   }
 

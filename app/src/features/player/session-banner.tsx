@@ -6,7 +6,7 @@ import { useAccountRecords } from '../../data/app-data';
 import { resolveRecoverableSession, useRecoverableSession } from '../../data/sessions';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { showDialog } from '../../ui/dialog';
+import { showConfirmation } from '../../ui/dialog';
 import { useLocale } from '../../ui/locale';
 import { Text } from '../../ui/text';
 import { layout } from '../../ui/theme';
@@ -22,13 +22,10 @@ function RecoveryOffer(): ReactNode {
   const resolveSession = (choice: 'save' | 'discard'): void =>
     runAsMember((account) => resolveRecoverableSession(account, session.id, choice));
   const confirmDiscard = (): void =>
-    showDialog({
+    showConfirmation({
       title: formatMessage('player.confirmDiscard'),
       message: formatMessage('player.discardConsequence', { count }),
-      actions: [
-        { label: formatMessage('common.discard'), onPress: () => resolveSession('discard') },
-        { label: formatMessage('common.cancel') },
-      ],
+      action: { label: formatMessage('common.discard'), onPress: () => resolveSession('discard') },
     });
 
   return (

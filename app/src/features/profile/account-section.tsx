@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { deleteAccount, hasUnsentWork, signOut } from '../../data/accounts';
 import { useAppData, type Account } from '../../data/app-data';
 import { ListCard } from '../../ui/card';
-import { showDialog } from '../../ui/dialog';
+import { showConfirmation } from '../../ui/dialog';
 import { ListRow } from '../../ui/list-row';
 import { useLocale } from '../../ui/locale';
 import { SectionHeader } from '../../ui/screen';
@@ -18,22 +18,21 @@ export function AccountSection({ account, user }: { account: Account; user: User
   const runSignOut = (): void => runWrite(() => signOut(data, account));
   const runDeletion = (): void =>
     void deleteAccount(data, account).then(() => showToast(formatMessage('deletion.done')), showRequestError);
-  const cancelAction = { label: formatMessage('common.cancel') };
 
   function requestSignOut(): void {
     if (!hasUnsentWork(account.store.state.getState())) return runSignOut();
-    showDialog({
+    showConfirmation({
       title: formatMessage('settings.unsentTitle'),
       message: formatMessage('settings.unsentMessage'),
-      actions: [{ label: formatMessage('settings.signOut'), onPress: runSignOut }, cancelAction],
+      action: { label: formatMessage('settings.signOut'), onPress: runSignOut },
     });
   }
 
   function requestDeletion(): void {
-    showDialog({
+    showConfirmation({
       title: formatMessage('deletion.question'),
       message: formatMessage('deletion.consequence'),
-      actions: [{ label: formatMessage('deletion.confirm'), onPress: runDeletion }, cancelAction],
+      action: { label: formatMessage('deletion.confirm'), onPress: runDeletion },
     });
   }
 

@@ -14,7 +14,7 @@ import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import { layout } from '../../ui/theme';
 import { MemberSummary } from '../members/member-screen';
-import { useRunAsMember } from '../sign-in/member-action';
+import { useOpenAsMember } from '../sign-in/member-action';
 import { PublicPageLinks } from '../sign-in/public-pages';
 import { AccountSection } from './account-section';
 import { LibraryDownload } from './library-download';
@@ -70,7 +70,7 @@ export function ProfileScreen(): ReactNode {
   const { device } = useAppData();
   const account = useAccount();
   const user = useUser();
-  const runAsMember = useRunAsMember();
+  const openAsMember = useOpenAsMember();
   const { hasSupportReply } = useUnread();
   const { formatMessage } = useLocale();
   return (
@@ -109,7 +109,7 @@ export function ProfileScreen(): ReactNode {
           <ListRow
             title={formatMessage('support.title')}
             trailing={hasSupportReply && <Tag isAccented label={formatMessage('support.newReply')} />}
-            onPress={() => runAsMember(() => router.navigate('/support'))}
+            onPress={() => openAsMember('/support')}
           />
         </ListCard>
         <TrainingSection />

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import type { Account } from '../../data/app-data';
 import type { AccountRecords, OutboxEntry } from '../../data/records';
 import type { TaskStatus } from '../../data/retrying-task';
-import { isTokenExpired, retryRejectedDocuments } from '../../data/sync';
+import { isTokenExpired, retryRejectedDocuments } from '../../data/sync/sync-task';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { useLocale } from '../../ui/locale';

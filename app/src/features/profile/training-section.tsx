@@ -7,12 +7,13 @@ import { useLocale } from '../../ui/locale';
 import { SectionHeader } from '../../ui/screen';
 import { describeWeeklyGoal, WeeklyGoalSheet } from '../calendar/weekly-goal';
 import { describeGear, GearSheet } from '../exercises/own-gear';
-import { useRunAsMember } from '../sign-in/member-action';
+import { useOpenAsMember, useRunAsMember } from '../sign-in/member-action';
 
 export function TrainingSection(): ReactNode {
   const locale = useLocale();
   const { formatMessage } = locale;
   const runAsMember = useRunAsMember();
+  const openAsMember = useOpenAsMember();
   const ownGear = useSetting('gear');
   const weeklyGoal = useAccountSetting('weeklyGoal');
   const [openSheet, setOpenSheet] = useState<'gear' | 'goal'>();
@@ -37,9 +38,9 @@ export function TrainingSection(): ReactNode {
         <ListRow
           title={formatMessage('import.title')}
           subtitle="Strong · Hevy · FitNotes"
-          onPress={() => runAsMember(() => router.navigate('/import'))}
+          onPress={() => openAsMember('/import')}
         />
-        <ListRow title={formatMessage('export.title')} onPress={() => runAsMember(() => router.navigate('/export'))} />
+        <ListRow title={formatMessage('export.title')} onPress={() => openAsMember('/export')} />
       </ListCard>
       {openSheet === 'gear' && <GearSheet onClose={closeSheet} />}
       {openSheet === 'goal' && <WeeklyGoalSheet onClose={closeSheet} />}

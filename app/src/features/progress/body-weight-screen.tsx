@@ -10,8 +10,8 @@ import { useToday } from '../../data/clock';
 import { useWeightUnit } from '../../data/settings';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { showDialog } from '../../ui/dialog';
-import { ListRow } from '../../ui/list-row';
+import { showConfirmation } from '../../ui/dialog';
+import { getRowPosition, ListRow } from '../../ui/list-row';
 import { useLocale } from '../../ui/locale';
 import { StackScreen } from '../../ui/screen';
 import { formatWeight } from '../../ui/set-format';
@@ -73,15 +73,12 @@ export function BodyWeightScreen(): ReactNode {
   const points = entries.map(({ date, weight }) => ({ date, value: convertWeight(weight, unit, 10).value })).reverse();
 
   function confirmDeletion(id: string): void {
-    showDialog({
+    showConfirmation({
       title: formatMessage('bodyWeight.confirmDelete'),
-      actions: [
-        {
-          label: formatMessage('common.delete'),
-          onPress: () => runAsMember((account) => deleteBodyWeight(account, id)),
-        },
-        { label: formatMessage('common.cancel') },
-      ],
+      action: {
+        label: formatMessage('common.delete'),
+        onPress: () => runAsMember((account) => deleteBodyWeight(account, id)),
+      },
     });
   }
 
@@ -112,7 +109,7 @@ export function BodyWeightScreen(): ReactNode {
         }
         renderItem={({ item: { id, date, weight }, index }) => (
           <ListRow
-            position={{ isFirst: index === 0, isLast: index === entries.length - 1 }}
+            position={getRowPosition(index, entries)}
             title={formatWeight(weight, locale)}
             subtitle={formatDate(date, { dateStyle: 'long' })}
             actionIcon="delete"

@@ -9,7 +9,7 @@ import { useCompletedSessions } from '../../data/sessions';
 import { useWeightUnit } from '../../data/settings';
 import { IconButton } from '../../ui/button';
 import { ChipGroup } from '../../ui/chip-row';
-import { ListRow } from '../../ui/list-row';
+import { getRowPosition, ListRow } from '../../ui/list-row';
 import { useLocale } from '../../ui/locale';
 import { StackScreen } from '../../ui/screen';
 import { describeSets } from '../../ui/set-format';
@@ -75,7 +75,7 @@ export function ExerciseHistoryScreen(): ReactNode {
       title={exercise.names[locale.language]}
       headerAction={
         <IconButton
-          icon="warning"
+          icon="info"
           label={locale.formatMessage('record.aboutExercise')}
           onPress={() => router.navigate(`/exercise/${id}`)}
         />
@@ -88,7 +88,7 @@ export function ExerciseHistoryScreen(): ReactNode {
         ListHeaderComponent={<RecordsAndChart entries={entries} weightMode={exercise.weightMode} />}
         renderItem={({ item: { session, sets }, index }) => (
           <ListRow
-            position={{ isFirst: index === 0, isLast: index === rows.length - 1 }}
+            position={getRowPosition(index, rows)}
             title={locale.formatDate(session.localDate, { dateStyle: 'long' })}
             subtitle={describeSets(sets, locale)}
             onPress={() => router.push(`/session/${session.id}`)}

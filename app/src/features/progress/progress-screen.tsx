@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useBodyWeights } from '../../data/body-weights';
 import { useCompletedSessions } from '../../data/sessions';
 import { ListCard } from '../../ui/card';
-import { ListRow } from '../../ui/list-row';
+import { getRowPosition, ListRow } from '../../ui/list-row';
 import { useLocale } from '../../ui/locale';
 import { SectionHeader, StackScreen } from '../../ui/screen';
 import { formatWeight } from '../../ui/set-format';
@@ -55,7 +55,7 @@ export function ProgressScreen(): ReactNode {
         }
         renderItem={({ item: [exerciseId, lastDate], index }) => (
           <ExerciseRow
-            position={{ isFirst: index === 0, isLast: index === rows.length - 1 }}
+            position={getRowPosition(index, rows)}
             exerciseId={exerciseId}
             subtitle={formatDate(lastDate, { dateStyle: 'long' })}
             onPress={() => router.navigate(`/exercise-history/${exerciseId}`)}

@@ -13,7 +13,7 @@ export function ErrorScreen({ retry }: { retry: () => unknown }): ReactNode {
   return (
     <View style={useStyles().screen}>
       <EmptyState
-        icon="warning"
+        icon="info"
         title={formatMessage('error.title')}
         message={formatMessage('error.message')}
         action={{ label: formatMessage('common.retry'), onPress: retry }}

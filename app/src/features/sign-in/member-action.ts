@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { createStore } from 'zustand/vanilla';
 import { useAppData, type Account } from '../../data/app-data';
 import { useRequestErrorToast, useRunWrite } from '../../ui/toast';
@@ -24,4 +24,10 @@ export function useRequestAsMember(): (sendRequest: (account: Account) => Promis
   const runAsMember = useRunAsMember();
   const showRequestError = useRequestErrorToast();
   return (sendRequest) => runAsMember((account) => sendRequest(account).catch(showRequestError));
+}
+
+/** Like `useRunAsMember`, for opening a screen. */
+export function useOpenAsMember(): (href: Href) => void {
+  const runAsMember = useRunAsMember();
+  return (href) => runAsMember(() => router.navigate(href));
 }

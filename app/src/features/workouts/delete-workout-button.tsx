@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { deleteWorkout, truncateFuturePlans, type ListedWorkout } from '../../data/workouts';
 import { IconButton } from '../../ui/button';
-import { showDialog } from '../../ui/dialog';
+import { showConfirmation } from '../../ui/dialog';
 import { useLocale } from '../../ui/locale';
 import { useRunAsMember } from '../sign-in/member-action';
 
@@ -16,16 +16,13 @@ export function DeleteWorkoutButton({
   const runAsMember = useRunAsMember();
 
   function confirmDeletion(planCount: number): void {
-    showDialog({
+    showConfirmation({
       title: formatMessage('workout.confirmDelete', { title: workout.title }),
       message: formatMessage('workout.deleteConsequence', { count: planCount }),
-      actions: [
-        {
-          label: formatMessage('common.delete'),
-          onPress: () => runAsMember((account) => deleteWorkout(account, workout.id).then(onDeleted)),
-        },
-        { label: formatMessage('common.cancel') },
-      ],
+      action: {
+        label: formatMessage('common.delete'),
+        onPress: () => runAsMember((account) => deleteWorkout(account, workout.id).then(onDeleted)),
+      },
     });
   }
 

@@ -30,7 +30,7 @@ function ChangeRow({ original, fitted, missingGear }: ItemFit): ReactNode {
     <ExerciseRow
       exerciseId={original.exerciseId}
       subtitle={`${locale.formatMessage('fit.nothingFits')}\n${locale.formatMessage('fit.missing', { gear: describeGear(missingGear, locale) })}`}
-      trailing={<Icon name="warning" color="accentText" />}
+      trailing={<Icon name="info" color="accentText" />}
     />
   );
 }

@@ -5,7 +5,7 @@ import { getActiveSession, startActiveSession } from '../../data/active-session'
 import { useAccountRecords } from '../../data/app-data';
 import type { ListedWorkout } from '../../data/workouts';
 import { Button } from '../../ui/button';
-import { showDialog } from '../../ui/dialog';
+import { showConfirmation } from '../../ui/dialog';
 import { useLocale } from '../../ui/locale';
 import { useRunAsMember } from '../sign-in/member-action';
 
@@ -27,13 +27,10 @@ export function useStartWorkout(): (workout: SessionTemplate) => void {
         router.navigate(getPlayerHref(workout.id));
         return starting;
       }
-      showDialog({
+      showConfirmation({
         title: formatMessage('player.alreadyRunning', { title: session.workoutTitle }),
         message: formatMessage('player.alreadyRunningHint'),
-        actions: [
-          { label: formatMessage('player.resume'), onPress: () => router.navigate('/player') },
-          { label: formatMessage('common.cancel') },
-        ],
+        action: { label: formatMessage('player.resume'), onPress: () => router.navigate('/player') },
       });
     });
   };

@@ -12,7 +12,7 @@ import { Text } from '../../ui/text';
 import { layout } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import { ExerciseRow } from '../exercises/exercise-row';
-import { useRunAsMember } from '../sign-in/member-action';
+import { useOpenAsMember, useRunAsMember } from '../sign-in/member-action';
 import { DeleteWorkoutButton } from './delete-workout-button';
 import { GearSummary } from './gear-summary';
 import { StartButton } from './start-button';
@@ -26,6 +26,7 @@ export function WorkoutScreen(): ReactNode {
   const { formatMessage } = useLocale();
   const { describeWorkout, describeItem, formatCopyTitle } = useWorkoutFacts();
   const runAsMember = useRunAsMember();
+  const openAsMember = useOpenAsMember();
   const workout = useWorkout(useLocalSearchParams<{ id: string }>().id);
   if (!workout) return <NotFoundScreen />;
 
@@ -65,7 +66,7 @@ export function WorkoutScreen(): ReactNode {
             icon="calendar"
             label={formatMessage('plan.add')}
             style={layout.grow}
-            onPress={() => runAsMember(() => router.navigate({ pathname: '/plan', params: { workoutId: workout.id } }))}
+            onPress={() => openAsMember({ pathname: '/plan', params: { workoutId: workout.id } })}
           />
           {workout.readyMade ? (
             <Button

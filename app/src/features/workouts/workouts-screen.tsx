@@ -6,7 +6,7 @@ import { ListCard } from '../../ui/card';
 import { useLocale } from '../../ui/locale';
 import { ScrollPage, SectionHeader, TabScreen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
-import { useRunAsMember } from '../sign-in/member-action';
+import { useOpenAsMember } from '../sign-in/member-action';
 import { FreeSessionButton } from './free-session-button';
 import { ReadyMadeList } from './ready-made-list';
 import { TodayCard } from './today-card';
@@ -14,7 +14,7 @@ import { WorkoutRow } from './workout-row';
 
 export function WorkoutsScreen(): ReactNode {
   const { formatMessage } = useLocale();
-  const runAsMember = useRunAsMember();
+  const openAsMember = useOpenAsMember();
   const ownWorkouts = useWorkouts().filter((workout) => !workout.readyMade);
   return (
     <TabScreen title={formatMessage('workouts.title')}>
@@ -29,7 +29,7 @@ export function WorkoutsScreen(): ReactNode {
               variant="link"
               icon="add"
               label={formatMessage('workouts.new')}
-              onPress={() => runAsMember(() => router.navigate('/workout-editor'))}
+              onPress={() => openAsMember('/workout-editor')}
             />
           }
         />

@@ -3,7 +3,7 @@ import { parseCalendarDate } from '@workout/core/model/local-date';
 import { isCompleted, type Session } from '@workout/core/model/session';
 import { rescheduleSession } from '@workout/core/model/session-schedule';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useFieldArray, useForm, useFormState } from 'react-hook-form';
 import { useAccountRecords } from '../../../data/app-data';
 import { useToday } from '../../../data/clock';
@@ -16,7 +16,7 @@ import { goBack } from '../../../ui/navigation';
 import { ScrollPage, StackScreen } from '../../../ui/screen';
 import { NotFoundScreen } from '../../../ui/states';
 import { FieldError } from '../../../ui/text-field';
-import { useLeaveGuard } from '../../drafts/use-leave-guard';
+import { useFormExit } from '../../drafts/use-leave-guard';
 import { ExercisePicker } from '../../exercises/exercise-picker';
 import { useRunAsMember } from '../../sign-in/member-action';
 import { DetailsCard } from './details-card';
@@ -36,7 +36,6 @@ function SessionEditor({ session, sessionId }: { session: Session; sessionId: st
   const runAsMember = useRunAsMember();
   const sessions = useCompletedSessions();
   const [isPicking, setIsPicking] = useState(false);
-  const [isSaved, setIsSaved] = useState(false);
 
   const { control, handleSubmit, getValues, setValue } = useForm({
     defaultValues: toSessionFormValues(session, numberStyle),
@@ -45,11 +44,7 @@ function SessionEditor({ session, sessionId }: { session: Session; sessionId: st
   const { fields, append, remove } = useFieldArray({ control, name: 'items' });
   const { isDirty, errors } = useFormState({ control });
 
-  useLeaveGuard(isDirty && !isSaved);
-  // Navigates in an effect, because the guard is lifted only by the render that precedes it.
-  useEffect(() => {
-    if (isSaved) goBack();
-  }, [isSaved]);
+  const { isFinished, finishForm } = useFormExit(isDirty, goBack);
 
   function removeItem(index: number): void {
     const endsSuperset = index > 0 && !getValues(`items.${index}.stored.isSupersetWithNext`);
@@ -59,7 +54,7 @@ function SessionEditor({ session, sessionId }: { session: Session; sessionId: st
 
   function saveValues({ schedule, notes, ...content }: SessionFormOutput): void {
     const editedSession = { ...rescheduleSession(session, schedule), ...content, notes: notes || undefined };
-    runAsMember((account) => saveSession(account, editedSession, sessionId).then(() => setIsSaved(true)));
+    runAsMember((account) => saveSession(account, editedSession, sessionId).then(finishForm));
   }
 
   return (
@@ -72,7 +67,7 @@ function SessionEditor({ session, sessionId }: { session: Session; sessionId: st
           )}
           <Button
             label={formatMessage('common.save')}
-            isDisabled={isSaved}
+            isDisabled={isFinished}
             onPress={() => void handleSubmit(saveValues)()}
           />
         </>

@@ -1,7 +1,7 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { createDefaultItem, WORKOUT_LIMITS } from '@workout/core/model/workout';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useFieldArray, useForm, useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useExercise } from '../../../data/catalog';
@@ -18,7 +18,7 @@ import { DeleteWorkoutButton } from '../delete-workout-button';
 import { EditorFormSchema, toItemFormValues } from './editor-form';
 import { ExercisePicker } from '../../exercises/exercise-picker';
 import { ItemCard } from './item-card';
-import { useLeaveGuard } from '../../drafts/use-leave-guard';
+import { useFormExit } from '../../drafts/use-leave-guard';
 
 export function WorkoutEditorScreen(): ReactNode {
   const params = useLocalSearchParams<{ id?: string; exerciseId?: string }>();
@@ -27,7 +27,6 @@ export function WorkoutEditorScreen(): ReactNode {
   const runAsMember = useRunAsMember();
   const workout = useWorkout(params.id);
   const [isPicking, setIsPicking] = useState(false);
-  const [isFinished, setIsFinished] = useState(false);
 
   const initialItems = workout?.items ?? (firstExercise ? [createDefaultItem(firstExercise)] : []);
   const { control, handleSubmit, getValues, setValue } = useForm({
@@ -37,11 +36,7 @@ export function WorkoutEditorScreen(): ReactNode {
   const { fields, append, move, remove } = useFieldArray({ control, name: 'items' });
   const { isDirty, errors } = useFormState({ control });
 
-  useLeaveGuard(isDirty && !isFinished);
-  // Navigates in an effect, because the guard is lifted only by the render that precedes it.
-  useEffect(() => {
-    if (isFinished) router.dismissTo('/workouts');
-  }, [isFinished]);
+  const { isFinished, finishForm } = useFormExit(isDirty, () => router.dismissTo('/workouts'));
 
   function removeItem(index: number): void {
     const endsSuperset = index > 0 && !getValues(`items.${index}.isSupersetWithNext`);
@@ -50,16 +45,14 @@ export function WorkoutEditorScreen(): ReactNode {
   }
 
   function saveContent(content: WorkoutContent): void {
-    runAsMember((account) => saveWorkout(account, content, params.id).then(() => setIsFinished(true)));
+    runAsMember((account) => saveWorkout(account, content, params.id).then(finishForm));
   }
 
   const remainingItemCount = WORKOUT_LIMITS.items.max - fields.length;
   return (
     <StackScreen
       title={formatMessage(workout ? 'editor.title' : 'workouts.new')}
-      headerAction={
-        workout && !workout.readyMade && <DeleteWorkoutButton workout={workout} onDeleted={() => setIsFinished(true)} />
-      }
+      headerAction={workout && !workout.readyMade && <DeleteWorkoutButton workout={workout} onDeleted={finishForm} />}
       footer={
         <>
           {errors.items && (

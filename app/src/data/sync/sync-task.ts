@@ -1,10 +1,10 @@
 import type { CallApi } from '@workout/core/api/client';
 import { hasErrorCode } from '@workout/core/api/errors';
-import type { AccountStore } from './records';
+import type { AccountStore } from '../records';
 import { isServerRestored, requeueDocuments } from './restore-recovery';
-import { createRetryingTask, type RetryingTask } from './retrying-task';
-import { pullDocuments } from './sync-pull';
-import { pushOutbox } from './sync-push';
+import { createRetryingTask, type RetryingTask } from '../retrying-task';
+import { pullDocuments } from './pull';
+import { pushOutbox } from './push';
 
 const POLL_INTERVAL_MS = 30_000;
 

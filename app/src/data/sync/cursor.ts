@@ -1,4 +1,4 @@
-import type { AccountTransaction, SyncCursor } from './records';
+import type { AccountTransaction, SyncCursor } from '../records';
 
 export async function readSyncCursor(transaction: AccountTransaction): Promise<SyncCursor> {
   return (await transaction.get('local', 'syncCursor')) ?? { pulledRevision: 0, knownRevision: 0 };

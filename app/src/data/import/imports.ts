@@ -1,9 +1,9 @@
 import type { MemberDocument } from '@workout/core/model/document';
-import type { Account } from './app-data';
-import { writeDocument } from './documents';
+import type { Account } from '../app-data';
+import { writeDocument } from '../documents';
 import type { ImportPlan } from './import-plan';
-import { listWithIds } from './records';
-import { deleteSessions, useCompletedSessions } from './sessions';
+import { listWithIds } from '../records';
+import { deleteSessions, useCompletedSessions } from '../sessions';
 
 // Keeps the storage available to other writes, such as a logged set, during a long import.
 const DOCUMENTS_PER_TRANSACTION = 100;

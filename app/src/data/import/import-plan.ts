@@ -4,7 +4,7 @@ import { truncateCodePoints } from '@workout/core/model/fields';
 import { compareBy } from '@workout/core/model/order';
 import { countSets, isCompleted, type Session } from '@workout/core/model/session';
 import { countSharedSets, createSessionIdResolver, deriveExerciseId } from './import-ids';
-import type { AccountRecords } from './records';
+import type { AccountRecords } from '../records';
 
 export interface ImportPlan {
   sessions: Map<string, Session>;

@@ -3,11 +3,11 @@ import type { CallApi } from '@workout/core/api/client';
 import { hasErrorCode } from '@workout/core/api/errors';
 import { SYNC_LIMITS } from '@workout/core/api/sync';
 import { DocumentSchema, type DocumentKind, type MemberDocument } from '@workout/core/model/document';
-import type { BaseData } from './app-data';
-import { writeDocument } from './documents';
-import { openRecordStore } from './record-store';
-import { EMPTY_ACCOUNT_RECORDS, type AccountRecords, type AccountStore, type AccountTransaction } from './records';
-import { readSyncCursor } from './sync-cursor';
+import type { BaseData } from '../app-data';
+import { writeDocument } from '../documents';
+import { openRecordStore } from '../record-store';
+import { EMPTY_ACCOUNT_RECORDS, type AccountRecords, type AccountStore, type AccountTransaction } from '../records';
+import { readSyncCursor } from './cursor';
 
 const DOCUMENT_KINDS = DocumentSchema.options.map(({ entries }) => entries.kind.literal);
 

@@ -4,7 +4,7 @@ import { getDocumentKey } from '@workout/core/api/sync';
 import type { HistorySession } from '@workout/core/history/session-builder';
 import { countSets, isCompleted, type LoggedSet, type Session } from '@workout/core/model/session';
 import { v5 as deriveUuid } from 'uuid';
-import { listWithIds, type AccountRecords, type WithId } from './records';
+import { listWithIds, type AccountRecords, type WithId } from '../records';
 
 const ID_NAMESPACE = '6f1d3c52-8a47-4b0e-9d26-3e5c7b91a4f8';
 

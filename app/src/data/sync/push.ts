@@ -3,9 +3,9 @@ import { MAX_BODY_BYTES, type RouteOutput } from '@workout/core/api/contract';
 import { hasErrorCode } from '@workout/core/api/errors';
 import { getDocumentKey, SYNC_LIMITS, type Change } from '@workout/core/api/sync';
 import type { MemberDocument } from '@workout/core/model/document';
-import { storeDocument } from './documents';
-import type { AccountStore, AccountTransaction, OutboxEntry, SyncCursor } from './records';
-import { advanceSyncCursor, readSyncCursor } from './sync-cursor';
+import { storeDocument } from '../documents';
+import type { AccountStore, AccountTransaction, OutboxEntry, SyncCursor } from '../records';
+import { advanceSyncCursor, readSyncCursor } from './cursor';
 
 // A UTF-16 unit takes at most three bytes in UTF-8; the fourth quarter is a margin.
 const MAX_BATCH_LENGTH = MAX_BODY_BYTES / 4;

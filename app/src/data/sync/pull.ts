@@ -2,9 +2,9 @@ import type { CallApi } from '@workout/core/api/client';
 import type { RouteOutput } from '@workout/core/api/contract';
 import { getDocumentKey } from '@workout/core/api/sync';
 import type { MemberDocument } from '@workout/core/model/document';
-import { storeDocument } from './documents';
-import type { AccountStore, AccountTransaction } from './records';
-import { advanceSyncCursor, readSyncCursor } from './sync-cursor';
+import { storeDocument } from '../documents';
+import type { AccountStore, AccountTransaction } from '../records';
+import { advanceSyncCursor, readSyncCursor } from './cursor';
 
 /** Skips a document that is in the outbox, unless the server already has its pending edit. */
 async function storePage(transaction: AccountTransaction, page: RouteOutput<'pullDocuments'>): Promise<void> {
