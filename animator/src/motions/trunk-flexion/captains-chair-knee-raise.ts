@@ -1,22 +1,11 @@
-import { createPose, createRep, defineMotion, derivePose, placeLandmark, reachRange } from '../../authoring';
+import { createRep, defineMotion, derivePose, reachRange } from '../../authoring';
 import { createCaptainsChair } from '../../gear/machines/captains-chair';
+import { CAPTAINS_CHAIR_HANG, CAPTAINS_CHAIR_PELVIC_TILT } from './shared/captains-chair-poses';
 
-const hanging = createPose({
-  pelvis: { y: 1.16 },
-  arms: { axes: 'world', abduction: 14, elbow: 90, hand: 'grip' },
-  legs: { axes: 'world', flexion: 4, knee: 8, ankle: -20 },
-  goals: { 'pelvis.y': placeLandmark('shoulder', 'y', 1.65), 'pelvis.z': placeLandmark('shoulder', 'z', 0) },
-});
-
-// The spine flexes as far as the pelvis tilts, so the chest stays upright against the pad.
-const tucked = derivePose(hanging, {
-  pelvis: { pitch: -20 },
-  spine: { flexion: 20 },
-  legs: { flexion: 114, knee: 108 },
-});
+const tucked = derivePose(CAPTAINS_CHAIR_PELVIC_TILT, { legs: { flexion: 114, knee: 108 } });
 
 export default defineMotion({
-  timeline: createRep(hanging, tucked, { firstPhase: 'concentric' }),
+  timeline: createRep(CAPTAINS_CHAIR_HANG, tucked, { firstPhase: 'concentric' }),
   gear: [createCaptainsChair()],
   primaryMuscles: ['abs'],
   secondaryMuscles: ['hipFlexors', 'quads'],

@@ -1,4 +1,5 @@
 import {
+  type ArmChanges,
   buildBox,
   type CameraAngle,
   createFixedGear,
@@ -22,6 +23,16 @@ export const SUPINE_CAMERAS: [CameraAngle, CameraAngle] = [
 export const HEELS_OFF_FLOOR: Rule = keepWithin(createClearanceMeasure('foot'), [0.03, 1.1]);
 export const STRAIGHT_KNEES: Rule = keepWithin('kneeFlexion', [0, 10]);
 export const LOWER_BACK_DOWN: Rule = keepWithin(createOffsetMeasure('lowerBack', 'y', 'origin'), [0, 0.045]);
+
+export const FINGERTIPS_BEHIND_EARS: ArmChanges = {
+  anchor: 'head',
+  axes: 'head',
+  target: [0.125, -0.04, 0.03],
+  palm: [-1, 0, 0.3],
+  fingers: [-0.45, 0.45, -0.75],
+  elbowDirection: [1, 0, 0.25],
+  hand: 'relaxed',
+};
 
 /** On the back, with the knees bent at right angles above the hips. Leg angles are from the vertical. */
 export const SUPINE_KNEES_OVER_HIPS: Pose = derivePose(SUPINE, {
