@@ -20,6 +20,6 @@ export function prepareStatement<Values extends object, Row extends QueryResultR
   const { sql: text, params } = dialect.sqlToQuery(sql`${statement}`.inlineParams());
   return async function executeStatement(database, valuesByName) {
     const values = fillPlaceholders(params, valuesByName as Record<string, unknown>);
-    return (await database.$client.query<Row>({ name, text, values })).rows;
+    return (await database.$client.query<Row>({ name, text }, values)).rows;
   };
 }

@@ -1,12 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
+import type { PoolClient } from 'pg';
 import type { Database } from '../../db/database';
 import { defineParameter, prepareStatement } from '../../db/prepared-statements';
 import type { Caller } from '../../http/routes';
 
-type CallerRow = Caller & { isActivityStale: boolean };
-
-const selectCallers = prepareStatement<{ signInIds: string[] }, CallerRow>(
+const selectCallers = prepareStatement<{ signInIds: string[] }, Caller & { isActivityStale: boolean }>(
   'select_callers',
   sql`
     select user_id as "userId", sign_ins.id as "signInId", role = 'agent' as "isAgent",
@@ -15,17 +14,33 @@ const selectCallers = prepareStatement<{ signInIds: string[] }, CallerRow>(
     where sign_ins.id = any(${defineParameter('signInIds', 'uuid[]')}::uuid[]) and deleted_at is null`,
 );
 
+// Waiting for a locked row could deadlock with a follow. The member's next request tries again.
+const updateActivityTimes = prepareStatement<{ userIds: string[] }, object>(
+  'update_activity_times',
+  sql`
+    update users set last_active_at = now() where id = any(array(
+      select id from users where id = any(${defineParameter('userIds', 'uuid[]')}::uuid[]) for no key update skip locked
+    ))`,
+);
+
+async function loadCallers(client: PoolClient, signInIds: string[]): Promise<Caller[]> {
+  const callers = await selectCallers({ $client: client }, { signInIds });
+  const userIds = callers.filter((caller) => caller.isActivityStale).map((caller) => caller.userId);
+  if (userIds.length > 0) await updateActivityTimes({ $client: client }, { userIds });
+  return callers;
+}
+
 /**
  * Requests share one query if they arrive in the same turn of the event loop, or while that query waits for a
  * connection. No request joins a query that has been sent, so each one sees every sign-out that preceded it.
  */
-export function createCallerLookup(database: Database): (signInId: string) => Promise<CallerRow | undefined> {
-  let openBatch: { signInIds: string[]; callers: Promise<CallerRow[]> } | undefined;
+export function createCallerLookup(database: Database): (signInId: string) => Promise<Caller | undefined> {
+  let openBatch: { signInIds: string[]; callers: Promise<Caller[]> } | undefined;
 
-  async function loadBatch(signInIds: string[]): Promise<CallerRow[]> {
+  async function loadBatch(signInIds: string[]): Promise<Caller[]> {
     await setImmediate();
     const client = await database.$client.connect().finally(() => (openBatch = undefined));
-    return selectCallers({ $client: client }, { signInIds }).finally(() => client.release());
+    return loadCallers(client, signInIds).finally(() => client.release());
   }
 
   return async function findCaller(signInId) {

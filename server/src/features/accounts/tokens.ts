@@ -8,6 +8,7 @@ import type { Caller } from '../../http/routes';
 import { createCallerLookup } from './caller-lookup';
 
 const TOKEN_LIFETIME = '180d';
+const CACHED_SIGNATURE_COUNT = 10_000;
 
 export interface Tokens {
   /** Fails if `verifiedHash` is no longer the password hash, because a reset has overtaken the sign-in. */
@@ -18,7 +19,8 @@ export interface Tokens {
 
 export function createTokens(database: Database, tokenSecret: string): Tokens {
   const signToken = createSigner({ key: tokenSecret, algorithm: 'HS256', expiresIn: TOKEN_LIFETIME });
-  const verifyToken = createVerifier({ key: tokenSecret, algorithms: ['HS256'] });
+  // The cache saves only the check of the signature. Expiry and the sign-in row are checked for every request.
+  const verifyToken = createVerifier({ key: tokenSecret, algorithms: ['HS256'], cache: CACHED_SIGNATURE_COUNT });
   const findCaller = createCallerLookup(database);
 
   function readSignInId(authorizationHeader = ''): string | undefined {
@@ -48,8 +50,6 @@ export function createTokens(database: Database, tokenSecret: string): Tokens {
     async authenticate(authorizationHeader) {
       const signInId = readSignInId(authorizationHeader);
       const caller = signInId ? await findCaller(signInId) : undefined;
-      if (caller?.isActivityStale)
-        await database.update(users).set({ lastActiveAt: new Date() }).where(eq(users.id, caller.userId));
       if (caller) return caller;
       const message = 'The bearer token is missing, invalid, expired or revoked';
       throw new ApiError('unauthenticated', message, { Authorization: message });
