@@ -9,8 +9,8 @@ await server.runSql(`
   insert into users (email, display_name, name_words, device_language, terms_accepted_at, created_at, suspended_at)
   select number, name, name::tsvector, 'en', now(), now() - number * interval '1 minute',
     case when number % 7 = 0 then now() end
-  from generate_series(1, 4500) as number,
-    concat(case when number % 150 = 0 then 'rare' when number % 50 = 1 then 'common' else 'other' end) as name`);
+  from generate_series(1, 9000) as number,
+    concat(case when number % 300 = 0 then 'rare' when number % 100 = 1 then 'common' else 'other' end) as name`);
 
 test.each(['common', 'rare'])('a search for a %s name lists every visible match, newest first', async (query) => {
   const expectedRows = await server.runSql(

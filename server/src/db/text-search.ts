@@ -9,7 +9,8 @@ import { PAGE_SIZE } from './paging';
 const MAX_WORD_LENGTH = 40;
 const MAX_WORD_COUNT = 5000;
 
-const SCANNED_ROW_COUNT = 2000;
+// With 100,000 rows, this scan costs about as much as fetching the matches of the commonest word that it misses.
+const SCANNED_ROW_COUNT = 4000;
 
 interface SearchedList {
   id: PgColumn;

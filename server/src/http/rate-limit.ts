@@ -1,6 +1,7 @@
 import { createHmac } from 'node:crypto';
 import { ApiError } from '@workout/core/api/errors';
 import { getTableName } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import { RateLimiterMemory, RateLimiterPostgres } from 'rate-limiter-flexible';
 import { rateLimits } from '../db/account-tables';
 import type { Database } from '../db/database';
@@ -40,6 +41,8 @@ export function createRateLimiter(database: Database, hourlyLimits: HourlyLimits
     tableName: getTableName(rateLimits),
     tableCreated: true,
   });
+  // Requests from one address wait for one row, so a burst of them would otherwise occupy every connection.
+  const limitConcurrency = pLimit(2);
   // Keys are hashed, so that the table holds no address or user id.
   const hashKey = (key: string): string => createHmac('sha256', secret).update(key).digest('base64url');
 
@@ -47,7 +50,7 @@ export function createRateLimiter(database: Database, hourlyLimits: HourlyLimits
     const counterKey = `${limitName}:${key}`;
     const { consumedPoints, msBeforeNext } = await (limitName in PER_PROCESS_LIMITS
       ? processLimiter.consume(counterKey)
-      : sharedLimiter.consume(hashKey(counterKey)));
+      : limitConcurrency(() => sharedLimiter.consume(hashKey(counterKey))));
     if (consumedPoints > hourlyLimits[limitName]) {
       throw new ApiError('rate_limited', `Limit ${limitName} exceeded; retry in ${Math.ceil(msBeforeNext / 1000)} s`);
     }

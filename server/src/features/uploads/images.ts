@@ -9,6 +9,9 @@ const JPEG_OR_PNG_SIGNATURE = /^(ffd8ff|89504e470d0a1a0a)/;
 // sharp shares libuv's four threads with file reads and bcrypt.
 export const limitImageConcurrency = pLimit(1);
 
+// No image is processed twice, so the cache would only hold memory.
+sharp.cache(false);
+
 export interface EncodedImage extends Dimensions {
   placeholderColor: string;
   files: { size: ImageSize; bytes: Uint8Array }[];
