@@ -1,4 +1,5 @@
 import { readSnapshot } from '@workout/catalog/snapshot';
+import { MAX_OPEN_COUNT } from '@workout/core/api/agent-queue';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { createSessionDocument } from '../../test/harness/documents';
 import { startTestServer } from '../../test/harness/test-server';
@@ -146,6 +147,27 @@ test('every agent action is logged', async () => {
   expect((await agent.listAll('listAgentActions')).reverse()).toMatchObject(
     expectedActions.map((action) => ({ action, agentName: 'Agent', memberName: 'Test member' })),
   );
+});
+
+test("a member's decisions include neither replies nor decisions about others", async () => {
+  await agent.replyToMember(author, await author.askSupport());
+  await agent.callApi('suspendMember', { id: author.id, reason: 'abuse' });
+  await agent.callApi('suspendMember', { id: reporters[0].id, reason: 'spam' });
+  expect(await agent.listAll('listAgentActions', { memberId: author.id })).toMatchObject([
+    { action: 'suspend member', reason: 'abuse' },
+  ]);
+});
+
+test.each([
+  [25, 25],
+  [MAX_OPEN_COUNT + 1, MAX_OPEN_COUNT],
+])('%i cases are counted as %i', async (caseCount, expectedCount) => {
+  await server.runSql(
+    `insert into moderation_cases (target_type, target_id, author_id)
+     select 'photo', gen_random_uuid(), $1 from generate_series(1, $2)`,
+    [author.id, caseCount],
+  );
+  expect((await agent.callApi('listCases')).openCount).toBe(expectedCount);
 });
 
 describe('the slur filter', () => {

@@ -81,3 +81,9 @@ test.each([{ language: 'fr' }, { query: 'EPAUL' }, { query: 'zoe' }])(
     expect(await agent.listIds('listThreads', filter)).toEqual([member.id]);
   },
 );
+
+test('the count of open threads ignores the filter', async () => {
+  await agent.replyToMember(member, await member.askSupport());
+  for (const sender of await server.createMembers(2)) await sender.askSupport();
+  expect(await agent.callApi('listThreads', { status: 'answered' })).toMatchObject({ openCount: 2 });
+});

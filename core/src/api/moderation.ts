@@ -3,6 +3,7 @@ import { createTextSchema, TimestampSchema, UuidSchema } from '../model/fields';
 import { MemberSchema } from '../model/member';
 import { PhotoSchema } from '../model/photo';
 import { REPORT_REASONS, ReportTargetSchema } from '../model/report';
+import { createQueuePageSchema } from './agent-queue';
 import { createPageSchema, CURSOR_FIELD, ID_FIELD, type Route } from './route';
 
 const ReasonSchema = v.picklist(REPORT_REASONS);
@@ -46,7 +47,7 @@ export const MODERATION_ROUTES = {
     summary: 'Lists the reported and hidden items, oldest first.',
     access: 'agent',
     input: v.object(CURSOR_FIELD),
-    output: createPageSchema(CaseSchema),
+    output: createQueuePageSchema(CaseSchema),
   },
   hideItem: {
     method: 'POST',
@@ -100,9 +101,9 @@ export const MODERATION_ROUTES = {
   listAgentActions: {
     method: 'GET',
     path: '/agent/actions',
-    summary: 'Lists what agents have done, newest first.',
+    summary: 'Lists what agents have done, newest first. With `memberId`, lists only the decisions about that member.',
     access: 'agent',
-    input: v.object(CURSOR_FIELD),
+    input: v.object({ memberId: v.optional(UuidSchema), ...CURSOR_FIELD }),
     output: createPageSchema(AgentActionSchema),
   },
 } as const satisfies Record<string, Route>;

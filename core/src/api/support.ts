@@ -2,7 +2,8 @@ import * as v from 'valibot';
 import { createTextSchema, TimestampSchema, UuidSchema } from '../model/fields';
 import { LanguageSchema } from '../model/language';
 import { SUPPORT_TEXT_RANGE, SupportMessageSchema, THREAD_STATUSES } from '../model/support';
-import { createPageSchema, CURSOR_FIELD, ID_FIELD, type Route } from './route';
+import { createQueuePageSchema } from './agent-queue';
+import { CURSOR_FIELD, ID_FIELD, type Route } from './route';
 
 const SupportTextSchema = createTextSchema(SUPPORT_TEXT_RANGE);
 
@@ -55,7 +56,7 @@ export const SUPPORT_ROUTES = {
       query: v.optional(createTextSchema({ min: 0, max: 200 }), ''),
       ...CURSOR_FIELD,
     }),
-    output: createPageSchema(ThreadSchema),
+    output: createQueuePageSchema(ThreadSchema),
   },
   getThreadConversation: {
     method: 'GET',

@@ -1,8 +1,9 @@
 import type { ParsedRouteInput, RouteOutput } from '@workout/core/api/contract';
 import type { ReportReason } from '@workout/core/model/report';
-import { and, desc, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull, ne, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { users } from '../../db/account-tables';
+import { countOpenRows } from '../../db/agent-queues';
 import { agentActions, moderationCases } from '../../db/agent-tables';
 import { comments } from '../../db/community-tables';
 import type { Database } from '../../db/database';
@@ -16,6 +17,8 @@ type ModeratedMember = RouteOutput<'listModeratedMembers'>['items'][number];
 
 const MODERATED_MEMBER_COLUMNS = { ...MEMBER_COLUMNS, bio: users.bio, suspendedAt: users.suspendedAt };
 
+const OPEN_CASES = sql`select from moderation_cases order by created_at`;
+
 function toModeratedMember(row: MemberRow & { bio: string; suspendedAt: Date | null }): ModeratedMember {
   return { ...toMember(row), bio: row.bio, isSuspended: row.suspendedAt !== null };
 }
@@ -27,7 +30,7 @@ export async function listCases(
 ): Promise<RouteOutput<'listCases'>> {
   const { targetType, targetId, createdAt } = moderationCases;
   const reasons = sql<{ reason: ReportReason; count: number }[]>`(
-    select coalesce(json_agg(counted order by count desc), '[]') from (
+    select coalesce(json_agg(counted order by count desc, reason), '[]') from (
       select reason, count(*) from reports
       where target_type = ${targetType} and target_id = ${targetId} and state = 'open'
       group by reason
@@ -50,7 +53,7 @@ export async function listCases(
     rows.flatMap((row) => getPhotoId(row) ?? []),
   );
 
-  return createPage(rows, (row) => {
+  const page = createPage(rows, (row) => {
     const photo = casePhotos.find(({ id }) => id === getPhotoId(row)) ?? null;
     return {
       targetType: row.targetType,
@@ -63,6 +66,7 @@ export async function listCases(
       photo,
     };
   });
+  return { ...page, openCount: await countOpenRows(database, OPEN_CASES) };
 }
 
 export async function listModeratedMembers(
@@ -85,16 +89,17 @@ export async function listModeratedMembers(
 
 export async function listAgentActions(
   database: Database,
-  cursor: string | undefined,
+  { memberId, cursor }: ParsedRouteInput<'listAgentActions'>,
 ): Promise<RouteOutput<'listAgentActions'>> {
   const agents = alias(users, 'agents');
   const { id, createdAt, action, reason } = agentActions;
+  const isListed = memberId ? and(eq(agentActions.memberId, memberId), ne(action, 'reply')) : undefined;
   const rows = await database
     .select({ id, time: createdAt, action, reason, agentName: agents.displayName, memberName: users.displayName })
     .from(agentActions)
     .leftJoin(agents, and(eq(agents.id, agentActions.agentId), isNull(agents.deletedAt)))
     .leftJoin(users, and(eq(users.id, agentActions.memberId), isNull(users.deletedAt)))
-    .where(isPastCursor(createdAt, id, 'desc', cursor))
+    .where(and(isListed, isPastCursor(createdAt, id, 'desc', cursor)))
     .orderBy(desc(createdAt), desc(id))
     .limit(PAGE_SIZE + 1);
   return createPage(rows, ({ time, ...entry }) => ({ ...entry, createdAt: time.toISOString() }));

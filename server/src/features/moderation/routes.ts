@@ -23,6 +23,6 @@ export function createModerationHandlers({
       database.transaction((transaction) => setSuspension(transaction, caller, input.id, input.reason)),
     reinstateMember: ({ caller, input }) =>
       database.transaction((transaction) => setSuspension(transaction, caller, input.id, undefined)),
-    listAgentActions: ({ input }) => listAgentActions(database, input.cursor),
+    listAgentActions: ({ input }) => listAgentActions(database, input),
   };
 }

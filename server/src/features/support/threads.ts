@@ -1,10 +1,13 @@
 import type { ParsedRouteInput, RouteOutput } from '@workout/core/api/contract';
 import { and, asc, desc, eq, sql } from 'drizzle-orm';
 import { users } from '../../db/account-tables';
+import { countOpenRows } from '../../db/agent-queues';
 import { supportMessages, supportThreads } from '../../db/agent-tables';
 import type { Database } from '../../db/database';
 import { createPage, isPastCursor, PAGE_SIZE } from '../../db/paging';
 import { createSearchCondition, matchesWords } from '../../db/text-search';
+
+const OPEN_THREADS = sql`select from support_threads where status = 'open' order by status_changed_at`;
 
 export async function listThreads(
   database: Database,
@@ -29,5 +32,6 @@ export async function listThreads(
     .where(filter.query === '' ? condition : await createSearchCondition(database, searchedList, filter.query))
     .orderBy(...order)
     .limit(PAGE_SIZE + 1);
-  return createPage(rows, ({ time, ...thread }) => ({ ...thread, statusChangedAt: time.toISOString() }));
+  const page = createPage(rows, ({ time, ...thread }) => ({ ...thread, statusChangedAt: time.toISOString() }));
+  return { ...page, openCount: await countOpenRows(database, OPEN_THREADS) };
 }
