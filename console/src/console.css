@@ -94,12 +94,28 @@ button.primary {
     color: var(--accent-text);
   }
 }
+.count:not(:empty) {
+  margin-left: 8px;
+  padding: 1px 7px;
+  border-radius: 10px;
+  background: var(--accent);
+  color: #fff;
+  font-size: 0.85rem;
+  font-weight: 600;
+}
+.decision > button {
+  min-width: 160px;
+}
 .card {
   display: grid;
   gap: 10px;
   padding: 16px;
   border-radius: 16px;
   background: var(--card);
+  .placeholder {
+    padding: 0;
+    text-align: left;
+  }
 }
 .cards {
   display: grid;

@@ -2,11 +2,12 @@ import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-qu
 import { hasErrorCode } from '@workout/core/api/errors';
 import { Activity, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { ActionLog } from './action-log';
-import { callApi, readToken, storeToken } from './api';
+import { callApi, readToken, storeToken, usePolledPages } from './api';
+import { SectionButton } from './controls/section-button';
 import { Members } from './members';
 import { Reports } from './reports';
 import { SignIn } from './sign-in';
-import { Threads } from './threads';
+import { DEFAULT_THREAD_FILTER, Threads } from './threads';
 
 const SECTIONS = { Threads, Reports, Members, Log: ActionLog };
 
@@ -21,15 +22,17 @@ function readSectionName(): string {
 
 function Workspace({ onSignOut }: { onSignOut: () => void }): ReactNode {
   const currentName = useSyncExternalStore(subscribeToHash, readSectionName);
+  const openCounts: Record<string, number | undefined> = {
+    Threads: usePolledPages('listThreads', DEFAULT_THREAD_FILTER).data?.pages[0]?.openCount,
+    Reports: usePolledPages('listCases', {}).data?.pages[0]?.openCount,
+  };
   return (
     <div className="workspace">
       <header className="row">
         <h1>Workout Exercise</h1>
         <nav className="row">
           {Object.keys(SECTIONS).map((name) => (
-            <button key={name} aria-current={name === currentName} onClick={() => location.assign(`#${name}`)}>
-              {name}
-            </button>
+            <SectionButton key={name} name={name} isCurrent={name === currentName} openCount={openCounts[name]} />
           ))}
         </nav>
         <button onClick={onSignOut}>Sign out</button>

@@ -1,7 +1,15 @@
 import { useState, type ReactNode } from 'react';
+import { AgentActions } from './action-log';
 import { usePolledPages } from './api';
 import { PagedItems } from './controls/paged-items';
-import { PhotoContext, ProfileContext, SuspensionControl, type ModeratedMember } from './moderation-controls';
+import {
+  HideButton,
+  isPublished,
+  PhotoContext,
+  ProfileContext,
+  SuspensionControl,
+  type ModeratedMember,
+} from './moderation-controls';
 
 function MemberDetail({ member }: { member: ModeratedMember }): ReactNode {
   return (
@@ -13,12 +21,18 @@ function MemberDetail({ member }: { member: ModeratedMember }): ReactNode {
           <SuspensionControl member={member} />
         </div>
       </div>
+      <div className="card">
+        <h2>Earlier decisions</h2>
+        <AgentActions memberId={member.id} />
+      </div>
       <PagedItems
         query={usePolledPages('listMemberPhotos', { id: member.id })}
         emptyText="No public photos"
         renderItem={(photo) => (
           <article key={photo.id} className="card">
-            <PhotoContext photo={photo} />
+            <PhotoContext photo={photo}>
+              {isPublished(photo) && <HideButton target={{ targetType: 'photo', targetId: photo.id }} />}
+            </PhotoContext>
           </article>
         )}
       />

@@ -1,8 +1,10 @@
 import type { RouteInput, RouteOutput } from '@workout/core/api/contract';
 import type { Photo } from '@workout/core/model/photo';
-import { useState, type ReactNode } from 'react';
+import type { ReportReason } from '@workout/core/model/report';
+import type { ReactNode } from 'react';
 import { useAgentAction, usePolledPages } from './api';
 import { AuthorizedImage } from './controls/authorized-image';
+import { Disclosure } from './controls/disclosure';
 import { ErrorNotice } from './controls/error-notice';
 import { PagedItems } from './controls/paged-items';
 import { ReasonAction } from './controls/reason-action';
@@ -12,8 +14,10 @@ export type ModeratedMember = RouteOutput<'listModeratedMembers'>['items'][numbe
 
 export function SuspensionControl({
   member: { id, displayName, isSuspended },
+  defaultReason,
 }: {
   member: ModeratedMember;
+  defaultReason?: ReportReason;
 }): ReactNode {
   const suspension = useAgentAction('suspendMember');
   const reinstatement = useAgentAction('reinstateMember');
@@ -25,12 +29,18 @@ export function SuspensionControl({
         <ReasonAction
           label="Suspend member"
           question={`Suspend ${displayName} from the community for`}
+          defaultReason={defaultReason}
           onConfirm={(reason) => suspension.mutate({ id, reason })}
         />
       )}
       <ErrorNotice error={suspension.error ?? reinstatement.error} />
     </>
   );
+}
+
+/** Only a published photo and its comments can be hidden. */
+export function isPublished(photo: Photo | null): boolean {
+  return photo?.audience === 'everyone' && !photo.hidden;
 }
 
 export function HideButton({ target }: { target: RouteInput<'hideItem'> }): ReactNode {
@@ -60,24 +70,20 @@ function Comments({ photoId }: { photoId: string }): ReactNode {
   );
 }
 
-export function PhotoContext({ photo }: { photo: Photo }): ReactNode {
-  const [areCommentsOpen, setAreCommentsOpen] = useState(false);
+export function PhotoContext({ photo, children }: { photo: Photo; children?: ReactNode }): ReactNode {
   return (
     <div className="photo">
       <AuthorizedImage url={photo.url} size="medium" alt={`Photo by ${photo.author.displayName}`} />
       <div>
         <small>
-          {photo.author.displayName} · <Timestamp value={photo.createdAt} />
+          Photo by {photo.author.displayName} · <Timestamp value={photo.createdAt} />
           {photo.audience === 'only_me' && ' · now private'}
         </small>
         <p>{photo.caption}</p>
-        {!photo.hidden && photo.audience === 'everyone' && (
-          <HideButton target={{ targetType: 'photo', targetId: photo.id }} />
-        )}
-        <details onToggle={(event) => setAreCommentsOpen(event.currentTarget.open)}>
-          <summary>{`Comments (${photo.commentCount})`}</summary>
-          {areCommentsOpen && <Comments photoId={photo.id} />}
-        </details>
+        {children}
+        <Disclosure summary={`Comments (${photo.commentCount})`}>
+          <Comments photoId={photo.id} />
+        </Disclosure>
       </div>
     </div>
   );

@@ -1,27 +1,74 @@
 import type { RouteOutput } from '@workout/core/api/contract';
 import type { ReactNode } from 'react';
+import { AgentActions } from './action-log';
 import { useAgentAction, usePolledPages } from './api';
+import { Disclosure } from './controls/disclosure';
 import { ErrorNotice } from './controls/error-notice';
 import { PagedItems } from './controls/paged-items';
 import { ReasonAction } from './controls/reason-action';
 import { Timestamp } from './controls/timestamp';
-import { HideButton, PhotoContext, ProfileContext, SuspensionControl } from './moderation-controls';
+import { HideButton, isPublished, PhotoContext, ProfileContext, SuspensionControl } from './moderation-controls';
+
+type ModerationCase = RouteOutput<'listCases'>['items'][number];
 
 const TARGET_TEXTS = {
-  photo: { heading: 'Photo by', removalQuestion: 'Delete this photo for' },
-  comment: { heading: 'Comment by', removalQuestion: 'Delete this comment for' },
-  member: { heading: 'Profile of', removalQuestion: 'Reset the name, bio and avatar for' },
+  photo: { heading: 'Photo by', removal: 'Delete this photo' },
+  comment: { heading: 'Comment by', removal: 'Delete this comment' },
+  member: { heading: 'Profile of', removal: 'Reset the name, bio and avatar' },
 };
 
-function ReportedItem({ item }: { item: RouteOutput<'listCases'>['items'][number] }): ReactNode {
+function describeRestoration({ targetType, isHidden }: ModerationCase): string {
+  return isHidden ? `Show the ${targetType} again` : 'Change nothing';
+}
+
+function Decision({ explanation, children }: { explanation: string; children: ReactNode }): ReactNode {
+  return (
+    <div className="row decision">
+      {children}
+      <small>{explanation}</small>
+    </div>
+  );
+}
+
+function Decisions({ item }: { item: ModerationCase }): ReactNode {
   const removal = useAgentAction('removeItem');
   const restoration = useAgentAction('restoreItem');
-  const { targetType, targetId, author, reasons } = item;
-  const { heading, removalQuestion } = TARGET_TEXTS[targetType];
+  const { targetType, targetId, author } = item;
+  const removalText = TARGET_TEXTS[targetType].removal;
+  const defaultReason = item.reasons[0]?.reason;
+  const canHide = targetType !== 'member' && !item.isHidden && !author.isSuspended && isPublished(item.photo);
+  return (
+    <>
+      <Decision explanation={`It breaks the rules. ${removalText}, tell the author why, and close the report.`}>
+        <ReasonAction
+          label="Remove"
+          question={`${removalText} for`}
+          defaultReason={defaultReason}
+          onConfirm={(reason) => removal.mutate({ targetType, targetId, reason })}
+        />
+      </Decision>
+      <Decision explanation={`It is acceptable. ${describeRestoration(item)}, and close the report.`}>
+        <button onClick={() => restoration.mutate({ targetType, targetId })}>Restore</button>
+      </Decision>
+      {canHide && (
+        <Decision explanation="Until an agent chooses Remove or Restore.">
+          <HideButton target={{ targetType, targetId }} />
+        </Decision>
+      )}
+      <Decision explanation="Applies to the author. The report stays open.">
+        <SuspensionControl member={author} defaultReason={defaultReason} />
+      </Decision>
+      <ErrorNotice error={removal.error ?? restoration.error} />
+    </>
+  );
+}
+
+function ReportedItem({ item }: { item: ModerationCase }): ReactNode {
+  const { targetType, author, reasons } = item;
   return (
     <article className="card">
       <div className="row">
-        <h2>{`${heading} ${author.displayName}`}</h2>
+        <h2>{`${TARGET_TEXTS[targetType].heading} ${author.displayName}`}</h2>
         {item.isHidden && <span className="tag">hidden</span>}
         {reasons.map(({ reason, count }) => (
           <span key={reason} className="tag accent">{`${reason} × ${count}`}</span>
@@ -33,18 +80,10 @@ function ReportedItem({ item }: { item: RouteOutput<'listCases'>['items'][number
       {item.commentText !== null && <blockquote>{item.commentText}</blockquote>}
       {item.photo && <PhotoContext photo={item.photo} />}
       {targetType === 'member' && <ProfileContext member={author} />}
-      <div className="row">
-        <button onClick={() => restoration.mutate({ targetType, targetId })}>Restore</button>
-        <ReasonAction
-          label="Remove"
-          question={removalQuestion}
-          defaultReason={reasons[0]?.reason}
-          onConfirm={(reason) => removal.mutate({ targetType, targetId, reason })}
-        />
-        {targetType === 'comment' && !item.isHidden && <HideButton target={{ targetType, targetId }} />}
-        <SuspensionControl member={author} />
-      </div>
-      <ErrorNotice error={removal.error ?? restoration.error} />
+      <Disclosure summary="Earlier decisions about the author">
+        <AgentActions memberId={author.id} />
+      </Disclosure>
+      <Decisions item={item} />
     </article>
   );
 }

@@ -8,6 +8,8 @@ import { Conversation } from './conversation';
 
 type Thread = RouteOutput<'listThreads'>['items'][number];
 
+export const DEFAULT_THREAD_FILTER: RouteInput<'listThreads'> = { status: 'open', query: '' };
+
 const languageNames = new Intl.DisplayNames('en', { type: 'language' });
 
 function formatAge(timestamp: string, now: number): string {
@@ -17,7 +19,7 @@ function formatAge(timestamp: string, now: number): string {
 }
 
 export function Threads(): ReactNode {
-  const [filter, setFilter] = useState<RouteInput<'listThreads'>>({ status: 'open', query: '' });
+  const [filter, setFilter] = useState(DEFAULT_THREAD_FILTER);
   const [selectedThread, setSelectedThread] = useState<Thread>();
   const query = usePolledPages('listThreads', filter);
   const threads = query.data?.pages.flatMap((page) => page.items) ?? [];

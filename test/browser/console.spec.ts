@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
 import { expect } from '@playwright/test';
 import { createImage } from '../harness/images';
@@ -82,6 +83,34 @@ for (const [decision, buttonNames, expectedCount] of [
     await expectCountInFeed(expectedCount);
   });
 }
+
+test.describe('a comment that is reported for abuse', () => {
+  let commenter;
+  test.beforeEach(async ({ server, member, agent, agentConsole }) => {
+    commenter = await server.createMember({ displayName: randomUUID().slice(0, 8) });
+    const commentId = await commenter.postComment((await member.postPhoto()).id, 'A threat');
+    await member.callApi('createReport', { targetType: 'comment', targetId: commentId, reason: 'abuse' });
+    await agentConsole.submitCredentials(agent);
+    await agentConsole.pressButton('Reports');
+  });
+
+  test('can be hidden, but its photo cannot', async ({ agentConsole }) => {
+    await expect(agentConsole.getByRole('button', /^Hide/)).toHaveText(['Hide comment']);
+  });
+
+  test('is counted while another section is open', async ({ member, agentConsole }) => {
+    await agentConsole.pressButton('Log');
+    await member.reportItem('member', commenter.id);
+    await agentConsole.page.reload();
+    await expect(agentConsole.getByRole('button', 'Reports')).toHaveAccessibleDescription('2');
+  });
+
+  test("leads to a suspension for abuse on its author's page", async ({ agentConsole }) => {
+    for (const name of ['Suspend member', 'Confirm', 'Members', new RegExp(`^${commenter.displayName}`)])
+      await agentConsole.pressButton(name);
+    await expect(agentConsole.getByRole('region', 'Member')).toContainText('suspend member, abuse');
+  });
+});
 
 test('an unsent support message survives a restart', async ({ app, member }) => {
   await app.openAs(member, 'support');

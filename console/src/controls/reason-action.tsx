@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 interface ReasonActionProps {
   label: string;
   question: string;
+  /** Without one, the agent must choose a reason. */
   defaultReason?: ReportReason;
   onConfirm: (reason: ReportReason) => void;
 }
@@ -20,7 +21,8 @@ export function ReasonAction({ label, question, defaultReason, onConfirm }: Reas
   return (
     <form className="row confirmation" action={submitReason}>
       {question}
-      <select name="reason" aria-label="Reason" defaultValue={defaultReason}>
+      <select name="reason" aria-label="Reason" defaultValue={defaultReason} required>
+        {!defaultReason && <option value="">Choose a reason</option>}
         {REPORT_REASONS.map((reason) => (
           <option key={reason}>{reason}</option>
         ))}
