@@ -1,7 +1,5 @@
 import { join } from 'node:path';
-import { readSnapshot } from '@workout/catalog/snapshot';
-import { connectDatabase, migrateDatabase } from '@workout/server/db/database';
-import { loadCatalog } from '@workout/server/features/catalog/load-catalog';
+import { upgradeDatabase } from '@workout/server/upgrade-database';
 import pg from 'pg';
 
 const INVALID_CATALOG_NAME = '3D000';
@@ -54,10 +52,7 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   }
 }
 
-/** Migrates the database and loads the catalog. */
-export async function prepareDatabase(databaseUrl: string): Promise<void> {
-  const database = connectDatabase(databaseUrl);
-  await migrateDatabase(database, join(import.meta.dirname, '../server/migrations'));
-  await loadCatalog(database, readSnapshot());
-  await database.$client.end();
+/** Upgrades the database with the migrations of this checkout. */
+export function prepareDatabase(databaseUrl: string): Promise<void> {
+  return upgradeDatabase(databaseUrl, join(import.meta.dirname, '../server/migrations'));
 }

@@ -45,7 +45,7 @@ export async function startServer({
   const googleIssuer = await startGoogleIssuer();
   const buildDirectory = join(import.meta.dirname, '../dist');
   const server = await createServer({
-    database,
+    databaseUrl,
     files: createDiskFileStore(filesDirectory),
     google: createGoogleVerifier(googleIssuer.jwksUrl, [STAND_IN_CLIENT_ID]),
     sendMail: createSmtpSender(mailbox.smtpUrl, 'hello@example.com'),

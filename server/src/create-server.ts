@@ -5,6 +5,7 @@ import fastifyMultipart from '@fastify/multipart';
 import { MAX_BODY_BYTES } from '@workout/core/api/contract';
 import { sql } from 'drizzle-orm';
 import fastify, { type FastifyInstance, type LogLevel } from 'fastify';
+import { connectDatabase, JOB_POOL_CONFIG, REQUEST_POOL_CONFIG } from './db/database';
 import { removeQueryParameters } from './db/database-errors';
 import { sendCode } from './features/accounts/codes';
 import { purgeAccount } from './features/accounts/deletion';
@@ -34,7 +35,10 @@ import { startJobRunner, type JobHandlers } from './jobs/queue';
 import type { ReportError } from './outside/monitoring';
 import type { Services } from './services';
 
-export interface ServerDependencies extends Omit<Services, 'consumeRateLimit'> {
+export interface ServerDependencies extends Omit<Services, 'database' | 'consumeRateLimit'> {
+  databaseUrl: string;
+  /** Null if monitoring is not configured. */
+  reportError: ReportError | null;
   hourlyLimits: HourlyLimits;
   /** Addresses or CIDR ranges of the reverse proxies whose X-Forwarded-For header is believed. */
   trustedProxies: string[];
@@ -74,14 +78,19 @@ function createJobHandlers(services: Services): JobHandlers {
 
 /** The server runs jobs from now until it is closed. */
 export async function createServer({
+  databaseUrl,
+  reportError,
   hourlyLimits,
   trustedProxies,
   directories,
   logLevel,
   ...dependencies
 }: ServerDependencies): Promise<FastifyInstance> {
-  const { database, tokenSecret, reportError, webAppUrl } = dependencies;
-  const services = { ...dependencies, consumeRateLimit: createRateLimiter(database, hourlyLimits, tokenSecret) };
+  const { tokenSecret, webAppUrl } = dependencies;
+  const database = connectDatabase(databaseUrl, REQUEST_POOL_CONFIG);
+  const jobDatabase = connectDatabase(databaseUrl, JOB_POOL_CONFIG);
+  const consumeRateLimit = createRateLimiter(database, hourlyLimits, tokenSecret);
+  const services = { ...dependencies, database, consumeRateLimit };
   const tokens = createTokens(database, tokenSecret);
   const logAndReportError: ReportError = (error, context) => {
     const safeError = removeQueryParameters(error);
@@ -110,7 +119,7 @@ export async function createServer({
   await server.register(fastifyFormBody);
   await server.register(fastifyMultipart);
 
-  registerRoutes(server, createHandlers(services, tokens), tokens.authenticate, services.consumeRateLimit);
+  registerRoutes(server, createHandlers(services, tokens), tokens.authenticate, consumeRateLimit);
   const openApiDocument = createOpenApiDocument();
   server.get('/openapi.json', () => openApiDocument);
   server.get('/', (_request, reply) => reply.redirect(`${webAppUrl}/`));
@@ -121,7 +130,11 @@ export async function createServer({
   await serveSinglePageApp(server, '/app', directories.webApp, WEB_APP_HEADERS);
   await serveSinglePageApp(server, '/console', directories.console, CONSOLE_HEADERS);
 
-  const jobRunner = await startJobRunner(database, createJobHandlers(services), logAndReportError);
-  server.addHook('onClose', () => jobRunner.stop());
+  const jobHandlers = createJobHandlers({ ...services, database: jobDatabase });
+  const jobRunner = await startJobRunner(jobDatabase, jobHandlers, logAndReportError);
+  server.addHook('onClose', async () => {
+    await jobRunner.stop();
+    await Promise.all([database.$client.end(), jobDatabase.$client.end()]);
+  });
   return server;
 }

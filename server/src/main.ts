@@ -1,8 +1,5 @@
 import { join } from 'node:path';
-import { readSnapshot } from '@workout/catalog/snapshot';
 import { createServer } from './create-server';
-import { checkDatabase, connectDatabase, migrateDatabase, type Database } from './db/database';
-import { loadCatalog } from './features/catalog/load-catalog';
 import { HOURLY_LIMITS } from './http/rate-limit';
 import { checkFileStore, createDiskFileStore, type FileStore } from './outside/files';
 import { createGoogleVerifier, GOOGLE_JWKS_URL } from './outside/google';
@@ -11,6 +8,7 @@ import { startSentry } from './outside/monitoring';
 import { createS3FileStore } from './outside/s3-files';
 import { readServerSettings, verifySetting, type ServerSettings } from './settings';
 import { registerShutdownHandlers } from './shutdown';
+import { upgradeDatabase } from './upgrade-database';
 
 /** `npm run build` bundles this file into dist/, beside these directories. */
 function resolveDirectory(name: 'migrations' | 'media' | 'app' | 'console'): string {
@@ -27,20 +25,13 @@ function createFileStore(settings: ServerSettings): FileStore {
   });
 }
 
-async function prepareDatabase(database: Database): Promise<void> {
-  await checkDatabase(database);
-  await migrateDatabase(database, resolveDirectory('migrations'));
-  await loadCatalog(database, readSnapshot());
-}
-
 const settings = readServerSettings();
-const database = connectDatabase(settings.DATABASE_URL);
 const files = createFileStore(settings);
 await verifySetting('S3_BUCKET_URL' in settings ? 'S3_BUCKET_URL' : 'FILES_DIRECTORY', checkFileStore(files));
-await verifySetting('DATABASE_URL', prepareDatabase(database));
+await verifySetting('DATABASE_URL', upgradeDatabase(settings.DATABASE_URL, resolveDirectory('migrations')));
 
 const server = await createServer({
-  database,
+  databaseUrl: settings.DATABASE_URL,
   files,
   google: createGoogleVerifier(GOOGLE_JWKS_URL, settings.GOOGLE_CLIENT_IDS),
   sendMail: createSmtpSender(settings.SMTP_URL, settings.OPERATOR_EMAIL),
@@ -58,5 +49,5 @@ const server = await createServer({
   },
   logLevel: 'info',
 });
-registerShutdownHandlers(server, database);
+registerShutdownHandlers(server);
 await verifySetting('HOST and PORT', server.listen({ host: settings.HOST, port: settings.PORT }));

@@ -3,7 +3,6 @@ import type { ConsumeRateLimit } from './http/rate-limit';
 import type { FileStore } from './outside/files';
 import type { GoogleVerifier } from './outside/google';
 import type { SendMail } from './outside/mail';
-import type { ReportError } from './outside/monitoring';
 
 /** What the features use. */
 export interface Services {
@@ -11,8 +10,6 @@ export interface Services {
   files: FileStore;
   google: GoogleVerifier;
   sendMail: SendMail;
-  /** Null if monitoring is not configured. */
-  reportError: ReportError | null;
   consumeRateLimit: ConsumeRateLimit;
   /** Signs tokens, and keys the hashes of codes and rate limits. */
   tokenSecret: string;

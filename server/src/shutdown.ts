@@ -1,12 +1,11 @@
 import type { FastifyInstance } from 'fastify';
-import type { Database } from './db/database';
 import { isTransientDatabaseError, removeQueryParameters } from './db/database-errors';
 
 /** Below the ten seconds after which Docker sends SIGKILL. */
 const SHUTDOWN_TIMEOUT_MS = 9000;
 
 /** Stops the process on SIGINT and SIGTERM with exit code 0, and after an uncaught error with exit code 1. */
-export function registerShutdownHandlers(server: FastifyInstance, database: Database): void {
+export function registerShutdownHandlers(server: FastifyInstance): void {
   let isStopping = false;
 
   async function stopServer(reason: string): Promise<void> {
@@ -19,7 +18,6 @@ export function registerShutdownHandlers(server: FastifyInstance, database: Data
       process.exit();
     }, SHUTDOWN_TIMEOUT_MS).unref();
     await server.close();
-    await database.$client.end();
     server.log.info('stopped');
   }
 

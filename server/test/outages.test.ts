@@ -25,6 +25,14 @@ test('a transaction whose connection fails before it begins returns that connect
   expect(database.$client.totalCount).toBe(0);
 });
 
+test('a transaction that times out does not return its connection to the pool', async () => {
+  const database = connectDatabase(server.databaseUrl, { query_timeout: 100 });
+  await expect(database.transaction((transaction) => transaction.execute('select pg_sleep(1)'))).rejects.toMatchObject({
+    cause: { message: 'Query read timeout' },
+  });
+  expect(database.$client.totalCount).toBe(0);
+});
+
 test('an upload whose files are missing gets 404', async () => {
   const member = await server.createMember();
   const [{ key }] = await server.runSql('update uploads set key = gen_random_uuid() where key = $1 returning key', [

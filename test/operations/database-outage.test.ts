@@ -36,6 +36,38 @@ test('without its database, the server is live but not ready', async () => {
   expect(await deployment.sendRequest('GET', '/health')).toMatchObject({ status: 503, body: { code: 'unavailable' } });
 });
 
+test('a request on a frozen connection gets 503, and the server recovers', async () => {
+  const { deployment } = await startDeployment({ DATABASE_URL: cluster.url });
+  const member = await deployment.createMember();
+  const readStatus = async () => (await member.sendRequest('GET', '/me')).status;
+  expect(await readStatus()).toBe(200);
+  const backends = await deployment.runSql(`select pid from pg_stat_activity where backend_type = 'client backend'`);
+
+  for (const { pid } of backends) process.kill(pid, 'SIGSTOP');
+  const frozenStatus = await readStatus();
+  for (const { pid } of backends) process.kill(pid, 'SIGCONT');
+
+  expect([frozenStatus, await readStatus()]).toEqual([503, 200]);
+});
+
+test('a job outlasts the timeout of a request', async () => {
+  const { deployment, serverProcess } = await startDeployment();
+  const [deletedMember, member] = await deployment.createMembers(2);
+  const key = await member.uploadImage();
+
+  await deployment.database.transaction(async (transaction) => {
+    await transaction.execute('lock table uploads');
+    await deletedMember.callApi('deleteAccount');
+    await expect
+      .poll(() => deployment.runSql(`select from pg_locks where relation = 'uploads'::regclass and not granted`))
+      .not.toEqual([]);
+    expect((await member.sendRequest('GET', `/files/${key}`)).status).toBe(503);
+  });
+  await deployment.waitForJobs();
+
+  expect(serverProcess.readLogEntries().filter(({ source }) => source === 'purgeAccount')).toEqual([]);
+});
+
 test('a job that fails during the outage is retried by the same process', async () => {
   const silentMailServer = await startSilentServer();
   const smtpPort = silentMailServer.address().port;

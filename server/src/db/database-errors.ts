@@ -6,8 +6,8 @@ import { DrizzleQueryError } from 'drizzle-orm';
  */
 const TRANSIENT_SQLSTATE_PATTERN = /^((08|40|53|57)\w{3}|25006)$/;
 const NETWORK_CODE_PATTERN = /^(ECONN\w+|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN)$/;
-/** pg gives its own connection errors no code. */
-const CONNECTION_MESSAGE_PATTERN = /^Connection terminated|^timeout exceeded when trying to connect|is not queryable$/;
+/** pg gives its own connection errors and timeouts no code. */
+const CONNECTION_MESSAGE_PATTERN = /^(Connection terminated|timeout exceeded|Query read timeout)|is not queryable$/;
 
 /** The message of a DrizzleQueryError contains the bind parameters, which are members' data. */
 export function removeQueryParameters(error: unknown): unknown {

@@ -1,7 +1,6 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import { runMigrations } from 'graphile-worker';
 import pg from 'pg';
+import { isTransientDatabaseError } from './database-errors';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
@@ -9,6 +8,24 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Queryable = Pick<NodePgDatabase, 'select' | 'insert' | 'update' | 'delete' | 'execute'>;
 
 const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
+
+/** The timeout is the client's, because a frozen PostgreSQL would not enforce `statement_timeout`. */
+export const REQUEST_POOL_CONFIG = { max: 12, query_timeout: 10_000 };
+
+/** Each of two jobs holds up to two connections, and the runner two. A purge can take long, so there is no timeout. */
+export const JOB_POOL_CONFIG = { max: 6 };
+
+/** After a timeout, `client` may still be in a query or a transaction, so it is closed instead of reused. */
+export async function releaseClientAfter<Result>(client: pg.PoolClient, queries: Promise<Result>): Promise<Result> {
+  try {
+    const result = await queries;
+    client.release();
+    return result;
+  } catch (error) {
+    client.release(isTransientDatabaseError(error));
+    throw error;
+  }
+}
 
 /**
  * Replaces Drizzle 0.45's `transaction`, which never releases its connection if `begin` fails.
@@ -20,11 +37,11 @@ function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
     const client = await pool.connect();
     const database = databasesByClient.get(client) ?? drizzle(client, DRIZZLE_CONFIG);
     databasesByClient.set(client, database);
-    return database.transaction(callback, config).finally(() => client.release());
+    return releaseClientAfter(client, database.transaction(callback, config));
   };
 }
 
-export function connectDatabase(databaseUrl: string): Database {
+export function connectDatabase(databaseUrl: string, poolConfig?: pg.PoolConfig): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     // JIT compilation costs more than it saves on queries of this size.
@@ -32,31 +49,11 @@ export function connectDatabase(databaseUrl: string): Database {
     options: '-c jit=off -c tcp_keepalives_idle=30 -c tcp_keepalives_interval=5',
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
-    max: 12,
     connectionTimeoutMillis: 10_000,
+    ...poolConfig,
   });
   // Without these listeners, a connection that PostgreSQL closes would terminate the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));
   return Object.assign(drizzle(pool, DRIZZLE_CONFIG), { transaction: createTransactionRunner(pool) });
-}
-
-/** Rejects if the database is unreachable, or has an encoding in which SQL counts bytes as characters. */
-export async function checkDatabase(database: Database): Promise<void> {
-  const { rows } = await database.$client.query<{ server_encoding: string }>('show server_encoding');
-  const encoding = rows[0]?.server_encoding;
-  if (encoding !== 'UTF8') throw new Error(`the encoding is ${encoding}, and must be UTF8`);
-}
-
-/** Applies pending migrations. An advisory lock serializes processes that start together. */
-export async function migrateDatabase(database: Database, migrationsDirectory: string): Promise<void> {
-  const client = await database.$client.connect();
-  try {
-    await client.query(`select pg_advisory_lock(hashtext('migrations'))`);
-    await migrate(drizzle(client), { migrationsFolder: migrationsDirectory });
-    await runMigrations({ pgPool: database.$client });
-  } finally {
-    // Closing the connection releases the lock.
-    client.release(true);
-  }
 }
