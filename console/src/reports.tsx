@@ -17,8 +17,25 @@ const TARGET_TEXTS = {
   member: { heading: 'Profile of', removal: 'Reset the name, bio and avatar' },
 };
 
-function describeRestoration({ targetType, isHidden }: ModerationCase): string {
-  return isHidden ? `Show the ${targetType} again` : 'Change nothing';
+function describeRestoration({ targetType, state }: ModerationCase): string {
+  return {
+    visible: 'Change nothing',
+    hidden: `Show the ${targetType} again`,
+    deleted: `Leave the ${targetType} deleted`,
+  }[state];
+}
+
+function ReportedText({ item: { targetType, reportedText, photo } }: { item: ModerationCase }): ReactNode {
+  const isCurrentCaption = targetType === 'photo' && reportedText === photo?.caption;
+  if (reportedText === '' || isCurrentCaption) return null;
+  return (
+    <figure>
+      <figcaption>
+        <small>As reported</small>
+      </figcaption>
+      <blockquote>{reportedText}</blockquote>
+    </figure>
+  );
 }
 
 function Decision({ explanation, children }: { explanation: string; children: ReactNode }): ReactNode {
@@ -34,9 +51,9 @@ function Decisions({ item }: { item: ModerationCase }): ReactNode {
   const removal = useAgentAction('removeItem');
   const restoration = useAgentAction('restoreItem');
   const { targetType, targetId, author } = item;
-  const removalText = TARGET_TEXTS[targetType].removal;
+  const removalText = item.state === 'deleted' ? 'Record a removal' : TARGET_TEXTS[targetType].removal;
   const defaultReason = item.reasons[0]?.reason;
-  const canHide = targetType !== 'member' && !item.isHidden && !author.isSuspended && isPublished(item.photo);
+  const canHide = targetType !== 'member' && item.state === 'visible' && !author.isSuspended && isPublished(item.photo);
   return (
     <>
       <Decision explanation={`It breaks the rules. ${removalText}, tell the author why, and close the report.`}>
@@ -69,7 +86,7 @@ function ReportedItem({ item }: { item: ModerationCase }): ReactNode {
     <article className="card">
       <div className="row">
         <h2>{`${TARGET_TEXTS[targetType].heading} ${author.displayName}`}</h2>
-        {item.isHidden && <span className="tag">hidden</span>}
+        {item.state !== 'visible' && <span className="tag">{item.state}</span>}
         {reasons.map(({ reason, count }) => (
           <span key={reason} className="tag accent">{`${reason} × ${count}`}</span>
         ))}
@@ -77,7 +94,7 @@ function ReportedItem({ item }: { item: ModerationCase }): ReactNode {
           <Timestamp value={item.openedAt} />
         </small>
       </div>
-      {item.commentText !== null && <blockquote>{item.commentText}</blockquote>}
+      <ReportedText item={item} />
       {item.photo && <PhotoContext photo={item.photo} />}
       {targetType === 'member' && <ProfileContext member={author} />}
       <Disclosure summary="Earlier decisions about the author">

@@ -10,6 +10,7 @@ import { createEmail, startTestServer } from '../../test/harness/test-server';
 import { connectDatabase } from '../src/db/database';
 import { deleteAccount } from '../src/features/accounts/deletion';
 import { findWrongCounters } from './counters';
+import { partitionTables } from './traces';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -85,31 +86,17 @@ async function listIdentifiers() {
   return [MARKER, member.id, ...rows.map(({ id }) => id)];
 }
 
-/** Reads the tables from the schema, so that a new one cannot be forgotten. */
-async function partitionTables(identifiers) {
-  const tables = { withTrace: [], withoutTrace: [] };
-  for (const { tablename } of await server.runSql(
-    `select tablename from pg_tables where schemaname = 'public' order by 1`,
-  )) {
-    const rows = await server.runSql(`select from ${tablename} as record where record::text ~ $1`, [
-      identifiers.join('|'),
-    ]);
-    tables[rows.length > 0 ? 'withTrace' : 'withoutTrace'].push(tablename);
-  }
-  return tables;
-}
-
 test('a member with something in every table and kind of file leaves no trace', async () => {
   await fillEveryTable();
   const identifiers = await listIdentifiers();
   const listOwnFiles = async () =>
     (await server.listStoredFiles()).filter((path) => identifiers.some((key) => path.includes(key)));
-  expect((await partitionTables(identifiers)).withoutTrace).toEqual(TABLES_WITHOUT_MEMBER_DATA);
+  expect((await partitionTables(server, identifiers)).withoutTrace).toEqual(TABLES_WITHOUT_MEMBER_DATA);
   expect(await listOwnFiles()).toHaveLength(15);
 
   await member.callApi('deleteAccount');
   await server.waitForJobs();
-  expect([(await partitionTables(identifiers)).withTrace, await listOwnFiles()]).toEqual([[], []]);
+  expect([(await partitionTables(server, identifiers)).withTrace, await listOwnFiles()]).toEqual([[], []]);
 });
 
 test("everyone's counts equal their lists after a deletion", async () => {

@@ -4,6 +4,7 @@ import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { createSessionDocument } from '../../test/harness/documents';
 import { startTestServer } from '../../test/harness/test-server';
 import { containsSlur } from '../src/features/moderation/text-filter';
+import { partitionTables } from './traces';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -44,7 +45,7 @@ describe.each(['photo', 'comment'])('a reported %s', (targetType) => {
     await reportBy(reporters);
     expect(await isListed()).toBe(false);
     expect(await agent.listAll('listCases')).toMatchObject([
-      { ...target, isHidden: true, reasons: [{ reason: 'spam', count: 3 }], photo: { id: photo.id } },
+      { ...target, state: 'hidden', reasons: [{ reason: 'spam', count: 3 }], photo: { id: photo.id } },
     ]);
   });
 
@@ -72,16 +73,77 @@ describe.each(['photo', 'comment'])('a reported %s', (targetType) => {
     });
   });
 
-  test('has no case once the photo is deleted', async () => {
+  test('keeps its case and text, but not the image, if the photo is deleted', async () => {
     await reportBy(reporters);
     await author.callApi('deletePhoto', photo);
-    expect(await agent.listAll('listCases')).toEqual([]);
+    expect(await agent.listAll('listCases')).toMatchObject([
+      { ...target, state: 'deleted', reportedText: 'Buy now', photo: null },
+    ]);
+    expect((await agent.sendRequest('GET', photo.url)).status).toBe(404);
+  });
+
+  test.each(['removeItem', 'restoreItem'])('can be closed by %s after the photo is deleted', async (routeName) => {
+    await reportBy([reporters[0]]);
+    await author.callApi('deletePhoto', photo);
+    await agent.callApi(routeName, { ...target, reason: 'spam' });
+    expect([await agent.listAll('listCases'), await guest.listAll('listTopPhotos')]).toEqual([[], []]);
   });
 
   test('can be hidden by an agent alone', async () => {
     await agent.callApi('hideItem', target);
     expect(await isListed()).toBe(false);
   });
+});
+
+describe('a reported comment that is then deleted', () => {
+  const THREAT = 'I know where you train';
+  let commenter;
+  let target;
+  beforeEach(async () => {
+    [commenter] = reporters;
+    target = { targetType: 'comment', targetId: await commenter.postComment(photo.id, THREAT), reason: 'abuse' };
+    await author.callApi('createReport', target);
+    await author.callApi('deleteComment', { id: target.targetId });
+  });
+  const listTablesWithText = async () => (await partitionTables(server, [THREAT])).withTrace;
+
+  test('is shown to agents', async () => {
+    expect(await agent.listAll('listCases')).toMatchObject([
+      { state: 'deleted', reportedText: THREAT, author: { id: commenter.id }, reasons: [{ reason: 'abuse' }] },
+    ]);
+  });
+
+  test('is stored only in its case', async () => {
+    expect(await listTablesWithText()).toEqual(['moderation_cases']);
+  });
+
+  test.each(['removeItem', 'restoreItem'])('is erased by %s', async (routeName) => {
+    await agent.callApi(routeName, target);
+    expect([await listTablesWithText(), await guest.listAll('listComments', { id: photo.id })]).toEqual([[], []]);
+  });
+
+  test.each([
+    ['its author', () => commenter],
+    ["the photo's author", () => author],
+  ])('is erased with the account of %s', async (_, getMember) => {
+    await getMember().callApi('deleteAccount');
+    await server.waitForJobs();
+    expect(await listTablesWithText()).toEqual([]);
+  });
+});
+
+test('a case keeps a profile as it was reported', async () => {
+  await author.callApi('updateProfile', { bio: 'Buy now' });
+  await reporters[0].reportItem('member', author.id);
+  await author.callApi('updateProfile', { bio: 'Harmless' });
+  expect(await agent.listAll('listCases')).toMatchObject([{ reportedText: 'Test member · Buy now' }]);
+});
+
+test('simultaneous suspensions send one notice', async () => {
+  await Promise.all(
+    Array.from({ length: 5 }, () => agent.callApi('suspendMember', { id: author.id, reason: 'abuse' })),
+  );
+  expect(await author.listAll('listActivity')).toMatchObject([{ kind: 'suspended' }]);
 });
 
 test('an agent cannot open a private photo by hiding it', async () => {

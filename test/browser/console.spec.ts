@@ -86,9 +86,10 @@ for (const [decision, buttonNames, expectedCount] of [
 
 test.describe('a comment that is reported for abuse', () => {
   let commenter;
+  let commentId;
   test.beforeEach(async ({ server, member, agent, agentConsole }) => {
     commenter = await server.createMember({ displayName: randomUUID().slice(0, 8) });
-    const commentId = await commenter.postComment((await member.postPhoto()).id, 'A threat');
+    commentId = await commenter.postComment((await member.postPhoto()).id, 'A threat');
     await member.callApi('createReport', { targetType: 'comment', targetId: commentId, reason: 'abuse' });
     await agentConsole.submitCredentials(agent);
     await agentConsole.pressButton('Reports');
@@ -96,6 +97,12 @@ test.describe('a comment that is reported for abuse', () => {
 
   test('can be hidden, but its photo cannot', async ({ agentConsole }) => {
     await expect(agentConsole.getByRole('button', /^Hide/)).toHaveText(['Hide comment']);
+  });
+
+  test('stays readable after it is deleted', async ({ member, agentConsole }) => {
+    await member.callApi('deleteComment', { id: commentId });
+    await agentConsole.page.reload();
+    await expect(agentConsole.getByRole('article')).toContainText(/deleted.*A threat/);
   });
 
   test('is counted while another section is open', async ({ member, agentConsole }) => {

@@ -14,11 +14,12 @@ const ModeratedMemberSchema = v.object({ ...MemberSchema.entries, bio: v.string(
 const CaseSchema = v.object({
   ...ReportTargetSchema.entries,
   openedAt: TimestampSchema,
-  isHidden: v.boolean(),
+  state: v.picklist(['visible', 'hidden', 'deleted']),
   reasons: v.array(v.object({ reason: ReasonSchema, count: v.number() })),
   author: ModeratedMemberSchema,
-  commentText: v.nullable(v.string()),
-  /** The reported photo, or the photo of the reported comment if an agent may see it. */
+  /** The caption, the comment, or the name and bio, when the case was opened. */
+  reportedText: v.string(),
+  /** The reported photo unless it is deleted, or the photo of the reported comment if an agent may see it. */
   photo: v.nullable(PhotoSchema),
 });
 
@@ -69,7 +70,7 @@ export const MODERATION_ROUTES = {
   restoreItem: {
     method: 'POST',
     path: '/agent/restore',
-    summary: 'Closes a case and shows its item again.',
+    summary: 'Closes a case, and shows its item again if it is hidden.',
     access: 'agent',
     input: ReportTargetSchema,
     output: v.object({}),

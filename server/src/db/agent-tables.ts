@@ -33,11 +33,20 @@ export const reports = pgTable(
 );
 
 /** One row per item that awaits an agent's decision. */
-export const moderationCases = pgTable('moderation_cases', { ...TARGET_COLUMNS, ...CREATION_COLUMN }, (table) => [
-  primaryKey({ columns: [table.targetType, table.targetId] }),
-  index('moderation_cases_by_age').on(table.createdAt, table.targetId),
-  index('moderation_cases_by_author').on(table.authorId),
-]);
+export const moderationCases = pgTable(
+  'moderation_cases',
+  {
+    ...TARGET_COLUMNS,
+    /** The item's text when the case was opened. Editing or deleting the item does not change it. */
+    reportedText: text().notNull().default(''),
+    ...CREATION_COLUMN,
+  },
+  (table) => [
+    primaryKey({ columns: [table.targetType, table.targetId] }),
+    index('moderation_cases_by_age').on(table.createdAt, table.targetId),
+    index('moderation_cases_by_author').on(table.authorId),
+  ],
+);
 
 export const notices = pgTable(
   'notices',

@@ -1,11 +1,11 @@
 import { eq } from 'drizzle-orm';
 import { signIns, users } from '../../db/account-tables';
 import { moderationCases, supportThreads } from '../../db/agent-tables';
-import { comments, uploads } from '../../db/community-tables';
+import { uploads } from '../../db/community-tables';
 import type { Database } from '../../db/database';
 import { enqueueJob } from '../../jobs/queue';
 import type { Services } from '../../services';
-import { closeCommentCases } from '../moderation/close-cases';
+import { deleteCommentCases } from '../moderation/cases';
 import { deleteUploads } from '../uploads/uploads';
 
 /** Hides the account and signs it out everywhere. Its address can sign up again at once. */
@@ -26,7 +26,7 @@ export function deleteAccount(database: Database, userId: string): Promise<void>
 export async function purgeAccount(services: Services, userId: string): Promise<void> {
   await deleteUploads(services, eq(uploads.ownerId, userId));
   await services.database.transaction(async (transaction) => {
-    await closeCommentCases(transaction, eq(comments.photoAuthorId, userId));
+    await deleteCommentCases(transaction, userId);
     await transaction.delete(users).where(eq(users.id, userId));
   });
 }

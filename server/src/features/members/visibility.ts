@@ -64,7 +64,7 @@ export function canSeePhotoAsMember(viewer: ViewerOperand): SQL {
 export function canSeePhoto(viewer: ViewerOperand): SQL {
   return sql`(
     ${canSeePhotoAsMember(viewer)}
-    or (${viewer?.isAgent ?? false}
+    or (${viewer?.isAgent ?? false} and ${photos.state} <> 'deleted'
       and exists (select from ${moderationCases} where target_type = 'photo' and target_id = ${photos.id}))
   )`;
 }

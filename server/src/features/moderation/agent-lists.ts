@@ -5,7 +5,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import { users } from '../../db/account-tables';
 import { countOpenRows } from '../../db/agent-queues';
 import { agentActions, moderationCases } from '../../db/agent-tables';
-import { comments } from '../../db/community-tables';
+import { comments, photos } from '../../db/community-tables';
 import type { Database } from '../../db/database';
 import { createPage, isPastCursor, PAGE_SIZE } from '../../db/paging';
 import { createSearchCondition } from '../../db/text-search';
@@ -13,6 +13,7 @@ import type { Caller } from '../../http/routes';
 import { MEMBER_COLUMNS, MEMBER_SEARCH, toMember, type MemberRow } from '../members/members';
 import { readPhotos } from '../photos/read-photos';
 
+type ModerationCase = RouteOutput<'listCases'>['items'][number];
 type ModeratedMember = RouteOutput<'listModeratedMembers'>['items'][number];
 
 const MODERATED_MEMBER_COLUMNS = { ...MEMBER_COLUMNS, bio: users.bio, suspendedAt: users.suspendedAt };
@@ -28,7 +29,7 @@ export async function listCases(
   agent: Caller,
   cursor: string | undefined,
 ): Promise<RouteOutput<'listCases'>> {
-  const { targetType, targetId, createdAt } = moderationCases;
+  const { targetType, targetId, reportedText, createdAt } = moderationCases;
   const reasons = sql<{ reason: ReportReason; count: number }[]>`(
     select coalesce(json_agg(counted order by count desc, reason), '[]') from (
       select reason, count(*) from reports
@@ -37,35 +38,33 @@ export async function listCases(
     ) as counted
   )`;
   const rows = await database
-    .select({ targetType, id: targetId, time: createdAt, reasons, author: MODERATED_MEMBER_COLUMNS, comment: comments })
+    .select({
+      id: targetId,
+      time: createdAt,
+      targetType,
+      reportedText,
+      reasons,
+      state: sql<ModerationCase['state']>`coalesce(${comments.state}, ${photos.state}, 'visible')`,
+      photoId: sql<string | null>`coalesce(${comments.photoId}, ${photos.id})`,
+      author: MODERATED_MEMBER_COLUMNS,
+    })
     .from(moderationCases)
     .innerJoin(users, eq(users.id, moderationCases.authorId))
     .leftJoin(comments, and(eq(targetType, 'comment'), eq(comments.id, targetId)))
+    .leftJoin(photos, and(eq(targetType, 'photo'), eq(photos.id, targetId)))
     .where(isPastCursor(createdAt, targetId, 'asc', cursor))
     .orderBy(createdAt, targetId)
     .limit(PAGE_SIZE + 1);
 
-  const getPhotoId = (row: (typeof rows)[number]): string | undefined =>
-    row.targetType === 'photo' ? row.id : row.comment?.photoId;
-  const casePhotos = await readPhotos(
-    database,
-    agent,
-    rows.flatMap((row) => getPhotoId(row) ?? []),
-  );
-
-  const page = createPage(rows, (row) => {
-    const photo = casePhotos.find(({ id }) => id === getPhotoId(row)) ?? null;
-    return {
-      targetType: row.targetType,
-      targetId: row.id,
-      openedAt: row.time.toISOString(),
-      isHidden: row.comment ? row.comment.state === 'hidden' : (photo?.hidden ?? false),
-      reasons: row.reasons,
-      author: toModeratedMember(row.author),
-      commentText: row.comment?.text ?? null,
-      photo,
-    };
-  });
+  const photoIds = rows.flatMap(({ photoId }) => photoId ?? []);
+  const casePhotos = await readPhotos(database, agent, photoIds);
+  const page = createPage(rows, ({ id, time, photoId, author, ...moderationCase }) => ({
+    ...moderationCase,
+    targetId: id,
+    openedAt: time.toISOString(),
+    author: toModeratedMember(author),
+    photo: casePhotos.find((photo) => photo.id === photoId) ?? null,
+  }));
   return { ...page, openCount: await countOpenRows(database, OPEN_CASES) };
 }
 

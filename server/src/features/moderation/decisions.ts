@@ -3,14 +3,14 @@ import { createNotFoundError } from '@workout/core/api/errors';
 import type { ReportReason, ReportTarget } from '@workout/core/model/report';
 import { eq } from 'drizzle-orm';
 import { users } from '../../db/account-tables';
-import { agentActions, moderationCases, notices } from '../../db/agent-tables';
+import { agentActions, notices } from '../../db/agent-tables';
 import type { Queryable } from '../../db/database';
 import type { Caller } from '../../http/routes';
-import { findUserRow, updateProfile } from '../accounts/users';
+import { updateProfile } from '../accounts/users';
 import { deleteComment } from '../photos/comments';
 import { deletePhoto } from '../photos/write-photos';
-import { closeCase } from './close-cases';
-import { lockTarget, setTargetState, type LockedTarget } from './targets';
+import { closeCase, openCase } from './cases';
+import { lockTarget, setTargetState } from './targets';
 
 const RESET_PROFILE = { displayName: 'Member', bio: '', avatarKey: null };
 
@@ -35,27 +35,17 @@ async function logDecision(
   });
 }
 
-/** Fails if there is no case, for example because another agent has just decided it. */
-async function takeCase(transaction: Queryable, target: ReportTarget): Promise<LockedTarget> {
-  const lockedTarget = await lockTarget(transaction, undefined, target);
-  if (!(await closeCase(transaction, target))) throw createNotFoundError('targetId');
-  return lockedTarget;
-}
-
 export async function hideItem(transaction: Queryable, agent: Caller, target: ReportTarget): Promise<void> {
   // Only what a guest sees can be hidden; a case would otherwise reveal a private photo to agents.
-  const { authorId, isPublic } = await lockTarget(transaction, undefined, target);
-  if (!isPublic) throw createNotFoundError('targetId');
+  const lockedTarget = await lockTarget(transaction, undefined, target);
+  if (!lockedTarget.isPublic) throw createNotFoundError('targetId');
   await setTargetState(transaction, target, 'hidden');
-  await transaction
-    .insert(moderationCases)
-    .values({ ...target, authorId })
-    .onConflictDoNothing();
-  await logDecision(transaction, agent, { ...target, verb: 'hide', authorId });
+  await openCase(transaction, target, lockedTarget);
+  await logDecision(transaction, agent, { ...target, verb: 'hide', authorId: lockedTarget.authorId });
 }
 
 export async function restoreItem(transaction: Queryable, agent: Caller, target: ReportTarget): Promise<void> {
-  const { authorId } = await takeCase(transaction, target);
+  const { authorId } = await closeCase(transaction, target);
   await setTargetState(transaction, target, 'visible');
   await logDecision(transaction, agent, { ...target, verb: 'restore', authorId });
 }
@@ -66,7 +56,7 @@ export async function removeItem(
   input: ParsedRouteInput<'removeItem'>,
 ): Promise<void> {
   const { targetType, targetId, reason } = input;
-  const { authorId, text } = await takeCase(transaction, input);
+  const { authorId, text } = await closeCase(transaction, input);
   if (targetType === 'photo') await deletePhoto(transaction, authorId, targetId);
   if (targetType === 'comment') await deleteComment(transaction, authorId, targetId);
   if (targetType === 'member') await updateProfile(transaction, authorId, RESET_PROFILE);
@@ -83,8 +73,8 @@ export async function setSuspension(
   memberId: string,
   reason: ReportReason | undefined,
 ): Promise<void> {
-  const member = await findUserRow(transaction, eq(users.id, memberId));
-  if (!member) throw createNotFoundError('id');
+  const [member] = await transaction.select().from(users).where(eq(users.id, memberId)).for('no key update');
+  if (!member || member.deletedAt) throw createNotFoundError('id');
   if ((member.suspendedAt !== null) === (reason !== undefined)) return;
 
   await transaction

@@ -1,10 +1,10 @@
 import type { ParsedRouteInput } from '@workout/core/api/contract';
 import { ApiError, createNotFoundError } from '@workout/core/api/errors';
 import { and, count, eq } from 'drizzle-orm';
-import { moderationCases, reports } from '../../db/agent-tables';
+import { reports } from '../../db/agent-tables';
 import type { Queryable } from '../../db/database';
 import type { Caller } from '../../http/routes';
-import { hasTarget } from './close-cases';
+import { hasTarget, openCase } from './cases';
 import { lockTarget, setTargetState } from './targets';
 
 const REPORT_COUNT_TO_HIDE = 3;
@@ -14,7 +14,8 @@ export async function createReport(
   caller: Caller,
   { reason, ...target }: ParsedRouteInput<'createReport'>,
 ): Promise<void> {
-  const { authorId, isPublic } = await lockTarget(transaction, caller, target);
+  const lockedTarget = await lockTarget(transaction, caller, target);
+  const { authorId, isPublic } = lockedTarget;
   if (!isPublic) throw createNotFoundError('targetId');
   if (authorId === caller.userId)
     throw new ApiError('invalid_input', 'Invalid input: targetId', { targetId: "Expected another member's item" });
@@ -25,10 +26,7 @@ export async function createReport(
     .onConflictDoNothing()
     .returning();
   if (!report) return;
-  await transaction
-    .insert(moderationCases)
-    .values({ ...target, authorId })
-    .onConflictDoNothing();
+  await openCase(transaction, target, lockedTarget);
 
   const [openReports] = await transaction
     .select({ count: count() })

@@ -16,7 +16,6 @@ import {
 import { defineParameter, prepareStatement } from '../../db/prepared-statements';
 import { MEMBER_JSON, toMember, type MemberRow } from '../members/members';
 import { bindViewer, canSeeMember, VIEWER_PARAMETER, type Viewer, type ViewerValues } from '../members/visibility';
-import { closeCase } from '../moderation/close-cases';
 import { assertAcceptableText } from '../moderation/text-filter';
 import { readPhoto } from './read-photos';
 
@@ -88,5 +87,4 @@ export async function deleteComment(transaction: Queryable, userId: string, comm
     .where(and(eq(comments.id, commentId), or(eq(comments.authorId, userId), eq(comments.photoAuthorId, userId))))
     .returning();
   if (!comment) throw createNotFoundError('id');
-  await closeCase(transaction, { targetType: 'comment', targetId: commentId });
 }

@@ -3,7 +3,6 @@ import { createNotFoundError } from '@workout/core/api/errors';
 import { and, eq, sql } from 'drizzle-orm';
 import { comments, likes, photos } from '../../db/community-tables';
 import type { Queryable } from '../../db/database';
-import { closeCase, closeCommentCases } from '../moderation/close-cases';
 import { assertAcceptableText } from '../moderation/text-filter';
 import { attachUpload, discardUpload } from '../uploads/uploads';
 
@@ -39,9 +38,8 @@ export async function deletePhoto(transaction: Queryable, authorId: string, phot
     .returning();
   if (!photo) throw createNotFoundError('id');
 
-  await closeCase(transaction, { targetType: 'photo', targetId: photoId });
-  await closeCommentCases(transaction, eq(comments.photoId, photoId));
-  await transaction.delete(comments).where(eq(comments.photoId, photoId));
+  // The rows stay, because a moderation case can refer to them.
+  await transaction.update(comments).set({ state: 'deleted', text: '' }).where(eq(comments.photoId, photoId));
   await transaction.delete(likes).where(eq(likes.photoId, photoId));
   await discardUpload(transaction, photo.mediaKey);
 }
