@@ -1,16 +1,13 @@
 import { createHmac } from 'node:crypto';
-import { availableParallelism } from 'node:os';
 import { ApiError } from '@workout/core/api/errors';
 import { dictionary } from '@zxcvbn-ts/language-common';
 import bcrypt from 'bcrypt';
-import pLimit from 'p-limit';
+import { createCpuLimit } from '../../cpu-limits';
 
 const BCRYPT_COST = 12;
 const COMMON_PASSWORDS = new Set(dictionary['passwords-common']);
 
-// bcrypt shares libuv's four threads with file reads, which a burst of sign-ins would otherwise block.
-// On a small machine, a second hash at once would take a core from the event loop.
-const limitConcurrency = pLimit(availableParallelism() > 4 ? 2 : 1);
+const limitConcurrency = createCpuLimit(2);
 
 /** bcrypt ignores input after 72 bytes, so it receives a digest. Keyboards differ in how they encode accents. */
 function digestPassword(password: string): string {

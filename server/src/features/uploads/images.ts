@@ -1,13 +1,12 @@
 import { ApiError } from '@workout/core/api/errors';
 import { IMAGE_SIZE_NAMES, IMAGE_SIZES, type Dimensions, type ImageSize } from '@workout/core/model/image';
-import pLimit from 'p-limit';
 import sharp, { type ResizeOptions, type Sharp } from 'sharp';
+import { createCpuLimit } from '../../cpu-limits';
 
 const MAX_MEGAPIXELS = 33;
 const JPEG_OR_PNG_SIGNATURE = /^(ffd8ff|89504e470d0a1a0a)/;
 
-// sharp shares libuv's four threads with file reads and bcrypt.
-export const limitImageConcurrency = pLimit(1);
+export const limitImageConcurrency = createCpuLimit(1);
 
 // No image is processed twice, so the cache would only hold memory.
 sharp.cache(false);
