@@ -20,6 +20,8 @@
       }
       body {
         overflow: hidden;
+        hyphens: auto;
+        hyphenate-limit-chars: 16;
         background: light-dark(#f4f5f7, #0c0d0f);
       }
       #root {

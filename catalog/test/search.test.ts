@@ -1,3 +1,4 @@
+import { MESSAGES } from '@workout/core/messages/messages';
 import { EQUIPMENT, MUSCLES } from '@workout/core/model/exercise';
 import { createSearchIndex, searchExercises } from '@workout/core/model/exercise-search';
 import { LANGUAGES } from '@workout/core/model/language';
@@ -7,7 +8,10 @@ import { readSnapshot } from '../src/snapshot';
 
 const { exercises } = readSnapshot();
 const indexByLanguage = Object.fromEntries(
-  LANGUAGES.map((language) => [language, createSearchIndex(exercises, language)]),
+  LANGUAGES.map((language) => [
+    language,
+    createSearchIndex(exercises, language, ({ primaryMuscle }) => MESSAGES[language][`muscle.${primaryMuscle}`]),
+  ]),
 );
 
 function searchIds(language, query, filter = {}) {
@@ -25,6 +29,8 @@ test.each([
   ['zh-Hans', '卧推杠铃'],
   ['en', 'press bench'],
   ['en', 'benchpress'],
+  ['en', 'barbell chest'],
+  ['zh-Hans', '杠铃 胸'],
 ])('in %s, %j finds the bench press', (language, query) => {
   expect(searchIds(language, query)).toContain('barbell-bench-press');
 });

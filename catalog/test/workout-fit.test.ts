@@ -54,3 +54,10 @@ test.each([
   const item = { exerciseId, sets: 4, reps: 8, restSec: 90 };
   expect(listFittedItems(fitWorkout([item], gear, exercisesById))).toEqual([{ ...item, exerciseId: expectedId }]);
 });
+
+test('heavy sets of five become sets of ten with lighter gear', () => {
+  const item = { exerciseId: 'barbell-bench-press', sets: 4, reps: 5, restSec: 180 };
+  expect(listFittedItems(fitWorkout([item], ['dumbbell'], exercisesById))).toMatchObject([
+    { sets: 4, reps: 10, restSec: 60 },
+  ]);
+});

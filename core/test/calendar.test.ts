@@ -4,7 +4,7 @@ import { afterEach, describe, expect, test, vi } from 'vitest';
 import { createPlanDocument, createSessionDocument } from '../../test/harness/documents';
 import { addLocalDays, getWeek, LocalDateSchema } from '../src/model/local-date';
 import { getPlanState } from '../src/model/plan';
-import { countStreakDays } from '../src/model/streak';
+import { countGoalWeeks, countStreakDays } from '../src/model/streak';
 
 const TIME_ZONES = ['UTC', 'America/Los_Angeles', 'America/Santiago', 'Asia/Shanghai', 'Pacific/Kiritimati'];
 const DAY_MS = 86_400_000;
@@ -91,4 +91,12 @@ describe('a plan for 2027-01-04', () => {
   ])('%s', (_, sessions, today, expected) => {
     expect(getPlanState(plan, sessions, today)).toBe(expected);
   });
+});
+
+test.each([
+  ['includes this week once its goal is met', ['2027-01-11', '2027-01-17', '2027-01-04', '2027-01-10'], 2],
+  ['survives the start of a week', ['2027-01-11', '2027-01-04', '2027-01-10'], 1],
+  ['ends at a week below the goal', ['2027-01-10', '2027-01-02', '2027-01-03'], 0],
+])('the streak of a weekly goal %s', (_, dates, expectedCount) => {
+  expect(countGoalWeeks(createSessions(dates), 2, '2027-01-11')).toBe(expectedCount);
 });

@@ -12,8 +12,8 @@ const createSession = (workoutId, ...setLists) => ({
 const PYRAMID = [createSet(60, 12), createSet(70, 8)];
 const WARM_UP = { ...createSet(20, 15), kind: 'warm_up' };
 const getValues = (...parameters) => getPrefill(...parameters).values;
-const findPreviousSets = (sessions, workoutId, exerciseId, occurrenceIndex, sets = 3) =>
-  listRecentAttempts(sessions, workoutId, { exerciseId, sets }, occurrenceIndex)[0];
+const findPreviousSets = (sessions, workoutId, exerciseId, occurrenceIndex, includesWarmUps) =>
+  listRecentAttempts(sessions, workoutId, { exerciseId, includesWarmUps }, occurrenceIndex)[0];
 
 test('without history, a set has the target reps and no weight', () => {
   expect(getValues(createItem(), 0, [])).toEqual({ reps: 10 });
@@ -86,17 +86,22 @@ test.each([
 });
 
 test.each([
-  [3, [WARM_UP, ...PYRAMID]],
-  [5, PYRAMID],
-])("%d planned sets take another workout's warm-up only if the counts match", (setCount, expectedSets) => {
-  expect(findPreviousSets([createSession('other', [WARM_UP, ...PYRAMID])], 'push', 'bench', 0, setCount)).toEqual(
-    expectedSets,
-  );
+  [true, [WARM_UP, ...PYRAMID]],
+  [false, PYRAMID],
+])("includesWarmUps %s decides whether another workout's warm-up is taken", (includesWarmUps, expectedSets) => {
+  expect(
+    findPreviousSets([createSession('other', [WARM_UP, ...PYRAMID])], 'push', 'bench', 0, includesWarmUps),
+  ).toEqual(expectedSets);
 });
 
 test('a value that was entered for an open set overrides only its own field', () => {
   const item = { ...createItem(), enteredValues: { 1: { reps: 5 } } };
   expect(getValues(item, 1, PYRAMID)).toEqual(createSet(70, 5));
+});
+
+test('a drop set stays one after the work weight has changed', () => {
+  const dropSet = { ...createSet(40, 9), kind: 'drop' };
+  expect(getValues(createItem(createSet(65, 10)), 2, [...PYRAMID, dropSet])).toEqual(dropSet);
 });
 
 const createNotedSession = (notes, importedAt) => ({

@@ -96,3 +96,10 @@ test('a file that is no export is refused with its cause', async ({ app }) => {
   await app.pickFile('Choose file', Buffer.from('milk,eggs\n1,12'));
   await expect(app.getByRole('alert')).toHaveText(/no date, exercise and reps columns/);
 });
+
+test('the recent routines of an import become workouts, with their warm-ups', async ({ app }) => {
+  await previewStrongFile(app);
+  await confirmImport(app);
+  for (const name of ['Add to My workouts', /^Push, heavy/, 'Start']) await app.pressButton(name);
+  await expect(app.getByRole('button', /^Set \d: /)).toHaveText(['W', '2', 'D']);
+});

@@ -83,3 +83,21 @@ test('a prefilled weight is shown for an exercise that usually has none', async 
   await app.startWorkout(member, createWorkoutDocument({ items: [{ ...CURL_ITEM, exerciseId: 'russian-twist' }] }));
   await expect(app.getField('Weight, set 1')).toHaveValue('10');
 });
+
+test('a changed rest applies to the next set, and is listed at Finish', async ({ app, member }) => {
+  await app.startWorkout(member, createWorkoutDocument());
+  await app.pressButton('Rest · 1:30');
+  await app.getByRole('radio', '3:00').click();
+  await app.pressButton('Log set 1 of 3');
+  await expect(app.getByRole('timer')).toHaveText(/3:00|2:5\d/);
+  await app.pressButton('Finish');
+  await app.pressDialogButton('Finish');
+  await expect(app.getByRole('dialog')).toContainText('+ Barbell Bench Press · 3 × 10 · rest 180 s');
+});
+
+test('the next set stays in view on a small phone', async ({ app, member, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.startWorkout(member, createWorkoutDocument());
+  for (const number of [1, 2]) await app.pressButton(`Log set ${number} of 3`);
+  await expect(app.getField('Reps, set 3')).toBeInViewport({ ratio: 1 });
+});

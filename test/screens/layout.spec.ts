@@ -2,17 +2,18 @@ import { expect } from '@playwright/test';
 import { test, visitStates } from './fixtures';
 import { SCREENS } from './screens';
 
-// The longest words on the narrowest phone, and large text on a common one.
+// The longest words on the narrowest phone, and large text on a common one. LAYOUT_VARIANTS adds others.
 const VARIANTS = [
   { language: 'de', locale: 'de-DE', viewport: { width: 320, height: 568 }, fontSize: 16 },
   { language: 'ru', locale: 'ru-RU', viewport: { width: 390, height: 844 }, fontSize: 24 },
+  ...JSON.parse(process.env.LAYOUT_VARIANTS ?? '[]'),
 ];
 
-/** Runs in the page. Returns the visible texts that are cut off or that leave the window. */
+/** Runs in the page. Returns the visible texts that are cut off or that leave the window. Free text scrolls in its input. */
 function findClippedTexts() {
   const isInHorizontalList = (element) =>
     element && (getComputedStyle(element).overflowX === 'auto' || isInHorizontalList(element.parentElement));
-  return [...document.querySelectorAll('[dir], input')]
+  return [...document.querySelectorAll('[dir]:not(input), input[inputmode=decimal], input[inputmode=numeric]')]
     .filter((element) => element.checkVisibility({ visibilityProperty: true }))
     .filter((element) => {
       const { left, right } = element.getBoundingClientRect();

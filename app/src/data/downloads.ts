@@ -8,6 +8,8 @@ import { EMPTY_ACCOUNT_RECORDS } from './records';
 import { createRetryingTask } from './retrying-task';
 
 const PARALLEL_DOWNLOAD_COUNT = 6;
+// From this many sessions on, all thumbnails (2.5 MB) are worth having offline.
+const REGULAR_SESSION_COUNT = 3;
 
 export function resolveMediaUrl(device: Device, mediaUrl: string): string {
   return mediaUrl.startsWith('/') ? device.apiUrl + mediaUrl : mediaUrl;
@@ -36,9 +38,12 @@ function listRequiredUrls({ account, catalog, deviceStore }: BaseData): string[]
     ...workouts.flatMap((workout) => workout.items.map((item) => item.exerciseId)),
     ...(preferences.isLibraryDownloaded ? listLibrary(exercises).map(({ id }) => id) : []),
   ]);
-  return [...exerciseIds]
+  const mediaUrls = [...exerciseIds]
     .flatMap((id) => exercisesById.get(id) ?? [])
     .flatMap(({ videoUrl, thumbUrl }) => [videoUrl, thumbUrl]);
+  const trainsRegularly = Object.keys(records.session).length >= REGULAR_SESSION_COUNT;
+  const thumbnailUrls = trainsRegularly ? listLibrary(exercises).map(({ thumbUrl }) => thumbUrl) : [];
+  return [...new Set([...mediaUrls, ...thumbnailUrls])];
 }
 
 function listLibrary(exercises: readonly ExerciseSummary[]): ExerciseSummary[] {

@@ -70,6 +70,7 @@ export type AccountTransaction = RecordTransaction<AccountRecords>;
 /** Choices that belong to the device and do not sync. Its `Settings` apply to a guest. */
 export interface Preferences extends Settings {
   isPlayerSoundOn?: boolean;
+  isPlayerVideoOn?: boolean;
   isDetailMuted?: boolean;
   isVoiceOn?: boolean;
   hasRequestedAlerts?: boolean;

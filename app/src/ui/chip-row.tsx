@@ -119,7 +119,7 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexGrow: 0, flexShrink: 0 },
   content: { paddingHorizontal: GUTTER, gap: 8 },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
-  target: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
+  target: { minHeight: MIN_TARGET_SIZE, paddingVertical: 4, justifyContent: 'center' },
   chip: {
     minWidth: MIN_TARGET_SIZE,
     alignItems: 'center',

@@ -39,6 +39,7 @@ import Send from '@lucide/icons/icons/send';
 import Share2 from '@lucide/icons/icons/share-2';
 import SkipForward from '@lucide/icons/icons/skip-forward';
 import Square from '@lucide/icons/icons/square';
+import Timer from '@lucide/icons/icons/timer';
 import Trash from '@lucide/icons/icons/trash';
 import TrendingUp from '@lucide/icons/icons/trending-up';
 import User from '@lucide/icons/icons/user';
@@ -97,6 +98,7 @@ const ICONS = {
   suggestion: TrendingUp,
   superset: Link2,
   swap: ArrowLeftRight,
+  timer: Timer,
   up: ChevronUp,
   voice: AudioLines,
   workouts: ClipboardList,

@@ -74,7 +74,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: 10,
   },
   subtitle: { fontWeight: '400' },
-  withLeading: { paddingLeft: 10 },
+  withLeading: { paddingLeft: 10, paddingRight: 10, gap: 9 },
   firstRow: { backgroundColor: colors.card, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   laterRow: { backgroundColor: colors.card, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
   lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },

@@ -29,7 +29,7 @@ export function SearchField({ label, value, autoFocus, onChange }: SearchFieldPr
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={styles.input}
+        style={[styles.input, value !== '' && styles.filledInput]}
       />
       <View style={styles.icon}>
         <Icon name="search" color="mutedText" size={19} />
@@ -50,7 +50,8 @@ export function SearchField({ label, value, autoFocus, onChange }: SearchFieldPr
 
 const useStyles = createThemedStyles((colors) => ({
   container: { justifyContent: 'center', marginHorizontal: GUTTER, marginVertical: 4 },
-  input: { paddingLeft: 38, paddingRight: MIN_TARGET_SIZE, fontSize: 16, backgroundColor: colors.strongFill },
+  input: { paddingLeft: 38, fontSize: 16, backgroundColor: colors.strongFill },
+  filledInput: { paddingRight: MIN_TARGET_SIZE },
   icon: { position: 'absolute', left: 12, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 0 },
 }));

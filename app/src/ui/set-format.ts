@@ -13,7 +13,7 @@ export function formatClock(totalSeconds: number): string {
 }
 
 export function formatWeight(weight: Weight, { formatMessage, formatNumber }: Locale): string {
-  return `${formatNumber(weight.value)} ${formatMessage(`unit.${weight.unit}`)}`;
+  return `${formatNumber(weight.value)}\u00a0${formatMessage(`unit.${weight.unit}`)}`;
 }
 
 /** Returns a text such as "12 kg × 10", "10 reps" or "30 s". A weight keeps the unit in which it was logged. */

@@ -52,5 +52,12 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: 24,
     backgroundColor: colors.card,
   },
-  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, paddingRight: 6, paddingTop: 12 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: GUTTER,
+    paddingRight: 6,
+    paddingTop: 12,
+    paddingBottom: 4,
+  },
 }));

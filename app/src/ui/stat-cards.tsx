@@ -6,10 +6,11 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { layout } from './theme';
 
-export interface Stat {
+interface Stat {
   label: string;
   value: string;
   icon?: IconName;
+  note?: string;
   editAction?: { label: string; onPress: () => void };
 }
 
@@ -17,7 +18,7 @@ export interface Stat {
 export function StatCards({ stats }: { stats: readonly Stat[] }): ReactNode {
   return (
     <View style={styles.grid}>
-      {stats.map(({ label, value, icon, editAction }, index) => (
+      {stats.map(({ label, value, icon, note, editAction }, index) => (
         <Card key={index} style={styles.card}>
           <View accessible role="group" aria-label={`${label}: ${value}`}>
             <View style={styles.value}>
@@ -30,6 +31,11 @@ export function StatCards({ stats }: { stats: readonly Stat[] }): ReactNode {
               {label}
             </Text>
           </View>
+          {note !== undefined && (
+            <Text variant="tag" color="accentText">
+              {note}
+            </Text>
+          )}
           {editAction && (
             <IconButton icon="edit" color="mutedText" size={15} style={styles.editButton} {...editAction} />
           )}
@@ -41,7 +47,7 @@ export function StatCards({ stats }: { stats: readonly Stat[] }): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  card: { flexGrow: 1, flexBasis: '40%', paddingVertical: 14 },
+  card: { flexGrow: 1, flexBasis: '40%', paddingVertical: 14, gap: 2 },
   value: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   // Covers the card, with its icon in the corner.
   editButton: {

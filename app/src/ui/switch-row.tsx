@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, Switch, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, Switch, View } from 'react-native';
 import { Text } from './text';
 import { layout, MIN_TARGET_SIZE, useColors } from './theme';
 
@@ -8,16 +8,14 @@ interface SwitchRowProps {
   hint?: string;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
-  /** Shown between the label and the switch. */
-  children?: ReactNode;
 }
 
-export function SwitchRow({ label, hint, isOn, onChange, children }: SwitchRowProps): ReactNode {
+export function SwitchRow({ label, hint, isOn, onChange }: SwitchRowProps): ReactNode {
   const colors = useColors();
   const browserProps = Platform.select({ web: { activeThumbColor: colors.onStrong, style: styles.browserSwitch } });
   return (
     <View style={[layout.row, styles.row]}>
-      <View style={layout.fill}>
+      <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!isOn)} style={layout.fill}>
         <Text aria-hidden variant="strong">
           {label}
         </Text>
@@ -26,8 +24,7 @@ export function SwitchRow({ label, hint, isOn, onChange, children }: SwitchRowPr
             {hint}
           </Text>
         )}
-      </View>
-      {children}
+      </Pressable>
       <Switch
         {...browserProps}
         aria-label={label}

@@ -35,7 +35,7 @@ const RECENT_ATTEMPT_COUNT = 2;
 export function listRecentAttempts(
   sessions: readonly Session[],
   workoutId: string | null,
-  { exerciseId, sets: setCount }: Pick<WorkoutItem, 'exerciseId' | 'sets'>,
+  { exerciseId, includesWarmUps }: WorkoutItem,
   occurrenceIndex: number,
 ): LoggedSet[][] {
   const sameWorkoutAttempts: LoggedSet[][] = [];
@@ -47,9 +47,7 @@ export function listRecentAttempts(
     const sameAttempt = workoutId === null || session.workoutId === workoutId ? attempts[occurrenceIndex] : undefined;
     if (sameAttempt?.some(isWorkSet)) sameWorkoutAttempts.push(sameAttempt);
     const lastAttempt = attempts.findLast((sets) => sets.some(isWorkSet));
-    // The planned sets include the warm-ups if the workout was saved from that session's changes.
-    const keepsWarmUps = !session.importedAt && lastAttempt?.length === setCount;
-    if (lastAttempt) anyWorkoutAttempts.push(keepsWarmUps ? lastAttempt : lastAttempt.filter(isWorkSet));
+    if (lastAttempt) anyWorkoutAttempts.push(includesWarmUps ? lastAttempt : lastAttempt.filter(isWorkSet));
   }
   return sameWorkoutAttempts.length > 0 ? sameWorkoutAttempts : anyWorkoutAttempts.slice(0, RECENT_ATTEMPT_COUNT);
 }

@@ -24,6 +24,8 @@ interface IndexEntry {
   otherNames: IndexedName[];
   /** All names in one string, to rule out most entries with one comparison per term. */
   allNames: string;
+  /** The words of the displayed name and of the description. */
+  keywords: string[];
 }
 
 export type SearchIndex = readonly IndexEntry[];
@@ -37,23 +39,33 @@ function indexName(name: string): IndexedName {
   return { words, joinedWords: words.join('') };
 }
 
-function indexExercise(exercise: ExerciseSummary, language: Language): IndexEntry {
+function indexExercise(exercise: ExerciseSummary, language: Language, description: string): IndexEntry {
   const name = exercise.names[language];
   const displayedName = indexName(name);
   const otherNames = [transliterateUmlauts(name), exercise.names.en, ...exercise.aliases]
     .filter((otherName) => otherName.toLowerCase() !== name.toLowerCase())
     .map(indexName);
   const allNames = [displayedName, ...otherNames].map(({ joinedWords }) => joinedWords).join(' ');
-  return { exercise, displayedName, otherNames, allNames };
+  return {
+    exercise,
+    displayedName,
+    otherNames,
+    allNames,
+    keywords: [...displayedName.words, ...splitWords(description)],
+  };
 }
 
 /** Indexes the exercises that are not retired, sorted by their names in `language`. */
-export function createSearchIndex(exercises: readonly ExerciseSummary[], language: Language): SearchIndex {
+export function createSearchIndex(
+  exercises: readonly ExerciseSummary[],
+  language: Language,
+  describeExercise: (exercise: ExerciseSummary) => string,
+): SearchIndex {
   const collator = new Intl.Collator(language);
   return exercises
     .filter((exercise) => !exercise.isRetired)
     .sort((left, right) => collator.compare(left.names[language], right.names[language]))
-    .map((exercise) => indexExercise(exercise, language));
+    .map((exercise) => indexExercise(exercise, language, describeExercise(exercise)));
 }
 
 /** Returns 3 if `terms` cover all words of `name`, 2 if each starts a word, 1 if each is a substring, else 0. */
@@ -63,12 +75,19 @@ function scoreName(name: IndexedName, terms: readonly string[]): number {
   return terms.length === name.words.length ? 3 : 2;
 }
 
-function scoreEntry(entry: IndexEntry, terms: readonly string[]): number {
+function scoreNames(entry: IndexEntry, terms: readonly string[]): number {
   if (!terms.every((term) => entry.allNames.includes(term))) return 0;
   const displayedScore = scoreName(entry.displayedName, terms);
   const bestScore = Math.max(displayedScore, ...entry.otherNames.map((name) => scoreName(name, terms)));
   // The displayed name breaks ties.
   return bestScore * 10 + displayedScore;
+}
+
+/** A match that needs the description ranks below every match of a name. */
+function scoreEntry(entry: IndexEntry, terms: readonly string[]): number {
+  return (
+    scoreNames(entry, terms) || Number(terms.every((term) => entry.keywords.some((word) => word.startsWith(term))))
+  );
 }
 
 function matchesSelection<Value>(selection: readonly Value[], value: Value): boolean {

@@ -23,7 +23,7 @@ export interface Prefill {
 /**
  * Returns the initial values of the set at `setIndex`. They follow `allPreviousSets`, so that a pyramid repeats,
  * until the member logs a different weight; from then on they follow the latest logged set.
- * Warm-ups follow only warm-ups, and work sets only work sets.
+ * Warm-ups follow only warm-ups, work sets only work sets, and a drop set only its counterpart.
  */
 export function getPrefill(item: ActiveItem, setIndex: number, allPreviousSets: readonly LoggedSet[]): Prefill {
   const isWarmUp = isWarmUpAt(item, setIndex, allPreviousSets);
@@ -33,17 +33,18 @@ export function getPrefill(item: ActiveItem, setIndex: number, allPreviousSets: 
   );
   const previousSet = previousSets[earlierSets.length];
 
-  const latestIndex = earlierSets.findLastIndex((set) => set !== null);
+  const latestIndex = earlierSets.findLastIndex((set) => set !== null && set.kind !== 'drop');
   const latestSet = earlierSets[latestIndex];
   const counterpart = previousSets[latestIndex];
   const followsPrevious = !latestSet || (counterpart !== undefined && haveEqualWeight(latestSet, counterpart));
-  const source = followsPrevious ? (previousSet ?? latestSet ?? previousSets.at(-1)) : latestSet;
+  const isDrop = previousSet?.kind === 'drop';
+  const source = followsPrevious || isDrop ? (previousSet ?? latestSet ?? previousSets.at(-1)) : latestSet;
 
   // A duration always starts from the target: a set that was stopped early must not shorten the next countdown.
   const { reps, durationSec } = item.target;
   const values: SetValues = durationSec === undefined ? { reps: source?.reps ?? reps } : { durationSec };
   values.weight = source?.weight;
   if (isWarmUp) values.kind = 'warm_up';
-  else if (source === previousSet && previousSet?.kind === 'drop') values.kind = 'drop';
+  else if (isDrop) values.kind = 'drop';
   return { values: { ...values, ...item.enteredValues?.[setIndex] }, previousSet };
 }

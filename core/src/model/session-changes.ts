@@ -2,6 +2,7 @@
 // always remain the items of a valid workout. A change that is not possible returns the session as it is.
 import { createActiveItem, getLoggedSets, listTargets, type ActiveItem, type ActiveSession } from './active-session';
 import { isInRange } from './fields';
+import { isWorkSet } from './session';
 import { filterLinkedItems, listSupersetIndexes } from './superset';
 import { swapItemExercise, WORKOUT_LIMITS, type WorkoutItem } from './workout';
 
@@ -78,5 +79,18 @@ export function swapItem(session: ActiveSession, defaultTarget: WorkoutItem): Ac
     session,
     spliceCurrentItem(session, [...keptItems, newItem]),
     session.currentItemIndex + keptItems.length,
+  );
+}
+
+export function setItemRest(session: ActiveSession, restSec: number): ActiveSession {
+  const item = session.items[session.currentItemIndex];
+  if (!item) return session;
+  return replaceItems(session, spliceCurrentItem(session, [{ ...item, target: { ...item.target, restSec } }]));
+}
+
+/** Returns the items of a workout that keeps the changes of `session`. */
+export function listChangedItems({ items }: ActiveSession): WorkoutItem[] {
+  return items.map((item) =>
+    getLoggedSets(item).every(isWorkSet) ? item.target : { ...item.target, includesWarmUps: true },
   );
 }

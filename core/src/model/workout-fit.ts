@@ -4,6 +4,8 @@ import { filterLinkedItems } from './superset';
 import { splitWords } from './words';
 import { createDefaultItem, swapItemExercise, type WorkoutItem } from './workout';
 
+const MAX_HEAVY_REPS = 6;
+
 export interface ItemFit {
   original: WorkoutItem;
   missingGear: Gear[];
@@ -41,6 +43,24 @@ function listSubstitutes(original: ExerciseSummary, candidates: readonly Exercis
     .map(({ exercise }) => exercise);
 }
 
+/** Orders `exercises` for a swap: the substitutes of `original`, then the others for its muscle, then the rest. */
+export function sortForSwap(original: ExerciseSummary, exercises: readonly ExerciseSummary[]): ExerciseSummary[] {
+  const others = exercises.filter(({ id }) => id !== original.id);
+  const sameMuscle = others.filter(({ primaryMuscle }) => primaryMuscle === original.primaryMuscle);
+  return [...new Set([...listSubstitutes(original, others), ...sameMuscle, ...others])];
+}
+
+/** Sets of few reps rely on a load that only a barbell or a machine gives, so other gear takes the default target. */
+function substituteItem(item: WorkoutItem, substitute: ExerciseSummary): WorkoutItem {
+  const defaultItem = createDefaultItem(substitute);
+  const isTooLight =
+    (item.reps ?? Infinity) <= MAX_HEAVY_REPS && !['barbell', 'machine'].includes(substitute.equipment);
+  return swapItemExercise(
+    isTooLight ? { ...item, reps: defaultItem.reps ?? item.reps, restSec: defaultItem.restSec } : item,
+    defaultItem,
+  );
+}
+
 export function fitWorkout(
   items: readonly WorkoutItem[],
   ownGear: readonly Gear[],
@@ -58,7 +78,7 @@ export function fitWorkout(
     const substitutes = listSubstitutes(exercise, candidates);
     const substitute = substitutes.find(({ id }) => !usedIds.has(id)) ?? substitutes[0];
     if (substitute) usedIds.add(substitute.id);
-    return { original, missingGear, fitted: substitute && swapItemExercise(original, createDefaultItem(substitute)) };
+    return { original, missingGear, fitted: substitute && substituteItem(original, substitute) };
   });
 }
 

@@ -32,6 +32,8 @@ export const WorkoutItemSchema = v.pipe(
     durationSec: v.optional(createIntegerSchema(WORKOUT_LIMITS.durationSec)),
     restSec: createIntegerSchema(WORKOUT_LIMITS.restSec),
     isSupersetWithNext: v.optional(v.boolean()),
+    /** True if `sets` was taken from a session in which some were warm-ups. */
+    includesWarmUps: v.optional(v.boolean()),
   }),
   v.forward(
     v.check(

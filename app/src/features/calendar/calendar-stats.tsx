@@ -1,5 +1,5 @@
 import { getWeek } from '@workout/core/model/local-date';
-import { countStreakDays } from '@workout/core/model/streak';
+import { countGoalWeeks, countStreakDays } from '@workout/core/model/streak';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '../../data/app-data';
 import { useToday } from '../../data/clock';
@@ -15,11 +15,14 @@ export function CalendarStats(): ReactNode {
   const { formatMessage } = useLocale();
   const runAsMember = useRunAsMember();
   const today = useToday();
-  const streakDays = countStreakDays(useCompletedSessions(), today);
-  const weekDays = Object.values(useCalendarDays(getWeek(today, useDevice().locale.firstWeekday)));
+  const sessions = useCompletedSessions();
+  const week = getWeek(today, useDevice().locale.firstWeekday);
+  const streakDays = countStreakDays(sessions, today);
+  const weekDays = Object.values(useCalendarDays(week));
   const doneCount = weekDays.flatMap((day) => day.sessions).length;
   const openCount = weekDays.flatMap((day) => day.openPlans).length;
   const goal = useAccountSetting('weeklyGoal');
+  const goalWeekCount = goal ? countGoalWeeks(sessions, goal, week.firstDate) : 0;
   const targetCount = goal ?? (openCount > 0 ? doneCount + openCount : undefined);
   const [isEditingGoal, setIsEditingGoal] = useState(false);
   return (
@@ -37,6 +40,7 @@ export function CalendarStats(): ReactNode {
             value: targetCount
               ? formatMessage('common.fraction', { number: doneCount, count: targetCount })
               : String(doneCount),
+            note: goalWeekCount > 0 ? formatMessage('weeklyGoal.streak', { count: goalWeekCount }) : undefined,
             editAction: {
               label: formatMessage('weeklyGoal.edit'),
               onPress: () => runAsMember(() => setIsEditingGoal(true)),

@@ -106,17 +106,16 @@ export function PlanScreen(): ReactNode {
             label={formatMessage('plan.setTime')}
             isOn={time !== null}
             onChange={(isOn) => setTime(isOn ? DEFAULT_TIME : null)}
-          >
-            {time !== null && (
-              <TimeField
-                label={formatMessage('plan.time')}
-                value={time}
-                formattedValue={formatTime(time)}
-                colors={colors}
-                onChange={setTime}
-              />
-            )}
-          </SwitchRow>
+          />
+          {time !== null && (
+            <TimeField
+              label={formatMessage('plan.time')}
+              value={time}
+              formattedValue={formatTime(time)}
+              colors={colors}
+              onChange={setTime}
+            />
+          )}
           <SwitchRow
             label={formatMessage('plan.repeat')}
             isOn={weekdays.length > 0}

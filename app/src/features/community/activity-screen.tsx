@@ -10,7 +10,6 @@ import { useLocale } from '../../ui/locale';
 import { PagedList } from '../../ui/query-states';
 import { StackScreen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
-import { Tag } from '../../ui/tag';
 import { createThemedStyles } from '../../ui/theme';
 import { Avatar } from '../images/avatar';
 
@@ -41,7 +40,9 @@ function ActivityRow({ activity, position }: { activity: Activity } & Pick<ListR
           </View>
         )
       }
-      trailing={activity.isUnread && <Tag isAccented label={formatMessage('activity.new')} />}
+      trailing={
+        activity.isUnread && <View role="img" aria-label={formatMessage('activity.new')} style={styles.unreadDot} />
+      }
       onPress={() => router.navigate(getTargetPath(activity))}
     />
   );
@@ -78,6 +79,7 @@ export function ActivityScreen(): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  unreadDot: { width: 10, height: 10, borderRadius: 5, backgroundColor: colors.accent },
   icon: {
     width: 40,
     height: 40,

@@ -17,6 +17,7 @@ import { Touchable } from '../../ui/touchable';
 import { useLeaveGuard } from '../drafts/use-leave-guard';
 import { Avatar } from '../images/avatar';
 import { useRequestAsMember, useRunAsMember } from '../sign-in/member-action';
+import { useBlockAction } from './use-block-action';
 import { useReport } from './use-report';
 
 function refetchComments(queryClient: QueryClient): Promise<void> {
@@ -31,6 +32,7 @@ export function CommentRow({ comment, photo }: { comment: Comment; photo: Photo 
   const userId = useAccount()?.userId;
   const { id, author } = comment;
 
+  const blockAction = useBlockAction(author);
   const deleteAction = {
     label: formatMessage('common.delete'),
     onPress: () =>
@@ -42,7 +44,7 @@ export function CommentRow({ comment, photo }: { comment: Comment; photo: Photo 
   };
   const actions = [
     ...(userId === author.id || userId === photo.authorId ? [deleteAction] : []),
-    ...(userId === author.id ? [] : [reportAction]),
+    ...(userId === author.id ? [] : [reportAction, blockAction]),
   ];
 
   return (

@@ -64,19 +64,24 @@ export function PhotoCard({ photo, variant }: { photo: Photo; variant: 'feed' | 
       ) : (
         <PhotoFrame photo={photo} size="full" aspectRatio={aspectRatio} fit="contain" />
       )}
-      <View style={styles.actions}>
-        <LikeButton photo={photo} />
-        <Touchable
-          aria-label={formatMessage('photo.commentCount', { count: photo.commentCount })}
-          onPress={openPhoto}
-          style={styles.action}
-        >
-          <Icon name="comment" />
-          <Text variant="strong">{photo.commentCount}</Text>
-        </Touchable>
-      </View>
+      {photo.audience === 'everyone' && (
+        <View style={styles.actions}>
+          <LikeButton photo={photo} />
+          <Touchable
+            aria-label={formatMessage('photo.commentCount', { count: photo.commentCount })}
+            onPress={openPhoto}
+            style={styles.action}
+          >
+            <Icon name="comment" />
+            <Text variant="strong">{photo.commentCount}</Text>
+          </Touchable>
+        </View>
+      )}
       {photo.caption !== '' && (
-        <Text numberOfLines={variant === 'feed' ? 4 : undefined} style={styles.caption}>
+        <Text
+          numberOfLines={variant === 'feed' ? 4 : undefined}
+          style={[styles.caption, photo.audience === 'only_me' && styles.privateCaption]}
+        >
           {photo.caption}
         </Text>
       )}
@@ -89,5 +94,6 @@ const useStyles = createThemedStyles((colors) => ({
   author: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: 14, paddingVertical: 10 },
   actions: { flexDirection: 'row', paddingHorizontal: 4 },
   action: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: MIN_TARGET_SIZE + 4, paddingHorizontal: 10 },
+  privateCaption: { marginTop: 14 },
   caption: { marginHorizontal: 14, marginTop: -4, marginBottom: 14 },
 }));

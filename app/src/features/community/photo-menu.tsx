@@ -8,6 +8,7 @@ import { showConfirmation, showDialog } from '../../ui/dialog';
 import { useLocale } from '../../ui/locale';
 import { goBack } from '../../ui/navigation';
 import { useRequestAsMember } from '../sign-in/member-action';
+import { useBlockAction } from './use-block-action';
 import { useReport } from './use-report';
 
 export function PhotoMenu({ photo }: { photo: Photo }): ReactNode {
@@ -32,6 +33,7 @@ export function PhotoMenu({ photo }: { photo: Photo }): ReactNode {
     });
   }
 
+  const blockAction = useBlockAction(photo.author, goBack);
   const deleteAction = {
     label: formatMessage('common.delete'),
     onPress: () => requestAsMember((account) => account.callApi('deletePhoto', { id }).then(removeAndLeave)),
@@ -62,7 +64,11 @@ export function PhotoMenu({ photo }: { photo: Photo }): ReactNode {
       icon="more"
       label={formatMessage('common.more')}
       onPress={() =>
-        showDialog({ title: formatMessage('photo.title'), isMenu: true, actions: isOwn ? ownActions : [reportAction] })
+        showDialog({
+          title: formatMessage('photo.title'),
+          isMenu: true,
+          actions: isOwn ? ownActions : [reportAction, blockAction],
+        })
       }
     />
   );

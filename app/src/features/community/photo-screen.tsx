@@ -24,7 +24,9 @@ export function PhotoScreen(): ReactNode {
     <StackScreen
       title={formatMessage('photo.title')}
       headerAction={photo && <PhotoMenu photo={photo} />}
-      footer={<CommentComposer photoId={id} onSent={() => listRef.current?.scrollToEnd()} />}
+      footer={
+        photo?.audience !== 'only_me' && <CommentComposer photoId={id} onSent={() => listRef.current?.scrollToEnd()} />
+      }
     >
       {photo ? (
         <PagedList
@@ -32,7 +34,9 @@ export function PhotoScreen(): ReactNode {
           query={comments}
           ListHeaderComponent={<PhotoCard photo={photo} variant="detail" />}
           renderItem={({ item }) => <CommentRow comment={item} photo={photo} />}
-          emptyState={<EmptyState icon="comment" title={formatMessage('comment.empty')} />}
+          emptyState={
+            photo.audience === 'everyone' && <EmptyState icon="comment" title={formatMessage('comment.empty')} />
+          }
         />
       ) : (
         <PendingState error={error} onRetry={refetch} />

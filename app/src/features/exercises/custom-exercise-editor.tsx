@@ -53,6 +53,7 @@ function CustomExerciseEditor({
 
   return (
     <ModalScreen
+      surface="card"
       title={formatMessage(storedExercise ? 'common.edit' : 'customExercise.new')}
       onClose={onClose}
       footer={

@@ -1,5 +1,6 @@
-import { EQUIPMENT, MUSCLES } from '@workout/core/model/exercise';
+import { EQUIPMENT, MUSCLES, type ExerciseSummary } from '@workout/core/model/exercise';
 import { createSearchIndex, searchExercises, type ExerciseFilter } from '@workout/core/model/exercise-search';
+import { sortForSwap } from '@workout/core/model/workout-fit';
 import memoizeOne from 'memoize-one';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +9,7 @@ import { useCatalog } from '../../data/catalog';
 import { saveSetting, useSetting } from '../../data/settings';
 import { ChipRow } from '../../ui/chip-row';
 import { getRowPosition } from '../../ui/list-row';
-import { useLocale } from '../../ui/locale';
+import { useLocale, type Locale } from '../../ui/locale';
 import { SearchField } from '../../ui/search-field';
 import { EmptyState } from '../../ui/states';
 import { layout } from '../../ui/theme';
@@ -16,14 +17,21 @@ import { useRunWrite } from '../../ui/toast';
 import { VirtualList } from '../../ui/virtual-list';
 import type { VirtualListHandle } from '../../ui/virtual-list-props';
 import { describeExercise, ExerciseRow } from './exercise-row';
+import { FirstWorkoutHint } from './first-workout-hint';
 import { GearFilterChip } from './own-gear';
 
 const EMPTY_FILTER: ExerciseFilter = { query: '', muscles: [], equipment: [] };
-const getSearchIndex = memoizeOne(createSearchIndex);
+const getSearchIndex = memoizeOne((exercises: ExerciseSummary[], locale: Locale) =>
+  createSearchIndex(exercises, locale.language, (exercise) => describeExercise(exercise, locale)),
+);
 
 interface ExerciseBrowserProps {
   /** If set, pressing a row selects it instead of opening it. */
-  picker?: { selectedIds: readonly string[]; onToggle: (exerciseId: string) => void };
+  picker?: {
+    selectedIds: readonly string[];
+    onToggle: (exerciseId: string) => void;
+    replacedExercise?: ExerciseSummary;
+  };
 }
 
 export function ExerciseBrowser({ picker }: ExerciseBrowserProps): ReactNode {
@@ -34,8 +42,10 @@ export function ExerciseBrowser({ picker }: ExerciseBrowserProps): ReactNode {
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const isGearFilterOn = useSetting('isGearFilterOn') ?? false;
   const ownGear = useSetting('gear');
-  const searchIndex = getSearchIndex(useCatalog().exercises, locale.language);
-  const exercises = searchExercises(searchIndex, { ...filter, ownGear: isGearFilterOn ? (ownGear ?? []) : undefined });
+  const searchIndex = getSearchIndex(useCatalog().exercises, locale);
+  const matches = searchExercises(searchIndex, { ...filter, ownGear: isGearFilterOn ? (ownGear ?? []) : undefined });
+  const replacedExercise = filter.query === '' ? picker?.replacedExercise : undefined;
+  const exercises = replacedExercise ? sortForSwap(replacedExercise, matches) : matches;
 
   const listRef = useRef<VirtualListHandle>(null);
 
@@ -81,6 +91,7 @@ export function ExerciseBrowser({ picker }: ExerciseBrowserProps): ReactNode {
           // Without a keyExtractor, each keystroke updates the rows instead of remounting them.
           data={exercises}
           contentContainerStyle={layout.list}
+          ListHeaderComponent={picker || filter !== EMPTY_FILTER ? undefined : <FirstWorkoutHint />}
           ListEmptyComponent={
             <EmptyState
               icon="search"

@@ -12,13 +12,21 @@ import { ExerciseBrowser } from './exercise-browser';
 interface ExercisePickerProps {
   /** A swap selects one exercise at a time. */
   purpose?: 'add' | 'swap';
+  /** Lists the exercises that resemble this one first. */
+  replacedId?: string;
   maxCount: number;
   onPick: (defaultItems: WorkoutItem[]) => void;
   /** Also called before `onPick`. */
   onClose: () => void;
 }
 
-export function ExercisePicker({ purpose = 'add', maxCount, onPick, onClose }: ExercisePickerProps): ReactNode {
+export function ExercisePicker({
+  purpose = 'add',
+  replacedId = '',
+  maxCount,
+  onPick,
+  onClose,
+}: ExercisePickerProps): ReactNode {
   const { formatMessage } = useLocale();
   const { exercisesById } = useCatalog();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
@@ -53,7 +61,9 @@ export function ExercisePicker({ purpose = 'add', maxCount, onPick, onClose }: E
         )
       }
     >
-      <ExerciseBrowser picker={{ selectedIds, onToggle: toggleExercise }} />
+      <ExerciseBrowser
+        picker={{ selectedIds, onToggle: toggleExercise, replacedExercise: exercisesById.get(replacedId) }}
+      />
     </ModalScreen>
   );
 }

@@ -7,10 +7,13 @@ import {
 } from '@workout/core/model/session';
 import { toWorkoutItems } from '@workout/core/model/session-to-workout';
 import { countStreakDays } from '@workout/core/model/streak';
+import { sumVolume } from '@workout/core/model/training-volume';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useCatalog } from '../../data/catalog';
 import { deleteSessions, useCompletedSessions } from '../../data/sessions';
+import { useWeightUnit } from '../../data/settings';
 import { saveWorkout, useWorkout } from '../../data/workouts';
 import { Button, IconButton } from '../../ui/button';
 import { ListCard } from '../../ui/card';
@@ -72,9 +75,12 @@ export function SummaryScreen(): ReactNode {
   const { formatMessage, formatDate } = locale;
   const params = useLocalSearchParams<{ id: string; isNew?: 'true' }>();
   const sessions = useCompletedSessions();
+  const unit = useWeightUnit();
+  const { exercisesById } = useCatalog();
   const session = sessions.find(({ id }) => id === params.id);
   if (!session) return <NotFoundScreen />;
   const streakDays = countStreakDays(sessions, session.localDate);
+  const volume = sumVolume([session], exercisesById, unit);
 
   return (
     <StackScreen
@@ -122,7 +128,16 @@ export function SummaryScreen(): ReactNode {
                 count: session.items.length,
               }),
             },
-            { label: formatMessage('summary.sets'), value: String(countSets(session)) },
+            {
+              label: formatMessage('summary.sets'),
+              value: String(countSets(session)),
+              note:
+                volume > 0
+                  ? formatMessage('summary.volume', {
+                      volume: `${locale.formatGroupedNumber(volume)} ${formatMessage(`unit.${unit}`)}`,
+                    })
+                  : undefined,
+            },
             {
               label: formatMessage('summary.streak'),
               icon: 'streak',

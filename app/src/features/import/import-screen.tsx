@@ -3,40 +3,17 @@ import { assertFileSize, readHistory, type History } from '@workout/core/history
 import { WEIGHT_UNITS, type WeightUnit } from '@workout/core/model/weight';
 import { useState, type ReactNode } from 'react';
 import { useAppData } from '../../data/app-data';
-import { undoImport, useLatestImport, type PastImport } from '../../data/import/imports';
+import { useLatestImport } from '../../data/import/imports';
 import type { PickedFile } from '../../device/device';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
-import { showConfirmation, showDialog } from '../../ui/dialog';
+import { showDialog } from '../../ui/dialog';
 import { useLocale } from '../../ui/locale';
 import { ScrollPage, StackScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { FieldError } from '../../ui/text-field';
 import { useRunAsMember } from '../sign-in/member-action';
 import { ImportPreview } from './import-preview';
-
-function LatestImportCard({ pastImport }: { pastImport: PastImport }): ReactNode {
-  const { formatMessage, formatTimestamp } = useLocale();
-  const runAsMember = useRunAsMember();
-  const summary = formatMessage('import.latest', { count: pastImport.sessionIds.length });
-  const action = {
-    label: formatMessage('common.delete'),
-    onPress: () => runAsMember((account) => undoImport(account, pastImport)),
-  };
-  return (
-    <Card>
-      <Text variant="strong">{summary}</Text>
-      <Text variant="caption" color="mutedText">
-        {formatTimestamp(pastImport.importedAt)}
-      </Text>
-      <Button
-        variant="secondary"
-        label={formatMessage('import.undo')}
-        onPress={() => showConfirmation({ title: formatMessage('import.undo'), message: summary, action })}
-      />
-    </Card>
-  );
-}
+import { LatestImportCard } from './latest-import-card';
 
 export function ImportScreen(): ReactNode {
   const { device, catalog } = useAppData();
@@ -80,6 +57,7 @@ export function ImportScreen(): ReactNode {
       title={formatMessage('import.title')}
       footer={
         <Button
+          variant={latestImport ? 'secondary' : 'primary'}
           label={formatMessage('import.chooseFile')}
           isBusy={isReading}
           onPress={() => runAsMember(() => device.pickFile().then((file) => file && readFile(file)))}

@@ -1,3 +1,4 @@
+import { toLocalDate } from '@workout/core/model/local-date';
 import type { Photo } from '@workout/core/model/photo';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
@@ -21,7 +22,7 @@ interface PhotoGridProps {
 
 export function PhotoGrid({ memberId, header, picker }: PhotoGridProps): ReactNode {
   const styles = useStyles();
-  const { formatMessage } = useLocale();
+  const { formatMessage, formatDate } = useLocale();
   return (
     <PagedList
       query={usePagedQuery('listMemberPhotos', { id: memberId })}
@@ -41,6 +42,11 @@ export function PhotoGrid({ memberId, header, picker }: PhotoGridProps): ReactNo
               <Tag label={formatMessage('audience.only_me')} />
             </View>
           )}
+          {picker && (
+            <View style={styles.date}>
+              <Tag label={formatDate(toLocalDate(new Date(photo.createdAt)), { dateStyle: 'short' })} />
+            </View>
+          )}
           {picker?.selectedIds.includes(photo.id) && (
             <View style={styles.check}>
               <Icon name="check" color="onStrong" size={18} />
@@ -55,5 +61,6 @@ export function PhotoGrid({ memberId, header, picker }: PhotoGridProps): ReactNo
 const useStyles = createThemedStyles((colors) => ({
   cell: { margin: 2, overflow: 'hidden', borderRadius: RADIUS.tag },
   tag: { position: 'absolute', left: 4, bottom: 4 },
-  check: { position: 'absolute', top: 6, right: 6, padding: 4, borderRadius: 13, backgroundColor: colors.accent },
+  date: { position: 'absolute', left: 4, top: 4 },
+  check: { position: 'absolute', bottom: 4, right: 6, padding: 4, borderRadius: 13, backgroundColor: colors.accent },
 }));

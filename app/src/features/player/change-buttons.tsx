@@ -56,6 +56,7 @@ export function SetButtons({ setCount, hasOpenSet, children }: SetButtonsProps):
 }
 
 interface ExerciseButtonsProps {
+  exerciseId: string;
   itemCount: number;
   hasOpenSet: boolean;
   hasLoggedSet: boolean;
@@ -64,6 +65,7 @@ interface ExerciseButtonsProps {
 }
 
 export function ExerciseButtons({
+  exerciseId,
   itemCount,
   hasOpenSet,
   hasLoggedSet,
@@ -77,13 +79,6 @@ export function ExerciseButtons({
   const freeItemCount = WORKOUT_LIMITS.items.max - itemCount;
   return (
     <>
-      {!isLast && (
-        <SwitchRow
-          label={formatMessage('superset.withNext')}
-          isOn={isSupersetWithNext}
-          onChange={() => updateSession(toggleSuperset)}
-        />
-      )}
       {hasOpenSet && (
         <Button
           variant="secondary"
@@ -105,6 +100,13 @@ export function ExerciseButtons({
           onPress={() => updateSession(removeItem)}
         />
       )}
+      {!isLast && (
+        <SwitchRow
+          label={formatMessage('superset.withNext')}
+          isOn={isSupersetWithNext}
+          onChange={() => updateSession(toggleSuperset)}
+        />
+      )}
       {pickerPurpose === 'add' && (
         <ExercisePicker
           maxCount={freeItemCount}
@@ -115,6 +117,7 @@ export function ExerciseButtons({
       {pickerPurpose === 'swap' && (
         <ExercisePicker
           purpose="swap"
+          replacedId={exerciseId}
           maxCount={hasLoggedSet ? freeItemCount : 1}
           onPick={([target]) => target && updateSession((session) => swapItem(session, target))}
           onClose={closePicker}

@@ -2,21 +2,24 @@ import type { ActiveItem, ActiveSession } from '@workout/core/model/active-sessi
 import { isCustomExercise } from '@workout/core/model/custom-exercise';
 import { findExerciseNotes } from '@workout/core/model/exercise-history';
 import { suggestNextStep } from '@workout/core/model/progression';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, type View } from 'react-native';
 import { useAppData } from '../../data/app-data';
 import { useExercise } from '../../data/catalog';
 import { useCompletedSessions } from '../../data/sessions';
 import { savePreference, usePreference, useWeightUnit } from '../../data/settings';
 import { Button } from '../../ui/button';
 import { useLocale } from '../../ui/locale';
-import { ScrollPage, StackScreen } from '../../ui/screen';
+import { StackScreen } from '../../ui/screen';
+import { SwitchRow } from '../../ui/switch-row';
 import { useRunWrite } from '../../ui/toast';
 import { ExerciseVideo } from '../exercises/exercise-video';
 import { ExerciseButtons, PlatesButton, SetButtons } from './change-buttons';
 import { ExerciseHeading } from './exercise-heading';
 import { ExerciseNotes } from './exercise-notes';
 import { MainButton } from './main-button';
+import { PlayerPage } from './player-page';
+import { RestButton } from './rest-button';
 import { ProgressSegments, SessionTitle } from './session-progress';
 import { SetTable } from './set-table';
 import { SuggestionRow } from './suggestion-row';
@@ -31,21 +34,18 @@ export function Player({ session, item }: { session: ActiveSession; item: Active
   const { formatMessage } = useLocale();
   const exercise = useExercise(item.target.exerciseId);
   const isSoundOn = usePreference('isPlayerSoundOn') ?? false;
+  const isVideoOn = usePreference('isPlayerVideoOn') ?? true;
   const [actions, drafts] = useSetActions();
   const unit = useWeightUnit();
   const itemIndex = session.currentItemIndex;
+  const exerciseKey = `${itemIndex}/${item.target.exerciseId}`;
+  const currentRowRef = useRef<View>(null);
   const recentAttempts = useRecentAttempts(session, item);
   const rows = useSetRows(item, itemIndex, recentAttempts[0] ?? [], drafts);
   const currentRow = rows.find((row) => row.isCurrent);
   const suggestion = exercise && suggestNextStep(item.target, exercise, recentAttempts, unit);
   const earlierNotes = findExerciseNotes(useCompletedSessions(), item.target.exerciseId);
-  const notes = (
-    <ExerciseNotes
-      key={`${itemIndex}/${item.target.exerciseId}`}
-      itemIndex={itemIndex}
-      storedText={item.notes ?? earlierNotes}
-    />
-  );
+  const notes = <ExerciseNotes key={exerciseKey} itemIndex={itemIndex} storedText={item.notes ?? earlierNotes} />;
   const { requestFinish, requestDiscard } = useEndSession(session);
   const canChange = session.timer?.kind !== 'set';
   const hasOpenSet = item.sets.includes(null);
@@ -78,8 +78,12 @@ export function Player({ session, item }: { session: ActiveSession; item: Active
       }
     >
       <ProgressSegments items={session.items} />
-      <ScrollPage>
-        {exercise && !isCustomExercise(exercise) && (
+      <PlayerPage
+        currentRowRef={currentRowRef}
+        exerciseKey={exerciseKey}
+        rowKey={`${currentRow?.setIndex}/${session.timer?.kind}`}
+      >
+        {isVideoOn && exercise && !isCustomExercise(exercise) && (
           <ExerciseVideo
             exercise={exercise}
             isMuted={!isSoundOn}
@@ -89,7 +93,12 @@ export function Player({ session, item }: { session: ActiveSession; item: Active
         <ExerciseHeading session={session} item={item} />
         {earlierNotes !== '' && notes}
         {suggestion && <SuggestionRow suggestion={suggestion} rows={rows} actions={actions} />}
-        <SetTable rows={rows} weightMode={exercise?.weightMode ?? 'total'} actions={actions} />
+        <SetTable
+          rows={rows}
+          weightMode={exercise?.weightMode ?? 'total'}
+          actions={actions}
+          currentRowRef={currentRowRef}
+        />
         {canChange && (
           <SetButtons setCount={item.sets.length} hasOpenSet={hasOpenSet}>
             {currentRow && exercise?.equipment === 'barbell' && exercise.weightMode === 'total' && (
@@ -98,9 +107,10 @@ export function Player({ session, item }: { session: ActiveSession; item: Active
           </SetButtons>
         )}
         {earlierNotes === '' && notes}
-        <VoiceToggle />
+        {canChange && <RestButton restSec={item.target.restSec} />}
         {canChange && (
           <ExerciseButtons
+            exerciseId={item.target.exerciseId}
             itemCount={session.items.length}
             hasOpenSet={hasOpenSet}
             hasLoggedSet={hasLoggedSet}
@@ -108,7 +118,13 @@ export function Player({ session, item }: { session: ActiveSession; item: Active
             isSupersetWithNext={item.target.isSupersetWithNext ?? false}
           />
         )}
-      </ScrollPage>
+        <SwitchRow
+          label={formatMessage('player.showVideo')}
+          isOn={isVideoOn}
+          onChange={(isOn) => runWrite(() => savePreference(data, 'isPlayerVideoOn', isOn))}
+        />
+        <VoiceToggle />
+      </PlayerPage>
     </StackScreen>
   );
 }

@@ -2,7 +2,7 @@ import type { WeightMode } from '@workout/core/model/exercise';
 import { formatRange } from '@workout/core/model/fields';
 import { LOG_LIMITS } from '@workout/core/model/session';
 import { WEIGHT_RANGE } from '@workout/core/model/weight';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { useAppData } from '../../data/app-data';
 import { saveSetting, useWeightUnit } from '../../data/settings';
@@ -21,6 +21,7 @@ interface SetTableProps {
   rows: SetRowData[];
   weightMode: WeightMode;
   actions: SetActions;
+  currentRowRef: Ref<View>;
 }
 
 function HeaderRow({
@@ -40,10 +41,16 @@ function HeaderRow({
     weightMode !== 'none' && formatMessage(`player.column.${weightMode}`, { unit: formatMessage(`unit.${unit}`) });
   return (
     <View style={styles.headerRow}>
-      <Text variant="overline" color="mutedText" numberOfLines={1} style={styles.numberCell}>
+      <Text
+        variant="overline"
+        maxFontSizeMultiplier={1.1}
+        color="mutedText"
+        numberOfLines={1}
+        style={styles.numberCell}
+      >
         {formatMessage('player.column.set')}
       </Text>
-      <Text variant="overline" color="mutedText" style={styles.previousCell}>
+      <Text variant="overline" maxFontSizeMultiplier={1.1} color="mutedText" style={styles.previousCell}>
         {formatMessage('player.column.previous')}
       </Text>
       {weightTitle && (
@@ -52,12 +59,18 @@ function HeaderRow({
           onPress={() => runWrite(() => saveSetting(data, 'units', otherUnit))}
           style={[styles.valueCell, styles.unitButton]}
         >
-          <Text variant="overline" color="accentText" style={styles.centered}>
+          <Text variant="overline" maxFontSizeMultiplier={1.1} color="accentText" style={styles.centered}>
             {weightTitle}
           </Text>
         </Touchable>
       )}
-      <Text variant="overline" color="mutedText" numberOfLines={1} style={[styles.valueCell, styles.centered]}>
+      <Text
+        variant="overline"
+        maxFontSizeMultiplier={1.1}
+        color="mutedText"
+        numberOfLines={1}
+        style={[styles.valueCell, styles.centered]}
+      >
         {formatMessage(`player.column.${countField}`)}
       </Text>
       <View style={styles.checkCell} />
@@ -68,6 +81,7 @@ function HeaderRow({
 const SetRow = memo(function SetRow({
   weightMode,
   actions,
+  currentRowRef,
   ...row
 }: Omit<SetTableProps, 'rows'> & SetRowData): ReactNode {
   const styles = useStyles();
@@ -80,7 +94,11 @@ const SetRow = memo(function SetRow({
 
   return (
     <>
-      <View style={[styles.row, isLogged && styles.loggedRow]}>
+      <View
+        ref={row.isCurrent ? currentRowRef : undefined}
+        collapsable={false}
+        style={[styles.row, isLogged && styles.loggedRow]}
+      >
         <SetOptionsButton
           number={number}
           kind={row.kind}
@@ -140,14 +158,14 @@ const SetRow = memo(function SetRow({
   );
 });
 
-export function SetTable({ rows, weightMode: exerciseWeightMode, actions }: SetTableProps): ReactNode {
+export function SetTable({ rows, weightMode: exerciseWeightMode, actions, currentRowRef }: SetTableProps): ReactNode {
   // An imported log can have a weight for an exercise that usually has none.
   const weightMode = exerciseWeightMode === 'none' && rows.some((row) => row.hadWeight) ? 'added' : exerciseWeightMode;
   return (
     <View style={useStyles().table}>
       <HeaderRow countField={rows[0]?.countField ?? 'reps'} weightMode={weightMode} />
       {rows.map((row) => (
-        <SetRow key={row.setIndex} {...row} weightMode={weightMode} actions={actions} />
+        <SetRow key={row.setIndex} {...row} weightMode={weightMode} actions={actions} currentRowRef={currentRowRef} />
       ))}
     </View>
   );

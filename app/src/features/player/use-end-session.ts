@@ -4,17 +4,21 @@ import {
   listTargets,
   type ActiveSession,
 } from '@workout/core/model/active-session';
+import { listChangedItems } from '@workout/core/model/session-changes';
+import type { WorkoutItem } from '@workout/core/model/workout';
 import { endActiveSession } from '../../data/active-session';
 import { saveWorkout, useWorkout, type ListedWorkout } from '../../data/workouts';
 import { showDialog } from '../../ui/dialog';
 import { useLocale } from '../../ui/locale';
 import { goBack } from '../../ui/navigation';
+import { useExerciseNames } from '../exercises/exercise-row';
 import { useRunAsMember } from '../sign-in/member-action';
 import { useWorkoutFacts } from '../workouts/workout-facts';
 
 export function useEndSession(session: ActiveSession): { requestFinish: () => void; requestDiscard: () => void } {
   const { formatMessage } = useLocale();
-  const { formatCopyTitle } = useWorkoutFacts();
+  const getExerciseName = useExerciseNames();
+  const { describeItem, formatCopyTitle } = useWorkoutFacts();
   const runAsMember = useRunAsMember();
   const finishSession = (): void => runAsMember((account) => endActiveSession(account, session.id, 'finished'));
   const discardSession = (): void => runAsMember((account) => endActiveSession(account, session.id, 'discarded'));
@@ -24,7 +28,7 @@ export function useEndSession(session: ActiveSession): { requestFinish: () => vo
   const needsCopy = workout?.readyMade !== undefined || workout?.updatedAt !== session.workoutUpdatedAt;
 
   function finishAndKeepChanges({ id, title }: ListedWorkout): void {
-    const items = listTargets(session);
+    const items = listChangedItems(session);
     const copyTitle = formatCopyTitle(title);
     runAsMember(async (account) => {
       await (needsCopy
@@ -34,10 +38,22 @@ export function useEndSession(session: ActiveSession): { requestFinish: () => vo
     });
   }
 
+  function describeChanges(oldItems: readonly WorkoutItem[], newItems: readonly WorkoutItem[]): string {
+    const [oldLines = [], newLines = []] = [oldItems, newItems].map((items) =>
+      items.map((item) => `${getExerciseName(item.exerciseId)} · ${describeItem(item, items)}`),
+    );
+    return [
+      ...oldLines.filter((line) => !newLines.includes(line)).map((line) => `− ${line}`),
+      ...newLines.filter((line) => !oldLines.includes(line)).map((line) => `+ ${line}`),
+    ].join('\n');
+  }
+
   function offerToKeepChanges(): void {
-    if (!workout || !session.hasChanges) return finishSession();
+    const changes = workout && session.hasChanges ? describeChanges(workout.items, listTargets(session)) : '';
+    if (!workout || changes === '') return finishSession();
     showDialog({
       title: formatMessage('player.keepChanges', { title: workout.title }),
+      message: changes,
       actions: [
         {
           label: formatMessage(needsCopy ? 'player.saveAsWorkout' : 'player.updateWorkout'),
@@ -66,9 +82,9 @@ export function useEndSession(session: ActiveSession): { requestFinish: () => vo
         title: formatMessage('player.confirmDiscard'),
         message: formatMessage('player.discardConsequence', { count: countLoggedSets(session) }),
         actions: [
-          { label: formatMessage('common.discard'), onPress: discardSession },
-          { label: formatMessage('player.continueLater'), onPress: goBack },
           { label: formatMessage('player.keepTraining') },
+          { label: formatMessage('player.continueLater'), onPress: goBack },
+          { label: formatMessage('common.discard'), onPress: discardSession },
         ],
       });
     },

@@ -10,7 +10,7 @@ import {
 import { listRecentAttempts } from '@workout/core/model/exercise-history';
 import { getPrefill } from '@workout/core/model/prefill';
 import type { LoggedSet, SetValues } from '@workout/core/model/session';
-import { startTimedSet } from '@workout/core/model/session-timer';
+import { clearTimer, startTimedSet } from '@workout/core/model/session-timer';
 import { getOccurrenceIndex } from '@workout/core/model/workout';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -29,6 +29,8 @@ export interface SetRowData extends SetEntry, SetPosition {
   isCurrent: boolean;
   previousText: string | undefined;
   hadWeight: boolean;
+  /** A drop set follows without a rest. */
+  isBeforeDrop: boolean;
 }
 
 /** An action on an invalid row does nothing. */
@@ -74,7 +76,10 @@ export function useSetActions(): [SetActions, SetDrafts] {
     logRow(row) {
       const { values } = parseSetEntry(row);
       if (!values) return;
-      updateSession((session, now) => logSet(session, row, values, now));
+      updateSession((session, now) => {
+        const loggedSession = logSet(session, row, values, now);
+        return row.isBeforeDrop && loggedSession.timer?.kind === 'rest' ? clearTimer(loggedSession) : loggedSession;
+      });
       device.playTapFeedback?.();
       Keyboard.dismiss();
     },
@@ -118,6 +123,8 @@ export function useSetRows(
       exerciseId,
       loggedAt: set?.loggedAt,
       isCurrent: item.sets.indexOf(null) === setIndex,
+      isBeforeDrop:
+        item.sets[setIndex + 1] === null && getPrefill(item, setIndex + 1, previousSets).values.kind === 'drop',
       hadWeight: previousSets.some(({ weight }) => weight),
       previousText: previousSet && formatSet(previousSet, locale),
       ...createSetEntry(item, setIndex, values, unit, locale.formatNumber),

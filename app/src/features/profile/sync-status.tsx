@@ -12,7 +12,6 @@ import { Button } from '../../ui/button';
 import { useLocale } from '../../ui/locale';
 import { Text } from '../../ui/text';
 import { FieldError } from '../../ui/text-field';
-import { layout } from '../../ui/theme';
 import { useRunWrite } from '../../ui/toast';
 
 function getDocumentTitle(records: AccountRecords, { id }: OutboxEntry): string | undefined {
@@ -43,7 +42,7 @@ export function SyncStatus({ account }: { account: Account }): ReactNode {
   return (
     <>
       <View style={styles.row}>
-        <Text role="status" variant="caption" color="mutedText" style={layout.shrink}>
+        <Text role="status" variant="caption" color="mutedText" style={styles.status}>
           {formatMessage(getStatusMessageId(status, entries.length), { count: entries.length })}
         </Text>
         {isTokenExpired(status.error) ? (
@@ -78,5 +77,6 @@ export function SyncProblemBadge({ account }: { account: Account }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  status: { flexShrink: 1, paddingVertical: 6 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: 8 },
 });

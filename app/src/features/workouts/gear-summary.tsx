@@ -1,4 +1,4 @@
-import { GEAR, listMissingGear } from '@workout/core/model/exercise';
+import { listMissingGear } from '@workout/core/model/exercise';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useCatalog } from '../../data/catalog';
@@ -13,19 +13,17 @@ import { describeGear } from '../exercises/own-gear';
 export function GearSummary({ workout }: { workout: ListedWorkout }): ReactNode {
   const locale = useLocale();
   const { exercisesById } = useCatalog();
-  const ownGear = useSetting('gear') ?? GEAR;
+  const ownGear = useSetting('gear');
   const needs = [...new Set(workout.items.flatMap((item) => exercisesById.get(item.exerciseId)?.needs ?? []))];
-  if (needs.length === 0) return null;
-  const missingGear = listMissingGear({ needs }, ownGear);
+  const missingGear = listMissingGear({ needs }, ownGear ?? []);
+  if (missingGear.length === 0) return null;
   return (
     <ListCard>
       <ListRow
         title={locale.formatMessage('fit.title')}
-        subtitle={
-          missingGear.length > 0
-            ? locale.formatMessage('fit.missing', { gear: describeGear(missingGear, locale) })
-            : locale.formatMessage('fit.needs', { gear: describeGear(needs, locale) })
-        }
+        subtitle={locale.formatMessage(ownGear ? 'fit.missing' : 'fit.needs', {
+          gear: describeGear(missingGear, locale),
+        })}
         onPress={() => router.navigate(`/workout-fit/${workout.id}`)}
       />
     </ListCard>

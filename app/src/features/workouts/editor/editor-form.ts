@@ -9,6 +9,7 @@ const commonItemFields = {
   sets: createIntegerTextSchema(WORKOUT_LIMITS.sets),
   restSec: createIntegerTextSchema(WORKOUT_LIMITS.restSec),
   isSupersetWithNext: v.boolean(),
+  includesWarmUps: v.optional(v.boolean()),
 };
 
 /** The form keeps the text of both measures, and validates only the selected one. */
@@ -54,5 +55,6 @@ export function toItemFormValues(item: WorkoutItem): v.InferInput<typeof ItemFor
     durationSec: String(item.durationSec ?? 30),
     restSec: String(item.restSec),
     isSupersetWithNext: item.isSupersetWithNext ?? false,
+    includesWarmUps: item.includesWarmUps,
   };
 }
