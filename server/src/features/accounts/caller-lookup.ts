@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import type { PoolClient } from 'pg';
-import type { Database } from '../../db/database';
+import { releaseClientAfter, type Database } from '../../db/database';
 import { defineParameter, prepareStatement } from '../../db/prepared-statements';
 import type { Caller } from '../../http/routes';
 
@@ -40,7 +40,7 @@ export function createCallerLookup(database: Database): (signInId: string) => Pr
   async function loadBatch(signInIds: string[]): Promise<Caller[]> {
     await setImmediate();
     const client = await database.$client.connect().finally(() => (openBatch = undefined));
-    return loadCallers(client, signInIds).finally(() => client.release());
+    return releaseClientAfter(client, loadCallers(client, signInIds));
   }
 
   return async function findCaller(signInId) {
