@@ -78,6 +78,27 @@ test('a block hides two members from each other in every list', async () => {
   expect([await findListsWith(member, other), await findListsWith(other, member)]).toEqual([[], []]);
 });
 
+describe('a blocked agent', () => {
+  let agent;
+  beforeEach(async () => {
+    agent = await server.createMember({ role: 'agent' });
+    await member.callApi('blockMember', { id: agent.id });
+  });
+
+  test('does not see the member in Nearby', async () => {
+    await member.callApi('shareLocation', { geohash: 'u33db' });
+    expect(await agent.listAll('listNearbyMembers', { geohash: 'u33db' })).toEqual([]);
+  });
+
+  test.each([
+    ['follow', () => agent.callApi('followMember', { id: member.id })],
+    ['like', async () => agent.callApi('likePhoto', await member.postPhoto())],
+    ['comment', async () => agent.postComment((await member.postPhoto()).id)],
+  ])('cannot %s', async (_, sendRequest) => {
+    await expect(sendRequest()).rejects.toMatchObject({ code: 'not_found' });
+  });
+});
+
 test('only the member who blocked can unblock', async () => {
   await member.callApi('blockMember', { id: other.id });
   await other.callApi('unblockMember', { id: member.id });

@@ -8,14 +8,14 @@ import type { Database } from '../../db/database';
 import { createCursorError, createPage, isPastCursor, limitToPage, PAGE_SIZE, type Position } from '../../db/paging';
 import type { Caller } from '../../http/routes';
 import { MEMBER_JSON, toMember, type MemberRow } from './members';
-import { canSeeMember } from './visibility';
+import { canSeeMember, dropAgentRole } from './visibility';
 
 const FIRST_PAGE = sql`order by last_active_at desc, id desc ${limitToPage()}`;
 
 function selectSharingUsers(caller: Caller, cursor: string | undefined, isInArea: SQL): SQL {
   return sql`
     select * from users
-    where ${isInArea} and id <> ${caller.userId} and ${canSeeMember(caller)}
+    where ${isInArea} and id <> ${caller.userId} and ${canSeeMember(dropAgentRole(caller))}
       and ${isPastCursor(users.lastActiveAt, users.id, 'desc', cursor)}
     ${FIRST_PAGE}`;
 }

@@ -8,7 +8,7 @@ import type { Database, Queryable } from '../../db/database';
 import { createPage, isPastCursor, PAGE_SIZE } from '../../db/paging';
 import type { Caller } from '../../http/routes';
 import { MEMBER_COLUMNS, readMemberProfile, toMember } from './members';
-import { canSeeMember } from './visibility';
+import { canSeeMember, dropAgentRole } from './visibility';
 
 /** Locks in id order, so that the counter triggers of two members who follow each other cannot deadlock. */
 async function lockMemberPair(transaction: Queryable, callerId: string, memberId: string): Promise<void> {
@@ -38,7 +38,7 @@ export function setFollow(
         .delete(follows)
         .where(and(eq(follows.followerId, followerId), eq(follows.followeeId, followeeId)));
     // Throws, and so rolls the change back, if the caller may not see the member.
-    return readMemberProfile(transaction, caller, followeeId);
+    return readMemberProfile(transaction, dropAgentRole(caller), followeeId);
   });
 }
 

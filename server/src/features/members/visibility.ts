@@ -25,6 +25,11 @@ export function bindViewer(viewer: Viewer): ViewerValues {
   return { viewerId: viewer?.userId ?? null, isAgent: viewer?.isAgent ?? false };
 }
 
+/** An agent's wider view is for moderation. It must not let them contact or locate a member who has blocked them. */
+export function dropAgentRole({ userId }: NonNullable<Viewer>): Viewer {
+  return { userId, isAgent: false };
+}
+
 export function isViewer(viewer: ViewerOperand): SQL {
   return viewer ? sql`${users.id} = ${viewer.userId}` : sql`false`;
 }

@@ -4,7 +4,13 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { defineParameter, prepareStatement } from '../../db/prepared-statements';
 import type { Caller } from '../../http/routes';
-import { bindViewer, canSeePhotoAsMember, VIEWER_PARAMETER, type ViewerValues } from '../members/visibility';
+import {
+  bindViewer,
+  canSeePhotoAsMember,
+  dropAgentRole,
+  VIEWER_PARAMETER,
+  type ViewerValues,
+} from '../members/visibility';
 
 type LikeValues = ViewerValues & { photoId: string };
 
@@ -40,7 +46,7 @@ export async function setLike(
   isLiked: boolean,
 ): Promise<RouteOutput<'likePhoto'>> {
   const changeLike = isLiked ? insertLike : deleteLike;
-  const [row] = await changeLike(database, { photoId, ...bindViewer(caller) });
+  const [row] = await changeLike(database, { photoId, ...bindViewer(dropAgentRole(caller)) });
   if (!row) throw createNotFoundError('id');
   return { isLiked, likeCount: row.likeCount };
 }
