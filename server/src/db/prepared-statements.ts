@@ -5,7 +5,10 @@ import type { Pool, PoolClient, QueryResultRow } from 'pg';
 const dialect = new PgDialect({ casing: 'snake_case' });
 
 /** The subquery hides the value from the planner, which would otherwise plan many statements anew for each value. */
-export function defineParameter(name: string, type: 'uuid' | 'uuid[]' | 'boolean' | 'float8' | 'timestamptz'): SQL {
+export function defineParameter(
+  name: string,
+  type: 'text' | 'uuid' | 'uuid[]' | 'boolean' | 'float8' | 'timestamptz',
+): SQL {
   return sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
 }
 

@@ -14,9 +14,18 @@ import {
   type Position,
 } from '../../db/paging';
 import { defineParameter, prepareStatement } from '../../db/prepared-statements';
+import type { Caller } from '../../http/routes';
 import { MEMBER_JSON, toMember, type MemberRow } from '../members/members';
-import { bindViewer, canSeeMember, VIEWER_PARAMETER, type Viewer, type ViewerValues } from '../members/visibility';
+import {
+  bindViewer,
+  canSeeMember,
+  dropAgentRole,
+  VIEWER_PARAMETER,
+  type Viewer,
+  type ViewerValues,
+} from '../members/visibility';
 import { assertAcceptableText } from '../moderation/text-filter';
+import { LOCKED_PHOTO } from './photo-query';
 import { readPhoto } from './read-photos';
 
 const COMMENT_PAGE_SIZE = 50;
@@ -58,18 +67,26 @@ export async function listComments(
   );
 }
 
+const insertComment = prepareStatement<ViewerValues & ParsedRouteInput<'putComment'>, object>(
+  'insert_comment',
+  sql`
+    with photo as (${LOCKED_PHOTO}), inserted as (
+      insert into comments (id, text, author_id, photo_id, photo_author_id)
+      select ${defineParameter('id', 'uuid')}, ${defineParameter('text', 'text')}, ${VIEWER_PARAMETER.userId}, id, author_id
+      from photo
+      on conflict do nothing
+    )
+    select from photo`,
+);
+
 export async function putComment(
   database: Database,
-  authorId: string,
+  caller: Caller,
   input: ParsedRouteInput<'putComment'>,
 ): Promise<void> {
   assertAcceptableText({ text: input.text });
-  // An agent's wider view is for moderation, not for commenting.
-  const photo = await readPhoto(database, { userId: authorId, isAgent: false }, input.photoId);
-  await database
-    .insert(comments)
-    .values({ ...input, authorId, photoAuthorId: photo.authorId })
-    .onConflictDoNothing();
+  const [photo] = await insertComment(database, { ...input, ...bindViewer(dropAgentRole(caller)) });
+  if (!photo) throw createNotFoundError('photoId');
 }
 
 /** Every change of a comment locks its photo first, as deleting the photo does, so that they cannot deadlock. */

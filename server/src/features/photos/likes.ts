@@ -2,26 +2,17 @@ import type { RouteOutput } from '@workout/core/api/contract';
 import { createNotFoundError } from '@workout/core/api/errors';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import { defineParameter, prepareStatement } from '../../db/prepared-statements';
+import { prepareStatement } from '../../db/prepared-statements';
 import type { Caller } from '../../http/routes';
-import {
-  bindViewer,
-  canSeePhotoAsMember,
-  dropAgentRole,
-  VIEWER_PARAMETER,
-  type ViewerValues,
-} from '../members/visibility';
+import { bindViewer, dropAgentRole, VIEWER_PARAMETER, type ViewerValues } from '../members/visibility';
+import { LOCKED_PHOTO } from './photo-query';
 
 type LikeValues = ViewerValues & { photoId: string };
 
 /** One statement, so that the row lock of a popular photo is never held across a network round trip. */
 function buildLikeStatement(changeLike: SQL): SQL {
   return sql`
-    with photo as (
-      select photos.id, author_id, like_count from photos join users on users.id = author_id
-      where photos.id = ${defineParameter('photoId', 'uuid')} and ${canSeePhotoAsMember(VIEWER_PARAMETER)}
-      for no key update of photos
-    ), change as (${changeLike})
+    with photo as (${LOCKED_PHOTO}), change as (${changeLike})
     select like_count + coalesce((select delta from change), 0) as "likeCount" from photo`;
 }
 

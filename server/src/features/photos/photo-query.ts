@@ -3,9 +3,16 @@ import { computeTopScore, type Photo } from '@workout/core/model/photo';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { createPage, limitToPage } from '../../db/paging';
-import { prepareStatement } from '../../db/prepared-statements';
+import { defineParameter, prepareStatement } from '../../db/prepared-statements';
 import { toMember, type MemberRow } from '../members/members';
-import { bindViewer, canSeePhoto, VIEWER_PARAMETER, type Viewer, type ViewerValues } from '../members/visibility';
+import {
+  bindViewer,
+  canSeePhoto,
+  canSeePhotoAsMember,
+  VIEWER_PARAMETER,
+  type Viewer,
+  type ViewerValues,
+} from '../members/visibility';
 import { getFileUrl } from '../uploads/uploads';
 
 export type PhotoRow = Omit<Photo, 'author' | 'url' | 'score' | 'createdAt'> &
@@ -21,6 +28,12 @@ interface PhotoQuery {
 
 export const NEWEST_FIRST = sql`photos.created_at desc, photos.id desc`;
 export const NEWEST_PAGE = sql`order by ${NEWEST_FIRST} ${limitToPage()}`;
+
+/** Selects the photo `photoId` if the viewer may like it or comment on it. The lock delays its deletion. */
+export const LOCKED_PHOTO = sql`
+  select photos.id, author_id, like_count from photos join users on users.id = author_id
+  where photos.id = ${defineParameter('photoId', 'uuid')} and ${canSeePhotoAsMember(VIEWER_PARAMETER)}
+  for no key update of photos`;
 
 /** The returned function selects at most one page plus one of the photos in `source` that `viewer` may see. */
 export function preparePhotoQuery<Values extends object>(

@@ -24,7 +24,7 @@ export function createPhotoHandlers({ database, consumeRateLimit }: Services): H
     listComments: ({ caller, input }) => listComments(database, caller, input.id, input.cursor),
     async putComment({ caller, input }) {
       await consumeRateLimit('commentsPerMember', caller.userId);
-      await putComment(database, caller.userId, input);
+      await putComment(database, caller, input);
     },
     deleteComment: ({ caller, input }) =>
       database.transaction((transaction) => deleteComment(transaction, caller.userId, input.id)),
