@@ -3,7 +3,7 @@ import { MEDIA_DIRECTORY } from '@workout/catalog/media-manifest';
 import { createServer, type ServerDependencies } from '@workout/server/create-server';
 import { connectDatabase, type Database } from '@workout/server/db/database';
 import { HOURLY_LIMITS, type HourlyLimits } from '@workout/server/http/rate-limit';
-import { createDiskFileStore } from '@workout/server/outside/files';
+import { createDiskFileStore, type FileStore } from '@workout/server/outside/files';
 import { createGoogleVerifier } from '@workout/server/outside/google';
 import { createSmtpSender } from '@workout/server/outside/mail';
 import { STAND_IN_CLIENT_ID, startGoogleIssuer, type GoogleIssuer } from './stand-ins/google-issuer';
@@ -27,6 +27,7 @@ interface ServerOptions extends Partial<ServerDependencies> {
 export interface RunningServer {
   url: string;
   database: Database;
+  files: FileStore;
   mailbox: Mailbox;
   googleIssuer: GoogleIssuer;
   close: () => Promise<void>;
@@ -36,6 +37,7 @@ export interface RunningServer {
 export async function startServer({
   databaseUrl,
   filesDirectory,
+  files = createDiskFileStore(filesDirectory),
   host,
   port,
   ...overrides
@@ -46,7 +48,7 @@ export async function startServer({
   const buildDirectory = join(import.meta.dirname, '../dist');
   const server = await createServer({
     databaseUrl,
-    files: createDiskFileStore(filesDirectory),
+    files,
     google: createGoogleVerifier(googleIssuer.jwksUrl, [STAND_IN_CLIENT_ID]),
     sendMail: createSmtpSender(mailbox.smtpUrl, 'hello@example.com'),
     reportError: null,
@@ -71,6 +73,7 @@ export async function startServer({
   return {
     url: `http://127.0.0.1:${address.port}`,
     database,
+    files,
     mailbox,
     googleIssuer,
     async close() {

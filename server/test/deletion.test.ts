@@ -1,5 +1,5 @@
 import { EMPTY_CUSTOM_EXERCISE } from '@workout/core/model/custom-exercise';
-import { afterAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeEach, expect, test, vi } from 'vitest';
 import {
   createPlanDocument,
   createSessionDocument,
@@ -126,6 +126,17 @@ test('the member is signed out and hidden before the purge runs', async () => {
   await server.waitForJobs();
   expect(responses.map(({ status }) => status)).toEqual([401, 404]);
   expect(JSON.stringify(lists)).not.toContain(MARKER);
+});
+
+test('an upload that finishes after the purge leaves no file', async () => {
+  const initialFiles = await server.listStoredFiles();
+  vi.spyOn(server.files, 'writeFile').mockImplementationOnce(async (name, bytes) => {
+    await member.callApi('deleteAccount');
+    await server.waitForJobs();
+    await server.files.writeFile(name, bytes);
+  });
+  await member.uploadImage();
+  expect((await server.listStoredFiles()).sort()).toEqual(initialFiles.sort());
 });
 
 test('a purge that is pending when the server stops runs after the restart', async () => {

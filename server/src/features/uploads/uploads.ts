@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { createNotFoundError } from '@workout/core/api/errors';
+import { ApiError, createNotFoundError } from '@workout/core/api/errors';
 import { IMAGE_SIZE_NAMES, type ImageSize } from '@workout/core/model/image';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { users } from '../../db/account-tables';
 import { uploads } from '../../db/community-tables';
 import type { Queryable } from '../../db/database';
 import { enqueueJob } from '../../jobs/queue';
+import type { FileStore } from '../../outside/files';
 import type { Services } from '../../services';
 import { reencodeImage } from './images';
 
@@ -18,6 +20,10 @@ export function getFileName(key: string, size: ImageSize): string {
   return `${key}-${size}.jpg`;
 }
 
+async function deleteFiles(files: FileStore, key: string): Promise<void> {
+  await Promise.all(IMAGE_SIZE_NAMES.map((size) => files.deleteFile(getFileName(key, size))));
+}
+
 /** Returns the key of the upload. */
 export async function createUpload({ database, files }: Services, ownerId: string, bytes: Buffer): Promise<string> {
   const { files: encodedFiles, ...image } = await reencodeImage(bytes);
@@ -25,6 +31,12 @@ export async function createUpload({ database, files }: Services, ownerId: strin
   // The row comes first, so that the sweep finds the files of an upload that fails halfway.
   await database.insert(uploads).values({ key, ownerId, ...image });
   await Promise.all(encodedFiles.map((file) => files.writeFile(getFileName(key, file.size), file.bytes)));
+
+  // A purge that ran meanwhile has missed these files.
+  if ((await database.$count(users, and(eq(users.id, ownerId), isNull(users.deletedAt)))) === 0) {
+    await deleteFiles(files, key);
+    throw new ApiError('unauthenticated', `User ${ownerId} was deleted during the upload`);
+  }
   return key;
 }
 
@@ -50,7 +62,7 @@ export async function discardUpload(transaction: Queryable, key: string): Promis
 
 export async function deleteUploads({ database, files }: Services, condition: SQL): Promise<void> {
   for (const { key } of await database.select({ key: uploads.key }).from(uploads).where(condition)) {
-    await Promise.all(IMAGE_SIZE_NAMES.map((size) => files.deleteFile(getFileName(key, size))));
+    await deleteFiles(files, key);
     await database.delete(uploads).where(eq(uploads.key, key));
   }
 }
