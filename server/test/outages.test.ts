@@ -33,12 +33,15 @@ test('a transaction that times out does not return its connection to the pool', 
   expect(database.$client.totalCount).toBe(0);
 });
 
-test('an upload whose files are missing gets 404', async () => {
+test('an upload whose files are missing gets a 404 that no cache keeps', async () => {
   const member = await server.createMember();
   const [{ key }] = await server.runSql('update uploads set key = gen_random_uuid() where key = $1 returning key', [
     await member.uploadImage(),
   ]);
-  expect((await member.sendRequest('GET', `/files/${key}`)).status).toBe(404);
+  const { status, headers } = await fetch(`${server.url}/files/${key}`, {
+    headers: { Authorization: `Bearer ${member.token}` },
+  });
+  expect([status, headers.get('Cache-Control')]).toEqual([404, 'private, no-store']);
 });
 
 test('a job that has been running for an hour stays locked', async () => {

@@ -6,6 +6,7 @@ import { readToken } from '../api';
 /** An <img> cannot send a header, and a token must never be in a URL. */
 async function fetchDataUrl(url: string): Promise<string> {
   const response = await fetch(url, { headers: { Authorization: `Bearer ${readToken()}` }, cache: 'no-store' });
+  if (!response.ok) throw new Error(`GET ${url} failed with status ${response.status}`);
   const reader = new FileReader();
   reader.readAsDataURL(await response.blob());
   return new Promise((resolve) => reader.addEventListener('load', () => resolve(reader.result as string)));

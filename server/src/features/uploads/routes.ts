@@ -57,11 +57,10 @@ export function createUploadHandlers(services: Services): Handlers<keyof typeof 
       if (!upload) throw createNotFoundError('key');
       // A file never changes. A browser may keep it, but must be authorized again for each use.
       const entityTag = `"${input.size}"`;
-      reply.headers({ 'Cache-Control': 'private, no-cache', ETag: entityTag });
-      if (request.headers['if-none-match'] !== entityTag)
-        return services.files.readFile(getFileName(input.key, input.size));
-      reply.status(304);
-      return Buffer.alloc(0);
+      const isCached = request.headers['if-none-match'] === entityTag;
+      const bytes = isCached ? Buffer.alloc(0) : await services.files.readFile(getFileName(input.key, input.size));
+      reply.status(isCached ? 304 : 200).headers({ 'Cache-Control': 'private, no-cache', ETag: entityTag });
+      return bytes;
     },
   };
 }
