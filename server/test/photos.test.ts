@@ -74,13 +74,11 @@ test('after 64 clients like, unlike, follow and comment at once, every counter e
 test('a comment that arrives while its photo is being deleted is refused', async () => {
   const commenter = await server.createMember();
   const { id } = await commenter.postPhoto();
-  const listLockWaits = () =>
-    server.runSql(`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`);
   let response;
   await server.database.transaction(async (transaction) => {
     await deletePhoto(transaction, commenter.id, id);
     response = commenter.postComment(id).catch((error) => error);
-    await expect.poll(listLockWaits, { timeout: 5000 }).toHaveLength(1);
+    await expect.poll(server.listLockWaits, { timeout: 5000 }).toHaveLength(1);
   });
   expect(await response).toMatchObject({ code: 'not_found' });
 });

@@ -35,6 +35,8 @@ export function addTestMethods(server) {
     },
     createMembers: (count, values) => Promise.all(Array.from({ length: count }, () => server.createMember(values))),
 
+    listLockWaits: () =>
+      server.runSql(`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`),
     async waitForJobs() {
       while ((await server.runSql('select from graphile_worker.jobs')).length > 0) await sleep(20);
     },

@@ -50,6 +50,15 @@ test('a request on a frozen connection gets 503, and the server recovers', async
   expect([frozenStatus, await readStatus()]).toEqual([503, 200]);
 });
 
+test('a query that timed out does not stay in PostgreSQL', async () => {
+  const { deployment } = await startDeployment();
+  await deployment.database.transaction(async (transaction) => {
+    await transaction.execute('lock table catalog_state');
+    expect((await deployment.sendRequest('GET', '/catalog')).status).toBe(503);
+    expect(await deployment.listLockWaits()).toEqual([]);
+  });
+});
+
 test('a job outlasts the timeout of a request', async () => {
   const { deployment, serverProcess } = await startDeployment();
   const [deletedMember, member] = await deployment.createMembers(2);
@@ -58,9 +67,7 @@ test('a job outlasts the timeout of a request', async () => {
   await deployment.database.transaction(async (transaction) => {
     await transaction.execute('lock table uploads');
     await deletedMember.callApi('deleteAccount');
-    await expect
-      .poll(() => deployment.runSql(`select from pg_locks where relation = 'uploads'::regclass and not granted`))
-      .not.toEqual([]);
+    await expect.poll(deployment.listLockWaits).not.toEqual([]);
     expect((await member.sendRequest('GET', `/files/${key}`)).status).toBe(503);
   });
   await deployment.waitForJobs();

@@ -9,8 +9,8 @@ export type Queryable = Pick<NodePgDatabase, 'select' | 'insert' | 'update' | 'd
 
 const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 
-/** The timeout is the client's, because a frozen PostgreSQL would not enforce `statement_timeout`. */
-export const REQUEST_POOL_CONFIG = { max: 12, query_timeout: 10_000 };
+/** `statement_timeout` ends a slow query in PostgreSQL. `query_timeout` ends the wait for a frozen PostgreSQL. */
+export const REQUEST_POOL_CONFIG = { max: 12, statement_timeout: 9000, query_timeout: 10_000 };
 
 /** Each of two jobs holds up to two connections, and the runner two. A purge can take long, so there is no timeout. */
 export const JOB_POOL_CONFIG = { max: 6 };
