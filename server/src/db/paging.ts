@@ -55,11 +55,16 @@ export function isPastCursorParameter(time: SQLWrapper, id: SQLWrapper, order: S
 }
 
 /**
- * The `limit` clause for a page plus one, with its value hidden from the planner. If the planner expects fewer rows than
- * the limit, as for an average author or cell, it reads and sorts all rows, which for a popular one are thousands.
+ * A `limit` clause whose value is hidden from the planner. If the planner expects no more rows than the limit, as for
+ * an average author or cell, it reads and sorts all rows, which for a popular one are thousands.
  */
+export function limitIndexScan(rowCount: number): SQL {
+  return sql.raw(`limit (select ${rowCount})`);
+}
+
+/** Limits a query to the rows that `createPage` needs. */
 export function limitToPage(pageSize = PAGE_SIZE): SQL {
-  return sql.raw(`limit (select ${pageSize + 1})`);
+  return limitIndexScan(pageSize + 1);
 }
 
 /** @param rows The result of a query with a limit of `pageSize + 1`. */

@@ -3,7 +3,7 @@ import { splitWords } from '@workout/core/model/words';
 import { inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Queryable } from './database';
-import { PAGE_SIZE } from './paging';
+import { limitIndexScan, PAGE_SIZE } from './paging';
 
 // PostgreSQL refuses a lexeme of more than 2 kB, and a vector of more than 1 MB.
 const MAX_WORD_LENGTH = 40;
@@ -69,7 +69,7 @@ export async function createSearchCondition(
   }
 
   const firstIds = await selectIds(
-    sql`${listClauses} limit ${SCANNED_ROW_COUNT}`,
+    sql`${listClauses} ${limitIndexScan(SCANNED_ROW_COUNT)}`,
     sql`where ${matchesWords(words, query)}`,
   );
   if (firstIds.length > PAGE_SIZE) return inArray(id, firstIds);
