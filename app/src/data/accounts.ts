@@ -4,7 +4,13 @@ import type { User } from '@workout/core/model/user';
 import type { Device } from '../device/device';
 import type { Account, BaseData } from './app-data';
 import { openRecordStore } from './record-store';
-import { EMPTY_ACCOUNT_RECORDS, type AccountRecords, type AccountTransaction } from './records';
+import {
+  ACCOUNT_COLLECTION_NAMES,
+  EMPTY_ACCOUNT_RECORDS,
+  type AccountRecords,
+  type AccountStore,
+  type AccountTransaction,
+} from './records';
 import { abandonTimedOutSession } from './active-session';
 import { copyTraining, isServerHistoryIntact } from './sync/restore-recovery';
 import { createSyncTask } from './sync/sync-task';
@@ -25,7 +31,7 @@ export function connectApi(device: Device, readApiToken: () => Promise<string | 
 }
 
 async function openAccount({ device, storage }: BaseData, user: User): Promise<Account> {
-  const store = await openRecordStore(storage, user.id, EMPTY_ACCOUNT_RECORDS);
+  const store: AccountStore = await openRecordStore(storage, user.id, EMPTY_ACCOUNT_RECORDS);
   const readAccountToken = (): Promise<string | null> => readToken(device, user.id);
   const callApi = connectApi(device, readAccountToken);
   const account = {
@@ -99,7 +105,7 @@ export function hasUnsentWork({
 }
 
 async function eraseRecords(transaction: AccountTransaction): Promise<void> {
-  for (const name of Object.keys(EMPTY_ACCOUNT_RECORDS) as (keyof AccountRecords)[]) {
+  for (const name of ACCOUNT_COLLECTION_NAMES) {
     const keys = Object.keys(await transaction.getAll(name));
     await Promise.all(keys.map((key) => transaction.delete(name, key)));
   }

@@ -1,15 +1,10 @@
 import type { BodyWeight } from '@workout/core/model/body-weight';
-import { compareBy } from '@workout/core/model/order';
-import memoizeOne from 'memoize-one';
 import { useAccountRecords, type Account } from './app-data';
 import { saveDocument, writeDocument } from './documents';
-import { listWithIds, type AccountRecords, type WithId } from './records';
+import { listWithIds, type WithId } from './records';
+import { createSortedLister } from './sorted-list';
 
-const listBodyWeights = memoizeOne((records: AccountRecords['bodyWeight']) =>
-  listWithIds(records)
-    .sort(compareBy(({ date }) => date))
-    .reverse(),
-);
+const listBodyWeights = createSortedLister<BodyWeight>(({ date }) => date);
 
 /** Newest first. */
 export function useBodyWeights(): WithId<BodyWeight>[] {

@@ -11,6 +11,8 @@ import { EMPTY_DEVICE_RECORDS, type AccountRecords } from './records';
 import { createRetryingTask } from './retrying-task';
 
 const CATALOG_POLL_INTERVAL_MS = 15 * 60_000;
+// Lets the screen that follows a change paint first.
+const DOWNLOAD_DELAY_MS = 300;
 
 function joinActiveExerciseIds({ local }: AccountRecords): string | undefined {
   return local.activeSession?.items.map(({ target }) => target.exerciseId).join();
@@ -46,7 +48,9 @@ export async function openAppData(device: Device): Promise<AppData> {
 
   function watchAccount(account: Account | null): void {
     device.monitor?.setUserId(account?.userId);
-    account?.store.state.subscribe((records, previous) => affectsDownloads(records, previous) && updateDownloads());
+    account?.store.state.subscribe(
+      (records, previous) => affectsDownloads(records, previous) && setTimeout(updateDownloads, DOWNLOAD_DELAY_MS),
+    );
     updateDownloads();
   }
 

@@ -20,11 +20,11 @@ export interface RecordTransaction<Schema extends Collections> {
   delete: <Name extends Key<Schema>>(name: Name, key: string) => Promise<void>;
 }
 
-/** A typed namespace of the storage, with an in-memory copy for screens to read. */
-export interface RecordStore<Schema extends Collections> {
+/** A typed namespace of the storage, with an in-memory copy of the collections in `Schema` for screens to read. */
+export interface RecordStore<Schema extends Collections, StoredSchema extends Schema = Schema> {
   /** Changes only after a commit, so a screen never shows a write that could still be lost. */
   state: StoreApi<Schema>;
-  runTransaction: <Result>(task: (transaction: RecordTransaction<Schema>) => Promise<Result>) => Promise<Result>;
+  runTransaction: <Result>(task: (transaction: RecordTransaction<StoredSchema>) => Promise<Result>) => Promise<Result>;
   close: () => void;
 }
 
@@ -39,6 +39,7 @@ function applyWrites<Schema extends Collections>(collections: Schema, writes: re
   if (writes.length === 0) return collections;
   const changedCollections: Record<string, Record<string, unknown>> = {};
   for (const { name, key, value } of writes) {
+    if (!(name in collections)) continue;
     const records = (changedCollections[name] ??= { ...collections[name] });
     if (value === undefined) delete records[key];
     else records[key] = value;
@@ -61,11 +62,11 @@ function scopeTransaction(transaction: StorageTransaction, prefix: string, write
   };
 }
 
-export async function openRecordStore<Schema extends Collections>(
+export async function openRecordStore<Schema extends Collections, StoredSchema extends Schema = Schema>(
   storage: Storage,
   namespace: string,
   emptyCollections: Schema,
-): Promise<RecordStore<Schema>> {
+): Promise<RecordStore<Schema, StoredSchema>> {
   const prefix = `${namespace}/`;
   const state = createStore<Schema>(() => emptyCollections);
   // Keeps the updates of `state` in commit order.
@@ -102,8 +103,8 @@ export async function openRecordStore<Schema extends Collections>(
 
   return {
     state,
-    // The storage is untyped; `Schema` holds because every write to this namespace goes through this store.
-    runTransaction: (task) => runAndApply((transaction) => task(transaction as RecordTransaction<Schema>)),
+    // The storage is untyped; `StoredSchema` holds because every write to this namespace goes through this store.
+    runTransaction: (task) => runAndApply((transaction) => task(transaction as RecordTransaction<StoredSchema>)),
     close: () => unsubscribe?.(),
   };
 }

@@ -43,8 +43,6 @@ export interface Draft {
 
 export type AccountRecords = { [Kind in DocumentKind]: Record<string, DocumentBodies[Kind]> } & {
   outbox: Record<string, OutboxEntry>;
-  /** The server's version of each synced document, deleted ones included. */
-  version: Record<string, DocumentVersion>;
   draft: Partial<Record<DraftKind, Draft>>;
   /** Separate from `draft`, which is written on every keystroke. */
   draftImage: Partial<Record<DraftKind, PreparedImage>>;
@@ -61,11 +59,21 @@ export const EMPTY_ACCOUNT_RECORDS: AccountRecords = {
   draft: {},
   draftImage: {},
   outbox: {},
-  version: {},
   local: {},
 };
-export type AccountStore = RecordStore<AccountRecords>;
-export type AccountTransaction = RecordTransaction<AccountRecords>;
+
+/** Adds what no screen reads, and what therefore is not loaded at start-up. */
+export type StoredAccountRecords = AccountRecords & {
+  /** The server's version of each synced document, deleted ones included. */
+  version: Record<string, DocumentVersion>;
+};
+export const ACCOUNT_COLLECTION_NAMES = [
+  ...Object.keys(EMPTY_ACCOUNT_RECORDS),
+  'version',
+] as (keyof StoredAccountRecords)[];
+
+export type AccountStore = RecordStore<AccountRecords, StoredAccountRecords>;
+export type AccountTransaction = RecordTransaction<StoredAccountRecords>;
 
 /** Choices that belong to the device and do not sync. Its `Settings` apply to a guest. */
 export interface Preferences extends Settings {

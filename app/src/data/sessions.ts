@@ -1,15 +1,15 @@
-import { compareBy } from '@workout/core/model/order';
 import { isCompleted, isRecoverable, type Session } from '@workout/core/model/session';
 import memoizeOne from 'memoize-one';
 import { useDeferredValue } from 'react';
 import { useAccountRecords, type Account } from './app-data';
 import { resolveDocumentId, writeDocument } from './documents';
-import { listWithIds, type AccountRecords, type WithId } from './records';
+import type { AccountRecords, WithId } from './records';
+import { createSortedLister } from './sorted-list';
+
+const listSessions = createSortedLister<Session>(({ endedAt }) => endedAt);
 
 const indexSessions = memoizeOne((records: AccountRecords['session']) => {
-  const sessions = listWithIds(records)
-    .sort(compareBy(({ endedAt }) => endedAt))
-    .reverse();
+  const sessions = listSessions(records);
   return { completed: sessions.filter(isCompleted), recoverable: sessions.find(isRecoverable) };
 });
 

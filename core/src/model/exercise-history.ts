@@ -8,7 +8,9 @@ export interface ExerciseEntry<Source extends Session = Session> {
 }
 
 export function listExerciseSets({ items }: Session, exerciseId: string): LoggedSet[] {
-  return items.filter((item) => item.exerciseId === exerciseId).flatMap((item) => item.sets);
+  const sets: LoggedSet[] = [];
+  for (const item of items) if (item.exerciseId === exerciseId) sets.push(...item.sets);
+  return sets;
 }
 
 export function hasExerciseSets({ items }: Session, exerciseId: string): boolean {
@@ -20,8 +22,8 @@ export function listExerciseEntries<Source extends Session>(
   exerciseId: string,
 ): ExerciseEntry<Source>[] {
   return sessions
-    .filter((session) => hasExerciseSets(session, exerciseId))
-    .map((session) => ({ session, sets: listExerciseSets(session, exerciseId) }));
+    .map((session) => ({ session, sets: listExerciseSets(session, exerciseId) }))
+    .filter(({ sets }) => sets.length > 0);
 }
 
 const RECENT_ATTEMPT_COUNT = 2;
@@ -42,9 +44,11 @@ export function listRecentAttempts(
   const anyWorkoutAttempts: LoggedSet[][] = [];
   for (const session of sessions) {
     if (sameWorkoutAttempts.length === RECENT_ATTEMPT_COUNT) break;
-    if (!hasExerciseSets(session, exerciseId)) continue;
+    const isSameWorkout = workoutId === null || session.workoutId === workoutId;
+    const isNeeded = isSameWorkout || anyWorkoutAttempts.length < RECENT_ATTEMPT_COUNT;
+    if (!isNeeded || !hasExerciseSets(session, exerciseId)) continue;
     const attempts = session.items.filter((item) => item.exerciseId === exerciseId).map((item) => item.sets);
-    const sameAttempt = workoutId === null || session.workoutId === workoutId ? attempts[occurrenceIndex] : undefined;
+    const sameAttempt = isSameWorkout ? attempts[occurrenceIndex] : undefined;
     if (sameAttempt?.some(isWorkSet)) sameWorkoutAttempts.push(sameAttempt);
     const lastAttempt = attempts.findLast((sets) => sets.some(isWorkSet));
     if (lastAttempt) anyWorkoutAttempts.push(includesWarmUps ? lastAttempt : lastAttempt.filter(isWorkSet));

@@ -1,4 +1,8 @@
 /** Returns a comparator that orders by a text such as an ISO date, ascending. */
 export function compareBy<Item>(getKey: (item: Item) => string): (left: Item, right: Item) => number {
-  return (left, right) => Number(getKey(left) > getKey(right)) - Number(getKey(left) < getKey(right));
+  return function compareItems(left, right) {
+    const leftKey = getKey(left);
+    const rightKey = getKey(right);
+    return leftKey < rightKey ? -1 : Number(leftKey !== rightKey);
+  };
 }

@@ -10,6 +10,8 @@ export interface PersonalRecord {
   value: number;
 }
 
+type BestValues = Record<RecordKind, number>;
+
 // More assistance is not better, and a one-rep max with added weight would need the body weight.
 const RECORD_KINDS: Record<WeightMode, RecordKind[]> = {
   total: ['weight', 'oneRepMax', 'reps', 'durationSec'],
@@ -27,35 +29,43 @@ function estimateOneRepMax(weight: number, reps: number): number {
   return reps === 1 ? weight : Math.round(weight * (1 + reps / 30) * 2) / 2;
 }
 
-/** Returns 0 if `set` does not count for `kind`. */
-function measureSet(set: LoggedSet, kind: RecordKind, unit: WeightUnit): number {
-  if (!isWorkSet(set)) return 0;
-  if (kind === 'reps' || kind === 'durationSec') return set[kind] ?? 0;
-  const weight = set.weight ? convertWeight(set.weight, unit).value : 0;
-  if (kind === 'weight') return weight;
-  return set.reps && set.reps <= MAX_ESTIMATE_REPS ? estimateOneRepMax(weight, set.reps) : 0;
+/** A value is 0 if no set counts for it. */
+export function findBestValues(sets: readonly LoggedSet[], unit: WeightUnit): BestValues {
+  const best = { weight: 0, oneRepMax: 0, reps: 0, durationSec: 0 };
+  for (const set of sets) {
+    if (!isWorkSet(set)) continue;
+    const { reps = 0, durationSec = 0 } = set;
+    const weight = set.weight ? convertWeight(set.weight, unit).value : 0;
+    best.weight = Math.max(best.weight, weight);
+    best.reps = Math.max(best.reps, reps);
+    best.durationSec = Math.max(best.durationSec, durationSec);
+    if (reps > 0 && reps <= MAX_ESTIMATE_REPS)
+      best.oneRepMax = Math.max(best.oneRepMax, estimateOneRepMax(weight, reps));
+  }
+  return best;
 }
 
-export function findBestValue(sets: readonly LoggedSet[], kind: RecordKind, unit: WeightUnit): number {
-  return sets.reduce((bestValue, set) => Math.max(bestValue, measureSet(set, kind, unit)), 0);
+function findMaxValue(sessionBests: readonly BestValues[], kind: RecordKind): number {
+  return sessionBests.reduce((maxValue, best) => Math.max(maxValue, best[kind]), 0);
 }
 
 /** The first record is the most telling one for `weightMode`. */
-export function listRecords(sets: readonly LoggedSet[], weightMode: WeightMode, unit: WeightUnit): PersonalRecord[] {
+export function listRecords(sessionBests: readonly BestValues[], weightMode: WeightMode): PersonalRecord[] {
   return RECORD_KINDS[weightMode]
-    .map((kind) => ({ kind, value: findBestValue(sets, kind, unit) }))
+    .map((kind) => ({ kind, value: findMaxValue(sessionBests, kind) }))
     .filter(({ value }) => value > 0);
 }
 
-/** Returns the records of `sets` that beat one of `earlierSets`. A first attempt beats nothing. */
+/** Returns the records of `sets` that beat those of all earlier sessions. A first attempt beats nothing. */
 export function listNewRecords(
   sets: readonly LoggedSet[],
-  earlierSets: readonly LoggedSet[],
+  earlierSetLists: readonly LoggedSet[][],
   weightMode: WeightMode,
   unit: WeightUnit,
 ): PersonalRecord[] {
-  return listRecords(sets, weightMode, unit).filter(({ kind, value }) => {
-    const earlierValue = findBestValue(earlierSets, kind, unit);
+  const earlierBests = earlierSetLists.map((earlierSets) => findBestValues(earlierSets, unit));
+  return listRecords([findBestValues(sets, unit)], weightMode).filter(({ kind, value }) => {
+    const earlierValue = findMaxValue(earlierBests, kind);
     return earlierValue > 0 && value > earlierValue;
   });
 }

@@ -5,7 +5,7 @@ import type { Session } from './session';
 /** For a plan without a time. */
 export const DEFAULT_REMINDER_TIME = '09:00';
 // iOS keeps 64 pending notifications, and the timers need three.
-export const MAX_REMINDER_COUNT = 50;
+const MAX_REMINDER_COUNT = 50;
 const HORIZON_DAYS = 365;
 
 /** Returns the next plans that are not done, nearest first, each with its time in the zone of the device. */

@@ -4,7 +4,9 @@ import { getDocumentKey } from '@workout/core/api/sync';
 import type { HistorySession } from '@workout/core/history/session-builder';
 import { countSets, isCompleted, type LoggedSet, type Session } from '@workout/core/model/session';
 import { v5 as deriveUuid } from 'uuid';
-import { listWithIds, type AccountRecords, type WithId } from '../records';
+import { listWithIds, type StoredAccountRecords, type WithId } from '../records';
+
+export type ImportRecords = Pick<StoredAccountRecords, 'session' | 'customExercise' | 'version' | 'outbox'>;
 
 const ID_NAMESPACE = '6f1d3c52-8a47-4b0e-9d26-3e5c7b91a4f8';
 
@@ -43,9 +45,7 @@ function isSameSession(stored: Session, source: HistorySession): boolean {
 }
 
 /** Returns a function that gives each session of a file its id: a stored one if the log has it, else a new one. */
-export function createSessionIdResolver(
-  records: Pick<AccountRecords, 'session' | 'version' | 'outbox'>,
-): (source: HistorySession) => string {
+export function createSessionIdResolver(records: ImportRecords): (source: HistorySession) => string {
   const usedIds = new Set<string>();
   const sessionsByDate: Record<string, WithId<Session>[]> = {};
   for (const session of listWithIds(records.session).filter(isCompleted))

@@ -3,7 +3,7 @@ import { CUSTOM_NAME_RANGE, EMPTY_CUSTOM_EXERCISE, type CustomExercise } from '@
 import { truncateCodePoints } from '@workout/core/model/fields';
 import { compareBy } from '@workout/core/model/order';
 import { countSets, isCompleted, type Session } from '@workout/core/model/session';
-import { countSharedSets, createSessionIdResolver, deriveExerciseId } from './import-ids';
+import { countSharedSets, createSessionIdResolver, deriveExerciseId, type ImportRecords } from './import-ids';
 import type { AccountRecords } from '../records';
 
 export interface ImportPlan {
@@ -16,7 +16,7 @@ export interface ImportPlan {
 }
 
 interface PlanOptions {
-  records: Pick<AccountRecords, 'session' | 'customExercise' | 'version' | 'outbox'>;
+  records: ImportRecords;
   /** The exercise ids that the member chose, by the name in the file. */
   corrections: ReadonlyMap<string, string>;
   defaultTitle: string;

@@ -1,12 +1,20 @@
 import type { MemberDocument } from '@workout/core/model/document';
 import type { Account } from '../app-data';
 import { writeDocument } from '../documents';
+import type { ImportRecords } from './import-ids';
 import type { ImportPlan } from './import-plan';
 import { listWithIds } from '../records';
 import { deleteSessions, useCompletedSessions } from '../sessions';
 
 // Keeps the storage available to other writes, such as a logged set, during a long import.
 const DOCUMENTS_PER_TRANSACTION = 100;
+
+export function readImportRecords({ store }: Account): Promise<ImportRecords> {
+  return store.runTransaction(async (transaction) => ({
+    ...store.state.getState(),
+    version: await transaction.getAll('version'),
+  }));
+}
 
 /** An interrupted import can be repeated: it then adds only what is missing. */
 export async function runImport(

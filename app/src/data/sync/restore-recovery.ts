@@ -42,7 +42,7 @@ export async function copyTraining(
   records: AccountRecords,
   userId: string,
 ): Promise<void> {
-  const store = await openRecordStore(storage, userId, EMPTY_ACCOUNT_RECORDS);
+  const store: AccountStore = await openRecordStore(storage, userId, EMPTY_ACCOUNT_RECORDS);
   const documents = DOCUMENT_KINDS.filter((kind) => kind !== 'share').flatMap((kind) =>
     Object.entries<unknown>(records[kind]).map(([id, body]) => ({ kind, id, body }) as MemberDocument),
   );

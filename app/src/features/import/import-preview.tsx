@@ -2,7 +2,7 @@ import type { History } from '@workout/core/history/read-history';
 import { countSets } from '@workout/core/model/session';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useAccountRecords } from '../../data/app-data';
+import type { ImportRecords } from '../../data/import/import-ids';
 import { planImport, type ImportPlan } from '../../data/import/import-plan';
 import { runImport } from '../../data/import/imports';
 import { Button } from '../../ui/button';
@@ -38,12 +38,16 @@ function PlanSummary({ plan, history }: { plan: ImportPlan; history: History }):
   );
 }
 
-export function ImportPreview({ history, onClose }: { history: History; onClose: () => void }): ReactNode {
+export interface PreviewInput {
+  history: History;
+  /** A snapshot, so that the plan is not recomputed for every batch that the import writes. */
+  records: ImportRecords;
+}
+
+export function ImportPreview({ history, records, onClose }: PreviewInput & { onClose: () => void }): ReactNode {
   const { formatMessage } = useLocale();
   const runAsMember = useRunAsMember();
   const getExerciseName = useExerciseNames();
-  // A snapshot, so that the plan is not recomputed for every batch that the import writes.
-  const [records] = useState(useAccountRecords((currentRecords) => currentRecords));
   const [corrections, setCorrections] = useState(new Map<string, string>());
   const [nameToCorrect, setNameToCorrect] = useState<string>();
   const [progress, setProgress] = useState<number>();

@@ -1,9 +1,9 @@
 import { HistoryFileError } from '@workout/core/history/errors';
-import { assertFileSize, readHistory, type History } from '@workout/core/history/read-history';
+import { assertFileSize, readHistory } from '@workout/core/history/read-history';
 import { WEIGHT_UNITS, type WeightUnit } from '@workout/core/model/weight';
 import { useState, type ReactNode } from 'react';
-import { useAppData } from '../../data/app-data';
-import { useLatestImport } from '../../data/import/imports';
+import { useAppData, type Account } from '../../data/app-data';
+import { readImportRecords, useLatestImport } from '../../data/import/imports';
 import type { PickedFile } from '../../device/device';
 import { Button } from '../../ui/button';
 import { showDialog } from '../../ui/dialog';
@@ -12,7 +12,7 @@ import { ScrollPage, StackScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { FieldError } from '../../ui/text-field';
 import { useRunAsMember } from '../sign-in/member-action';
-import { ImportPreview } from './import-preview';
+import { ImportPreview, type PreviewInput } from './import-preview';
 import { LatestImportCard } from './latest-import-card';
 
 export function ImportScreen(): ReactNode {
@@ -20,13 +20,14 @@ export function ImportScreen(): ReactNode {
   const { formatMessage } = useLocale();
   const runAsMember = useRunAsMember();
   const latestImport = useLatestImport();
-  const [history, setHistory] = useState<History>();
+  const [preview, setPreview] = useState<PreviewInput>();
   const [errorMessage, setErrorMessage] = useState<string>();
   const [isReading, setIsReading] = useState(false);
 
-  async function parseFile(file: PickedFile, unit?: WeightUnit): Promise<History> {
+  async function parseFile(account: Account, file: PickedFile, unit?: WeightUnit): Promise<PreviewInput> {
     assertFileSize(file.size);
-    return readHistory(await file.text(), { unit, exercises: catalog.getState().exercises });
+    const history = readHistory(await file.text(), { unit, exercises: catalog.getState().exercises });
+    return { history, records: await readImportRecords(account) };
   }
 
   function handleReadError(error: unknown, file: PickedFile): void {
@@ -46,12 +47,14 @@ export function ImportScreen(): ReactNode {
   function readFile(file: PickedFile, unit?: WeightUnit): void {
     setErrorMessage(undefined);
     setIsReading(true);
-    void parseFile(file, unit)
-      .then(setHistory, (error) => handleReadError(error, file))
-      .finally(() => setIsReading(false));
+    runAsMember((account) =>
+      parseFile(account, file, unit)
+        .then(setPreview, (error) => handleReadError(error, file))
+        .finally(() => setIsReading(false)),
+    );
   }
 
-  if (history) return <ImportPreview history={history} onClose={() => setHistory(undefined)} />;
+  if (preview) return <ImportPreview {...preview} onClose={() => setPreview(undefined)} />;
   return (
     <StackScreen
       title={formatMessage('import.title')}

@@ -2,7 +2,7 @@ import { BODY_WEIGHT_RANGE } from '@workout/core/model/body-weight';
 import { createDecimalTextSchema, formatRange } from '@workout/core/model/fields';
 import type { LocalDate } from '@workout/core/model/local-date';
 import { convertWeight } from '@workout/core/model/weight';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import * as v from 'valibot';
 import { deleteBodyWeight, saveBodyWeight, useBodyWeights } from '../../data/body-weights';
@@ -70,6 +70,8 @@ export function BodyWeightScreen(): ReactNode {
   const runAsMember = useRunAsMember();
   const unit = useWeightUnit();
   const entries = useBodyWeights();
+  // Deferred, so that the chart paints first.
+  const rows = useDeferredValue(entries, []);
   const points = entries.map(({ date, weight }) => ({ date, value: convertWeight(weight, unit, 10).value })).reverse();
 
   function confirmDeletion(id: string): void {
@@ -85,7 +87,7 @@ export function BodyWeightScreen(): ReactNode {
   return (
     <StackScreen title={formatMessage('bodyWeight.title')}>
       <VirtualList
-        data={entries}
+        data={rows}
         keyExtractor={({ id }) => id}
         contentContainerStyle={layout.list}
         ListHeaderComponent={
@@ -109,7 +111,7 @@ export function BodyWeightScreen(): ReactNode {
         }
         renderItem={({ item: { id, date, weight }, index }) => (
           <ListRow
-            position={getRowPosition(index, entries)}
+            position={getRowPosition(index, rows)}
             title={formatWeight(weight, locale)}
             subtitle={formatDate(date, { dateStyle: 'long' })}
             actionIcon="delete"

@@ -1,6 +1,6 @@
 import type { WeightMode } from '@workout/core/model/exercise';
 import { listExerciseEntries, type ExerciseEntry } from '@workout/core/model/exercise-history';
-import { findBestValue, listRecords, type RecordKind } from '@workout/core/model/personal-records';
+import { findBestValues, listRecords, type RecordKind } from '@workout/core/model/personal-records';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -24,18 +24,15 @@ function RecordsAndChart({ entries, weightMode }: { entries: ExerciseEntry[]; we
   const locale = useLocale();
   const { formatMessage } = locale;
   const unit = useWeightUnit();
-  const records = listRecords(
-    entries.flatMap(({ sets }) => sets),
-    weightMode,
-    unit,
-  );
+  const sessionBests = entries.map(({ sets }) => findBestValues(sets, unit));
+  const records = listRecords(sessionBests, weightMode);
   const kinds = records.map(({ kind }) => kind);
   const [selectedKind, setSelectedKind] = useState<RecordKind>();
   const kind = kinds.find((candidate) => candidate === selectedKind) ?? kinds[0];
   if (!kind) return <EmptyState icon="exercises" title={formatMessage('record.empty')} />;
 
   const points = entries
-    .map(({ session, sets }) => ({ date: session.localDate, value: findBestValue(sets, kind, unit) }))
+    .map(({ session }, index) => ({ date: session.localDate, value: sessionBests[index]?.[kind] ?? 0 }))
     .filter(({ value }) => value > 0)
     .reverse();
   return (

@@ -27,13 +27,18 @@ function listLastDates(sessions: readonly Session[]): [string, LocalDate][] {
   return [...datesById];
 }
 
-export function ProgressScreen(): ReactNode {
+function LatestBodyWeight(): ReactNode {
   const locale = useLocale();
-  const { formatMessage, formatDate } = locale;
+  const [entry] = useBodyWeights();
+  return entry && <Text color="mutedText">{formatWeight(entry.weight, locale)}</Text>;
+}
+
+export function ProgressScreen(): ReactNode {
+  const { formatMessage, formatDate } = useLocale();
   const sessions = useCompletedSessions();
-  const [latestEntry] = useBodyWeights();
   // Deferred, so that the chart paints first.
-  const rows = listLastDates(useDeferredValue(sessions, []));
+  const isSettled = useDeferredValue(true, false);
+  const rows = isSettled ? listLastDates(sessions) : [];
   return (
     <StackScreen title={formatMessage('progress.title')}>
       <VirtualList
@@ -45,7 +50,7 @@ export function ProgressScreen(): ReactNode {
             <ListCard>
               <ListRow
                 title={formatMessage('bodyWeight.title')}
-                trailing={latestEntry && <Text color="mutedText">{formatWeight(latestEntry.weight, locale)}</Text>}
+                trailing={isSettled && <LatestBodyWeight />}
                 onPress={() => router.navigate('/body-weight')}
               />
             </ListCard>
