@@ -105,3 +105,20 @@ test.each([
 
   expect((await reader.listAll(name)).map(({ authorId }) => authorId)).toEqual(authorIds.slice(22));
 });
+
+test('members who request Top at once each get the page that they get alone', async () => {
+  await server.runSql('delete from photos');
+  const [author, suspended, blocker, blocked, liker] = await server.createMembers(5);
+  await liker.callApi('likePhoto', { id: (await author.postPhoto()).id });
+  await suspended.postPhoto();
+  await server.runSql('update users set suspended_at = now() where id = $1', [suspended.id]);
+  await blocker.callApi('blockMember', { id: author.id });
+  await author.callApi('blockMember', { id: blocked.id });
+
+  const readPage = async (viewer) =>
+    (await viewer.callApi('listTopPhotos')).items.map(({ id, isLiked }) => [id, isLiked]);
+  const viewers = Array(5).fill([author, suspended, blocker, blocked, liker]).flat();
+  const expectedPages = [];
+  for (const viewer of viewers) expectedPages.push(await readPage(viewer));
+  expect(await Promise.all(viewers.map(readPage))).toEqual(expectedPages);
+});

@@ -50,6 +50,8 @@ export function connectDatabase(databaseUrl: string, poolConfig?: pg.PoolConfig)
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     connectionTimeoutMillis: 10_000,
+    // A new connection has to plan every statement again, which is worst at the start of a burst.
+    idleTimeoutMillis: 600_000,
     ...poolConfig,
   });
   // Without these listeners, a connection that PostgreSQL closes would terminate the process.

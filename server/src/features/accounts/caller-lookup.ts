@@ -1,6 +1,6 @@
-import { setImmediate } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import type { PoolClient } from 'pg';
+import { createBatchLoader } from '../../db/batching';
 import { releaseClientAfter, type Database } from '../../db/database';
 import { defineParameter, prepareStatement } from '../../db/prepared-statements';
 import type { Caller } from '../../http/routes';
@@ -30,25 +30,11 @@ async function loadCallers(client: PoolClient, signInIds: string[]): Promise<Cal
   return callers;
 }
 
-/**
- * Requests share one query if they arrive in the same turn of the event loop, or while that query waits for a
- * connection. No request joins a query that has been sent, so each one sees every sign-out that preceded it.
- */
 export function createCallerLookup(database: Database): (signInId: string) => Promise<Caller | undefined> {
-  let openBatch: { signInIds: string[]; callers: Promise<Caller[]> } | undefined;
-
-  async function loadBatch(signInIds: string[]): Promise<Caller[]> {
-    await setImmediate();
-    const client = await database.$client.connect().finally(() => (openBatch = undefined));
-    return releaseClientAfter(client, loadCallers(client, signInIds));
-  }
-
-  return async function findCaller(signInId) {
-    if (!openBatch) {
-      const signInIds: string[] = [];
-      openBatch = { signInIds, callers: loadBatch(signInIds) };
-    }
-    openBatch.signInIds.push(signInId);
-    return (await openBatch.callers).find((caller) => caller.signInId === signInId);
-  };
+  // The batch stays open while it waits for a connection.
+  const joinBatch = createBatchLoader(async (signInIds: readonly string[], closeBatch) => {
+    const client = await database.$client.connect().finally(closeBatch);
+    return releaseClientAfter(client, loadCallers(client, [...signInIds]));
+  });
+  return async (signInId) => (await joinBatch(signInId)).find((caller) => caller.signInId === signInId);
 }

@@ -2,8 +2,10 @@ import type { Page } from '@workout/core/api/route';
 import type { Photo } from '@workout/core/model/photo';
 import type { Database } from '../../db/database';
 import { createCursorError, PAGE_SIZE } from '../../db/paging';
+import type { Caller } from '../../http/routes';
 import { bindViewer, type Viewer } from '../members/visibility';
 import { toPhoto, type PhotoRow } from './photo-query';
+import { sharePageReads } from './shared-page';
 import { selectLikedPhotos, selectScoreBound, selectUnlikedPhotos, type RankingValues } from './top-queries';
 
 // At this depth the cursor is 6 kB, which still fits the request line of common proxies.
@@ -56,9 +58,9 @@ async function selectBestPhotos(
 
 export function createTopFeed(
   database: Database,
-): (viewer: Viewer, cursor: string | undefined) => Promise<Page<Photo>> {
+): (caller: Caller | undefined, cursor: string | undefined) => Promise<Page<Photo>> {
   let firstPageScoreHint = 0;
-  return async function listTopPhotos(viewer, encodedCursor) {
+  async function readPage(viewer: Viewer, encodedCursor?: string): Promise<Page<Photo>> {
     const cursor = encodedCursor ? decodeTopCursor(encodedCursor) : { rankedAt: Date.now(), shownIds: [] };
     const ranking = { rankingTime: new Date(cursor.rankedAt).toISOString(), shownIds: cursor.shownIds };
     const rows = await selectBestPhotos(database, viewer, ranking, encodedCursor ? 0 : firstPageScoreHint);
@@ -68,5 +70,8 @@ export function createTopFeed(
     const shownIds = [...cursor.shownIds, ...items.map((photo) => photo.id)];
     const hasMore = rows.length > PAGE_SIZE && shownIds.length < MAX_DEPTH;
     return { items, next: hasMore ? encodeTopCursor({ ...cursor, shownIds }) : null };
-  };
+  }
+
+  const readFirstPage = sharePageReads(database, readPage);
+  return (caller, cursor) => (cursor ? readPage(caller, cursor) : readFirstPage(caller));
 }

@@ -1,0 +1,50 @@
+import type { Page } from '@workout/core/api/route';
+import type { Photo } from '@workout/core/model/photo';
+import { sql } from 'drizzle-orm';
+import { createBatchLoader } from '../../db/batching';
+import type { Database } from '../../db/database';
+import { defineParameter, prepareStatement } from '../../db/prepared-statements';
+import type { Caller } from '../../http/routes';
+import { canSeeMember, type Viewer } from '../members/visibility';
+
+/** Has a row for each viewer who may see all the authors. */
+const selectViewerLikes = prepareStatement<
+  Record<'viewerIds' | 'photoIds' | 'authorIds', readonly string[]>,
+  { viewerId: string; likedIds: string[] }
+>(
+  'select_viewer_likes',
+  sql`
+    with authors as materialized (select * from users where id = any(${defineParameter('authorIds', 'uuid[]')}::uuid[]))
+    select viewer_id as "viewerId", array(
+      select photo_id from likes
+      where user_id = viewer_id and photo_id = any(${defineParameter('photoIds', 'uuid[]')}::uuid[])
+    ) as "likedIds"
+    from unnest(${defineParameter('viewerIds', 'uuid[]')}) as viewer_id
+    where (select bool_and(${canSeeMember({ userId: sql`viewer_id`, isAgent: false })}) from authors as users)`,
+);
+
+/**
+ * For a page that differs between members only by their likes, blocks and suspension. Simultaneous requests share
+ * a guest's page and add their own likes. A member to whom that page does not apply reads their own.
+ */
+export function sharePageReads(
+  database: Database,
+  readPage: (viewer: Viewer) => Promise<Page<Photo>>,
+): (caller: Caller | undefined) => Promise<Page<Photo>> {
+  const joinBatch = createBatchLoader(async (viewerIds: readonly string[], closeBatch) => {
+    closeBatch();
+    if (viewerIds.length === 1) return undefined;
+    const page = await readPage(undefined);
+    const photoIds = page.items.map(({ id }) => id);
+    const authorIds = page.items.map(({ authorId }) => authorId);
+    return { page, viewers: await selectViewerLikes(database, { viewerIds, photoIds, authorIds }) };
+  });
+
+  return async function readSharedPage(caller) {
+    const batch = caller && !caller.isSuspended ? await joinBatch(caller.userId) : undefined;
+    const likedIds = batch?.viewers.find(({ viewerId }) => viewerId === caller?.userId)?.likedIds;
+    if (!batch || !likedIds) return readPage(caller);
+    const items = batch.page.items.map((photo) => (likedIds.includes(photo.id) ? { ...photo, isLiked: true } : photo));
+    return { ...batch.page, items };
+  };
+}
