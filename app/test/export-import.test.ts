@@ -3,7 +3,7 @@ import { readHistory } from '@workout/core/history/read-history';
 import { writeHistory } from '@workout/core/history/write-history';
 import { SessionSchema, SET_KINDS } from '@workout/core/model/session';
 import { filterLinkedItems } from '@workout/core/model/superset';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import * as v from 'valibot';
 import { expect, test } from 'vitest';
 import { createSessionDocument } from '../../test/harness/documents';

@@ -1,6 +1,4 @@
 import type { StyleProp, TextStyle } from 'react-native';
 
 /** A phone applies the member's text size by itself. */
-export function scaleFont(style: StyleProp<TextStyle>, _maxMultiplier: number): StyleProp<TextStyle> {
-  return style;
-}
+export const scaleFont: (style: StyleProp<TextStyle>, maxMultiplier: number) => StyleProp<TextStyle> = (style) => style;

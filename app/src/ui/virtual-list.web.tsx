@@ -13,7 +13,7 @@ import {
 import { View } from 'react-native';
 import type { VirtualListProps } from './virtual-list-props';
 
-const BATCH_SIZE = 8;
+const INITIAL_ROW_COUNT = 8;
 const SCROLLER_STYLE = { flex: 1, minHeight: 0, overflowX: 'hidden', overflowY: 'auto' } as const;
 const GRID_STYLE = { display: 'flex', flexWrap: 'wrap' } as const;
 const CELL_STYLE = {
@@ -44,12 +44,12 @@ export function VirtualList<Item>({
 }: VirtualListProps<Item>): ReactNode {
   const scrollerRef = useRef<HTMLDivElement>(null);
   const endRef = useRef<HTMLDivElement>(null);
-  const [maxCount, setMaxCount] = useState(BATCH_SIZE);
+  const [maxCount, setMaxCount] = useState(INITIAL_ROW_COUNT);
   const isComplete = maxCount >= data.length;
 
   useImperativeHandle(ref, () => ({
     scrollToTop() {
-      setMaxCount(BATCH_SIZE);
+      setMaxCount(INITIAL_ROW_COUNT);
       scrollerRef.current?.scrollTo(0, 0);
     },
     scrollToEnd() {
@@ -58,9 +58,12 @@ export function VirtualList<Item>({
     },
   }));
 
-  const extendList = useEffectEvent(() =>
-    isComplete ? onEndReached?.() : startTransition(() => setMaxCount(maxCount + BATCH_SIZE)),
-  );
+  // Half a screen at a time keeps each task short, whatever the height of the rows.
+  const extendList = useEffectEvent(() => {
+    if (isComplete || !scrollerRef.current) return onEndReached?.();
+    const { clientHeight, scrollHeight } = scrollerRef.current;
+    startTransition(() => setMaxCount(maxCount + (Math.ceil((maxCount * clientHeight) / scrollHeight / 2) || 1)));
+  });
   // A new observer reports at once, so the list keeps growing while its end is near.
   useEffect(() => {
     const observer = new IntersectionObserver((entries) => entries.at(-1)?.isIntersecting && extendList(), {

@@ -5,6 +5,7 @@ import { useToday } from '../../data/clock';
 import { Button, IconButton } from '../../ui/button';
 import { ListCard } from '../../ui/card';
 import { useLocale } from '../../ui/locale';
+import { usePrefetch } from '../../ui/navigation';
 import { ScrollPage, SectionHeader, TabScreen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
 import { useOpenAsMember } from '../sign-in/member-action';
@@ -22,6 +23,7 @@ export function CalendarScreen(): ReactNode {
   const [selectedDate, setSelectedDate] = useState<LocalDate>();
   const date = selectedDate ?? today;
   const day = useCalendarDays({ firstDate: date, lastDate: date })[date];
+  usePrefetch('/progress');
 
   return (
     <TabScreen

@@ -9,7 +9,7 @@ import { toWorkoutItems } from '@workout/core/model/session-to-workout';
 import { countStreakDays } from '@workout/core/model/streak';
 import { sumVolume } from '@workout/core/model/training-volume';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useCatalog } from '../../data/catalog';
 import { deleteSessions, useCompletedSessions } from '../../data/sessions';
@@ -78,6 +78,8 @@ export function SummaryScreen(): ReactNode {
   const unit = useWeightUnit();
   const { exercisesById } = useCatalog();
   const session = sessions.find(({ id }) => id === params.id);
+  // Deferred, so that the figures paint first.
+  const items = useDeferredValue(session?.items, []);
   if (!session) return <NotFoundScreen />;
   const streakDays = countStreakDays(sessions, session.localDate);
   const volume = sumVolume([session], exercisesById, unit);
@@ -148,12 +150,12 @@ export function SummaryScreen(): ReactNode {
         <NewRecords session={session} />
         <SessionSharing session={session} streakDays={streakDays} isNew={params.isNew !== undefined} />
         <ListCard>
-          {session.items.map((item, index) => (
+          {items?.map((item, index) => (
             <ExerciseRow
               key={index}
               exerciseId={item.exerciseId}
               subtitle={[
-                describeSuperset(item, session.items, locale),
+                describeSuperset(item, items, locale),
                 describeSets(item.sets, locale) || formatMessage('summary.skipped'),
                 item.notes,
               ]

@@ -8,6 +8,7 @@ import { useCompletedSessions } from '../../data/sessions';
 import { ListCard } from '../../ui/card';
 import { getRowPosition, ListRow } from '../../ui/list-row';
 import { useLocale } from '../../ui/locale';
+import { usePrefetch } from '../../ui/navigation';
 import { SectionHeader, StackScreen } from '../../ui/screen';
 import { formatWeight } from '../../ui/set-format';
 import { EmptyState } from '../../ui/states';
@@ -36,6 +37,7 @@ function LatestBodyWeight(): ReactNode {
 export function ProgressScreen(): ReactNode {
   const { formatMessage, formatDate } = useLocale();
   const sessions = useCompletedSessions();
+  usePrefetch('/body-weight');
   // Deferred, so that the chart paints first.
   const isSettled = useDeferredValue(true, false);
   const rows = isSettled ? listLastDates(sessions) : [];
