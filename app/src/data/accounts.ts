@@ -30,8 +30,12 @@ export function connectApi(device: Device, readApiToken: () => Promise<string | 
   return createApiClient({ apiUrl: device.apiUrl, fetch: device.fetch, readToken: readApiToken });
 }
 
-async function openAccount({ device, storage }: BaseData, user: User): Promise<Account> {
-  const store: AccountStore = await openRecordStore(storage, user.id, EMPTY_ACCOUNT_RECORDS);
+async function openAccount(
+  { device, storage }: BaseData,
+  user: User,
+  deferredNames: (keyof AccountRecords)[],
+): Promise<Account> {
+  const store: AccountStore = await openRecordStore(storage, user.id, EMPTY_ACCOUNT_RECORDS, deferredNames);
   const readAccountToken = (): Promise<string | null> => readToken(device, user.id);
   const callApi = connectApi(device, readAccountToken);
   const account = {
@@ -56,12 +60,12 @@ function getStoredUser(data: BaseData): User | undefined {
 }
 
 /** Makes `data.account` match the stored user, which this tab or another one has changed. */
-export async function openStoredAccount(data: BaseData): Promise<void> {
+export async function openStoredAccount(data: BaseData, deferredNames: (keyof AccountRecords)[] = []): Promise<void> {
   const user = getStoredUser(data);
   const isOpen = (): boolean => data.account.getState()?.userId === user?.id;
   if (isOpen()) return;
 
-  const account = user ? await openAccount(data, user) : null;
+  const account = user ? await openAccount(data, user, deferredNames) : null;
   // A concurrent call has finished first, or the stored user has changed again.
   if (isOpen() || getStoredUser(data)?.id !== user?.id) return closeAccount(account);
   closeAccount(data.account.getState());

@@ -47,6 +47,8 @@ export interface AppData extends BaseData {
 
 export const AppDataContext = createContext<AppData | null>(null);
 
+export const AreSessionsLoadedContext = createContext(false);
+
 export function useAppData(): AppData {
   const data = use(AppDataContext);
   if (!data) throw new Error('useAppData must be called below an AppDataContext provider');

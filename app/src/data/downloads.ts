@@ -82,6 +82,8 @@ export async function openDownloads(data: BaseData): Promise<Downloads> {
   const task = createRetryingTask({
     async run(signal) {
       if (!fileCache) return;
+      // Without the sessions, the videos of past workouts would be deleted.
+      await data.account.getState()?.store.deferredLoad;
       // Another tab, or the browser itself, can have changed the cache.
       const storedNames = await fileCache.listFileNames();
       const requiredNames = new Set(listRequiredUrls(data).map(getFileName));

@@ -26,8 +26,7 @@ function affectsDownloads(records: AccountRecords, previous: AccountRecords): bo
   );
 }
 
-/** Loads the local data and starts the background tasks. It waits for no network request. */
-export async function openAppData(device: Device): Promise<AppData> {
+async function openWithoutSessions(device: Device): Promise<AppData> {
   const storage = await device.openStorage();
   const localCatalog = await loadLocalCatalog(storage);
   const data: BaseData = {
@@ -38,7 +37,7 @@ export async function openAppData(device: Device): Promise<AppData> {
     catalog: createStore(() => localCatalog),
     account: createStore<Account | null>(() => null),
   };
-  await openStoredAccount(data);
+  await openStoredAccount(data, ['session']);
   // The iOS keychain outlives an uninstall. A failure is harmless: a token is read only for a stored user.
   if (!data.account.getState()) await device.secretStore.clear().catch(() => undefined);
 
@@ -84,4 +83,18 @@ export async function openAppData(device: Device): Promise<AppData> {
       closeAccount(data.account.getState());
     },
   };
+}
+
+/**
+ * Loads the local data and starts the background tasks. It waits for no network request.
+ * Years of sessions are slow to load, so `onFirstScreenReady` is called before they are there.
+ */
+export async function openAppData(device: Device, onFirstScreenReady?: (data: AppData) => void): Promise<AppData> {
+  const data = await openWithoutSessions(device);
+  onFirstScreenReady?.(data);
+  await data.account.getState()?.store.deferredLoad.catch((error: unknown) => {
+    data.close();
+    throw error;
+  });
+  return data;
 }

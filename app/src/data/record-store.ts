@@ -24,6 +24,8 @@ export interface RecordTransaction<Schema extends Collections> {
 export interface RecordStore<Schema extends Collections, StoredSchema extends Schema = Schema> {
   /** Changes only after a commit, so a screen never shows a write that could still be lost. */
   state: StoreApi<Schema>;
+  /** Resolves when `state` has the deferred collections too. Every transaction runs after it. */
+  deferredLoad: Promise<void>;
   runTransaction: <Result>(task: (transaction: RecordTransaction<StoredSchema>) => Promise<Result>) => Promise<Result>;
   close: () => void;
 }
@@ -66,6 +68,7 @@ export async function openRecordStore<Schema extends Collections, StoredSchema e
   storage: Storage,
   namespace: string,
   emptyCollections: Schema,
+  deferredNames: readonly Key<Schema>[] = [],
 ): Promise<RecordStore<Schema, StoredSchema>> {
   const prefix = `${namespace}/`;
   const state = createStore<Schema>(() => emptyCollections);
@@ -94,15 +97,21 @@ export async function openRecordStore<Schema extends Collections, StoredSchema e
     });
   }
 
+  async function loadCollections(names: readonly string[]): Promise<void> {
+    if (names.length === 0) return;
+    await runAndApply(async (transaction, writes) => {
+      for (const name of names) {
+        for (const [key, value] of Object.entries(await transaction.getAll(name))) writes.push({ name, key, value });
+      }
+    });
+  }
+
   const unsubscribe = storage.subscribeToExternalWrites?.(reloadRecords);
-  await runAndApply(async (transaction, writes) => {
-    for (const name of Object.keys(emptyCollections)) {
-      for (const [key, value] of Object.entries(await transaction.getAll(name))) writes.push({ name, key, value });
-    }
-  });
+  await loadCollections(Object.keys(emptyCollections).filter((name) => !deferredNames.includes(name)));
 
   return {
     state,
+    deferredLoad: loadCollections(deferredNames),
     // The storage is untyped; `StoredSchema` holds because every write to this namespace goes through this store.
     runTransaction: (task) => runAndApply((transaction) => task(transaction as RecordTransaction<StoredSchema>)),
     close: () => unsubscribe?.(),

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { SessionsGate } from '../features/shell/sessions-gate';
 import { createChunkHook } from '../ui/chunk';
 import { LoadingState } from '../ui/states';
 import type * as Screens from './deferred-screens';
@@ -8,6 +9,12 @@ const useScreens = createChunkHook(() => import('./deferred-screens'));
 export function deferScreen(name: keyof typeof Screens): ComponentType {
   return function DeferredScreen() {
     const Screen = useScreens()?.[name];
-    return Screen ? <Screen /> : <LoadingState />;
+    return Screen ? (
+      <SessionsGate>
+        <Screen />
+      </SessionsGate>
+    ) : (
+      <LoadingState />
+    );
   };
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { AreSessionsLoadedContext } from '../../data/app-data';
 import { useCompletedSessions } from '../../data/sessions';
 import { useWorkouts } from '../../data/workouts';
 import { ListCard } from '../../ui/card';
@@ -11,9 +12,10 @@ import { layout } from '../../ui/theme';
 /** Leads to the beginner's workout until a session has been completed. */
 export function FirstWorkoutHint(): ReactNode {
   const { formatMessage } = useLocale();
+  const areSessionsLoaded = use(AreSessionsLoadedContext);
   const hasTrained = useCompletedSessions().length > 0;
   const workout = useWorkouts().find(({ readyMade }) => readyMade?.goal === 'beginner');
-  if (hasTrained || !workout) return null;
+  if (!areSessionsLoaded || hasTrained || !workout) return null;
   return (
     <View style={layout.listHeader}>
       <ListCard>

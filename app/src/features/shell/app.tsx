@@ -2,7 +2,7 @@ import { resolveLanguage } from '@workout/core/model/language';
 import { ExpoRoot } from 'expo-router';
 import { memo, useEffect, useState, type ComponentProps, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { AppDataContext, type AppData } from '../../data/app-data';
+import { AppDataContext, AreSessionsLoadedContext, type AppData } from '../../data/app-data';
 import { openAppData } from '../../data/open-app-data';
 import { useSelectedLanguage } from '../../data/settings';
 import type { Device } from '../../device/device';
@@ -30,11 +30,12 @@ function LocalizedRoutes({ device, routes }: AppProps): ReactNode {
 export function App({ device, routes }: AppProps): ReactNode {
   const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [data, setData] = useState<AppData | 'failed'>();
+  const [areSessionsLoaded, setAreSessionsLoaded] = useState(false);
   const [attemptCount, setAttemptCount] = useState(0);
 
   useEffect(() => {
-    const opening = openAppData(device).catch((error: unknown) => console.error(error));
-    void opening.then((openedData) => setData(openedData ?? 'failed'));
+    const opening = openAppData(device, setData).catch((error: unknown) => console.error(error));
+    void opening.then((openedData) => (openedData ? setAreSessionsLoaded(true) : setData('failed')));
     return () => void opening.then((openedData) => openedData?.close());
   }, [device, attemptCount]);
 
@@ -47,7 +48,9 @@ export function App({ device, routes }: AppProps): ReactNode {
       )}
       {typeof data === 'object' && (
         <AppDataContext value={data}>
-          <LocalizedRoutes device={device} routes={routes} />
+          <AreSessionsLoadedContext value={areSessionsLoaded}>
+            <LocalizedRoutes device={device} routes={routes} />
+          </AreSessionsLoadedContext>
         </AppDataContext>
       )}
     </ColorSchemeContext>

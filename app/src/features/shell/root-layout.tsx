@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactNode } from 'react';
-import { useDevice } from '../../data/app-data';
+import { use, useEffect, type ReactNode } from 'react';
+import { AreSessionsLoadedContext, useDevice } from '../../data/app-data';
 import { useAppQueryClient } from '../../data/query-client';
 import { DialogHost } from '../../ui/dialog';
 import { useLocale } from '../../ui/locale';
@@ -18,6 +18,7 @@ export const ROUTER_SETTINGS = { anchor: '(tabs)' };
 export function RootLayout(): ReactNode {
   const device = useDevice();
   const queryClient = useAppQueryClient();
+  const areSessionsLoaded = use(AreSessionsLoadedContext);
   const { language } = useLocale();
   useEffect(() => device.declareLanguage?.(language), [device, language]);
   useHideSplashScreen();
@@ -28,7 +29,7 @@ export function RootLayout(): ReactNode {
       <StatusBar style="auto" />
       <StackNavigator />
       <SessionTimers />
-      <Reminders />
+      {areSessionsLoaded && <Reminders />}
       <DialogHost />
       <ToastHost />
     </QueryClientProvider>
