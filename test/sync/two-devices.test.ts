@@ -1,7 +1,7 @@
 import { addLocalDays, toLocalDate } from '@workout/core/model/local-date';
 import { mergeSettings } from '@workout/core/model/settings';
 import { afterAll, beforeEach, expect, test } from 'vitest';
-import { savePlan } from '../../app/src/data/plans';
+import { saveDocument } from '../../app/src/data/documents';
 import { saveSetting } from '../../app/src/data/settings';
 import { deleteWorkout, saveWorkout } from '../../app/src/data/workouts';
 import { createPlanDocument, createWorkoutDocument } from '../harness/documents';
@@ -90,7 +90,7 @@ test('a pull does not overwrite an edit that was made during its request', async
 test('deleting a workout removes its future plans and keeps its past ones', async () => {
   const workoutId = await saveTitle(phone, 'Push day');
   const dates = [-1, 0, 1].map((offset) => addLocalDays(toLocalDate(Date.now()), offset));
-  for (const date of dates) await savePlan(phone.account, createPlanDocument({ workoutId, date }).body);
+  for (const date of dates) await saveDocument(phone.account, createPlanDocument({ workoutId, date }));
   await deleteWorkout(phone.account, workoutId);
   await syncDevices(phone, tablet);
   expect(Object.values(tablet.records.plan).map(({ date }) => date)).toEqual([dates[0]]);
