@@ -29,11 +29,15 @@ export async function startSeaweedFs() {
     ...Object.fromEntries(PORT_OPTIONS.map((name, index) => [name, ports[index]])),
   };
 
-  function putWhenReady(url, body) {
-    return vi.waitFor(async () => expect((await client.fetch(url, { method: 'PUT', body })).status).toBe(200), {
-      timeout: 60_000,
-      interval: 250,
-    });
+  function sendWhenReady(url, methods, timeoutMs) {
+    async function sendRequests() {
+      const signal = AbortSignal.timeout(timeoutMs);
+      for (const method of methods) {
+        const body = method === 'PUT' && url !== bucketUrl ? 'warm-up' : undefined;
+        expect((await client.fetch(url, { method, body, signal })).ok).toBe(true);
+      }
+    }
+    return vi.waitFor(sendRequests, { timeout: 90_000, interval: 250 });
   }
 
   const weed = spawn('weed', ['server', ...Object.entries(options).map(([name, value]) => `-${name}=${value}`)], {
@@ -53,9 +57,10 @@ export async function startSeaweedFs() {
     await directory.remove();
   }
   try {
-    await putWhenReady(bucketUrl);
-    // The first object waits about 15 s for the volumes, which exceeds the server's timeout.
-    await putWhenReady(`${bucketUrl}/warm-up`, 'warm-up');
+    await sendWhenReady(bucketUrl, ['PUT'], 60_000);
+    // Early requests wait up to 15 s for the volumes, which exceeds the server's timeout.
+    await sendWhenReady(`${bucketUrl}/warm-up`, ['PUT', 'GET', 'DELETE'], 60_000);
+    await sendWhenReady(`${bucketUrl}/warm-up`, ['PUT', 'GET', 'DELETE'], 3000);
   } catch (error) {
     await close();
     throw error;
