@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { EMPTY_CUSTOM_EXERCISE, toExerciseSummary } from '../src/model/custom-exercise';
 import { findBestValues, listNewRecords, listRecords } from '../src/model/personal-records';
 
 const createSet = (value, reps, unit = 'kg') => ({ kind: 'normal', reps, weight: { value, unit } });
@@ -26,6 +27,24 @@ test('weights in different units are compared in one', () => {
 
 test('assistance is no weight record', () => {
   expect(listSetRecords([createSet(40, 8)], 'assistance', 'kg')).toEqual([{ kind: 'reps', value: 8 }]);
+});
+
+test('more reps with more assistance are no new record', () => {
+  expect(listNewRecords([createSet(40, 10)], [[createSet(20, 8)]], 'assistance', 'kg')).toEqual([]);
+});
+
+test('more reps with the same assistance are a new record', () => {
+  expect(listNewRecords([createSet(20, 10)], [[createSet(20, 8)]], 'assistance', 'kg')).toEqual([
+    { kind: 'reps', value: 10 },
+  ]);
+});
+
+test.each([
+  ['Chin Up (Assisted)', 'assistance'],
+  ['Klimmzug (unterstützt)', 'assistance'],
+  ['Unassisted Dip', 'total'],
+])('the custom exercise %j has the weight mode %s', (name, weightMode) => {
+  expect(toExerciseSummary('id', { ...EMPTY_CUSTOM_EXERCISE, name }).weightMode).toBe(weightMode);
 });
 
 test('a warm-up set is no record', () => {

@@ -24,6 +24,8 @@ export const EMPTY_CUSTOM_EXERCISE: CustomExercise = {
   isRetired: false,
 };
 
+const ASSISTED_NAME_PATTERN = /\b(assist(ed|é|it|iert)|asistid|unterstütz)|гравитрон|противовес|辅助/i;
+
 function listNeededGear(equipment: Equipment): Gear[] {
   if (equipment === 'none') return [];
   return [equipment === 'ball' ? 'stability_ball' : equipment];
@@ -40,7 +42,7 @@ export function toExerciseSummary(id: string, { name, importedAt, ...fields }: C
     needs: listNeededGear(fields.equipment),
     difficulty: 1,
     movementPattern: 'isolation',
-    weightMode: 'total',
+    weightMode: ASSISTED_NAME_PATTERN.test(name) ? 'assistance' : 'total',
     isPerSide: false,
     videoUrl: '',
     thumbUrl: '',

@@ -29,13 +29,17 @@ function estimateOneRepMax(weight: number, reps: number): number {
   return reps === 1 ? weight : Math.round(weight * (1 + reps / 30) * 2) / 2;
 }
 
+function getWeightValue({ weight }: LoggedSet, unit: WeightUnit): number {
+  return weight ? convertWeight(weight, unit).value : 0;
+}
+
 /** A value is 0 if no set counts for it. */
 export function findBestValues(sets: readonly LoggedSet[], unit: WeightUnit): BestValues {
   const best = { weight: 0, oneRepMax: 0, reps: 0, durationSec: 0 };
   for (const set of sets) {
     if (!isWorkSet(set)) continue;
     const { reps = 0, durationSec = 0 } = set;
-    const weight = set.weight ? convertWeight(set.weight, unit).value : 0;
+    const weight = getWeightValue(set, unit);
     best.weight = Math.max(best.weight, weight);
     best.reps = Math.max(best.reps, reps);
     best.durationSec = Math.max(best.durationSec, durationSec);
@@ -56,6 +60,11 @@ export function listRecords(sessionBests: readonly BestValues[], weightMode: Wei
     .filter(({ value }) => value > 0);
 }
 
+function excludeEasierSets(sets: readonly LoggedSet[], earlierSets: LoggedSet[], unit: WeightUnit): LoggedSet[] {
+  const minAssistance = Math.min(...new Set(earlierSets.filter(isWorkSet).map((set) => getWeightValue(set, unit))));
+  return sets.filter((set) => getWeightValue(set, unit) <= minAssistance);
+}
+
 /** Returns the records of `sets` that beat those of all earlier sessions. A first attempt beats nothing. */
 export function listNewRecords(
   sets: readonly LoggedSet[],
@@ -64,7 +73,8 @@ export function listNewRecords(
   unit: WeightUnit,
 ): PersonalRecord[] {
   const earlierBests = earlierSetLists.map((earlierSets) => findBestValues(earlierSets, unit));
-  return listRecords([findBestValues(sets, unit)], weightMode).filter(({ kind, value }) => {
+  const countedSets = weightMode === 'assistance' ? excludeEasierSets(sets, earlierSetLists.flat(), unit) : sets;
+  return listRecords([findBestValues(countedSets, unit)], weightMode).filter(({ kind, value }) => {
     const earlierValue = findMaxValue(earlierBests, kind);
     return earlierValue > 0 && value > earlierValue;
   });
