@@ -8,6 +8,7 @@ const REFUSAL_MESSAGES: Record<RefusalCode, string> = {
   invalid_encoding: 'The text is not valid UTF-8. Save the file as CSV with the UTF-8 encoding.',
   missing_header:
     'No header row with date, exercise and reps columns was found. Expected a CSV export of Strong, Hevy, FitNotes or this app.',
+  missing_weight_column: 'No column is recognized as the weight. Name that column Weight.',
   unclosed_quote: 'A quoted cell has no closing quote.',
   unknown_unit: 'The file names no unit. Pass --unit kg or --unit lb.',
   ambiguous_date_order: 'The order of day and month is ambiguous. Write the dates as YYYY-MM-DD.',

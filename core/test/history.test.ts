@@ -239,3 +239,19 @@ describe('refusals', () => {
     expect(() => readInKilograms(...lines)).toThrow(matchRefusal(code));
   });
 });
+
+test('reports the note row of a session without sets', () => {
+  expect(readInKilograms('Date,Exercise,Set Order,Reps,Notes', '2025-01-02,Plank,Note,,Sore')).toMatchObject({
+    sessions: [],
+    problems: [{ row: 2, cause: 'empty_set' }],
+  });
+});
+
+test('reads the header "Weight in lb"', () => {
+  const [set] = listSets(readInKilograms('Date,Exercise,Weight in lb,Reps', '2025-01-02,Row,135,5'));
+  expect(set.weight).toEqual({ value: 135, unit: 'lb' });
+});
+
+test('refuses a file whose weights are under an unknown header', () => {
+  expect(() => readInKilograms('Date,Exercise,Load,Reps', '2025-01-02,Row,60,5')).toThrow('missing_weight_column');
+});

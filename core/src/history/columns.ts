@@ -59,7 +59,7 @@ const COLUMNS_BY_HEADER = new Map(
   ),
 );
 
-/** Parses a header that is a name ("Weight"), a name and a unit ("weight_kg") or only a unit ("kg"). */
+/** Parses a header that is a name ("Weight"), a name and a unit ("weight_kg", "Weight in kg") or only a unit ("kg"). */
 function parseHeader(header: string): { column?: Column; weightUnit?: WeightUnit; metersPerUnit?: number } {
   const words = splitWords(header);
   const weightUnit = parseWeightUnit(words.at(-1) ?? '');
@@ -67,7 +67,7 @@ function parseHeader(header: string): { column?: Column; weightUnit?: WeightUnit
   if (!weightUnit && !metersPerUnit) return { column: COLUMNS_BY_HEADER.get(words.join('')) };
 
   const column = weightUnit ? 'weight' : 'distance';
-  const name = words.slice(0, -1).join('');
+  const name = words.slice(0, words.at(-2) === 'in' ? -2 : -1).join('');
   return name === '' || COLUMNS_BY_HEADER.get(name) === column ? { column, weightUnit, metersPerUnit } : {};
 }
 

@@ -2,6 +2,8 @@ import { secondsInDay } from 'date-fns/constants';
 import { listDateWords } from './month-names';
 
 const TIME_PATTERN = /t?(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,]\d+)?)? ?(?:([ap])\.? ?m\.?)? ?(?:z|utc|[+-]\d\d:?\d\d)?$/;
+/** Chinese, Japanese and Korean write AM (the first group) and PM before the time. */
+const LEADING_MERIDIEM_PATTERN = /(?:(上午|午前|오전)|下午|午後|오후) ?([\d:]+)/;
 /** Chinese, Japanese, Korean and Vietnamese number their months. */
 const NUMBERED_MONTH_PATTERN = /(\d{1,2}) ?[月월]|\bth(?:g|áng)? ?(\d{1,2})/;
 /** A spreadsheet's count of days, with the time as a fraction. */
@@ -35,7 +37,8 @@ export function tokenizeDate(text: string): DateTokens {
     .normalize('NFKC')
     .replace(SERIAL_DATE_PATTERN, formatSerialDate)
     .toLowerCase()
-    .replace(/\s+/g, ' ');
+    .replace(/\s+/g, ' ')
+    .replace(LEADING_MERIDIEM_PATTERN, (_match, am, time) => `${time} ${am ? 'am' : 'pm'}`);
   const timeMatch = TIME_PATTERN.exec(normalizedText);
   const dateText = normalizedText.slice(0, timeMatch?.index).replace(/^(\d{4})(\d\d)(\d\d)\b/, '$1-$2-$3');
   const monthMatch = NUMBERED_MONTH_PATTERN.exec(dateText);

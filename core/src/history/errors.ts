@@ -2,6 +2,7 @@ export type RefusalCode =
   | 'file_too_large'
   | 'invalid_encoding'
   | 'missing_header'
+  | 'missing_weight_column'
   | 'unclosed_quote'
   | 'unknown_unit'
   | 'ambiguous_date_order'

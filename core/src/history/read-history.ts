@@ -66,7 +66,7 @@ export function readHistory(text: string, { unit, exercises }: HistoryOptions): 
   }
   return {
     sessions: builder.listSessions(),
-    problems: problems.concat(builder.warnings).sort((first, second) => first.row - second.row),
+    problems: problems.concat(builder.listProblems()).sort((first, second) => first.row - second.row),
     restTimerRowCount: rows.length - contentRows.length,
   };
 }

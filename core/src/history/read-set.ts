@@ -7,7 +7,7 @@ import type { NumberReader } from './numbers';
 import type { Row } from './table';
 import { DEFAULT_METERS_PER_UNIT, parseMetersPerUnit, parseWeightUnit } from './units';
 
-const SET_KINDS: { pattern: RegExp; kind: LoggedSet['kind'] }[] = [
+const KIND_PATTERNS: { pattern: RegExp; kind: LoggedSet['kind'] }[] = [
   { pattern: /^(\d+([.,]0+)?|normal)$/i, kind: 'normal' },
   { pattern: /^(w|warm[ _-]?up)$/i, kind: 'warm_up' },
   { pattern: /^(d|drop([ _-]?set)?)$/i, kind: 'drop' },
@@ -36,7 +36,7 @@ function roundToHundredths(value: number): number {
 }
 
 function readKind({ setType = 'normal' }: Row): LoggedSet['kind'] {
-  const kind = SET_KINDS.find(({ pattern }) => pattern.test(setType))?.kind;
+  const kind = KIND_PATTERNS.find(({ pattern }) => pattern.test(setType))?.kind;
   if (!kind) throw new RowError('invalid_set_type');
   return kind;
 }

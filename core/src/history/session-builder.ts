@@ -34,11 +34,17 @@ export interface HistorySession extends SessionTimes {
   origin?: SessionOrigin;
 }
 
+/** Another app's session without sets is no training. This app's own is kept, so that an export reads back unchanged. */
+function hasOnlyNotes({ items, origin }: HistorySession): boolean {
+  return !origin && items.every(({ sets }) => sets.length === 0);
+}
+
 /** Groups rows into sessions and items within `LOG_LIMITS`. */
 export class SessionBuilder {
   /** The problems of rows that were still read. */
-  readonly warnings: HistoryProblem[] = [];
+  private readonly warnings: HistoryProblem[] = [];
   private readonly sessionsByKey = new Map<string, HistorySession>();
+  private readonly noteRows: { session: HistorySession; rowNumber: number }[] = [];
   private readonly catalogIdsByKey = new Map<string, string | null>();
   private readonly keysByItem = new Map<HistoryItem, string>();
   private readonly orderBySet = new Map<LoggedSet, number>();
@@ -57,6 +63,7 @@ export class SessionBuilder {
     const session = this.getOrCreateSession(row);
     if (row.sessionId) this.readOrigin(session, row);
     this.appendNote(session, row.sessionNotes, row);
+    if (!set) this.noteRows.push({ session, rowNumber: row.rowNumber });
     if (!row.exercise) return;
 
     const item = this.getOrCreateItem(session, row.exercise, row);
@@ -72,7 +79,15 @@ export class SessionBuilder {
   /** Returns the sessions, oldest first. */
   listSessions(): HistorySession[] {
     for (const item of this.keysByItem.keys()) this.sortSets(item.sets);
-    return [...this.sessionsByKey].sort(compareBy(([key]) => key)).map(([, session]) => session);
+    return [...this.sessionsByKey]
+      .sort(compareBy(([key]) => key))
+      .map(([, session]) => session)
+      .filter((session) => !hasOnlyNotes(session));
+  }
+
+  listProblems(): HistoryProblem[] {
+    const skippedRows = this.noteRows.filter(({ session }) => hasOnlyNotes(session));
+    return this.warnings.concat(skippedRows.map(({ rowNumber }) => ({ row: rowNumber, cause: 'empty_set' })));
   }
 
   /** Some of Strong's exports shuffle an exercise's rows. A letter or a repeated number leaves only the row order. */

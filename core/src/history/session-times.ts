@@ -1,8 +1,9 @@
+import { SESSION_TIMEOUT_MS } from '../model/active-session';
 import type { LocalDate } from '../model/local-date';
 import type { ParsedDate } from './dates';
 
 /** A longer session was left running by mistake. */
-const MAX_SESSION_SECONDS = 6 * 3600;
+const MAX_SESSION_SECONDS = SESSION_TIMEOUT_MS / 1000;
 
 export interface SessionTimes {
   /** Wall-clock time as `YYYY-MM-DDTHH:mm:ss`; null if the file has only dates. */

@@ -30,13 +30,21 @@ function assertEncoding(text: string): void {
   throw new HistoryFileError('invalid_encoding', { row: lines.length, value: cells.at(-1) ?? '' });
 }
 
+/** The weights could be under any header that the reader does not know, and would then be lost. */
+function assertWeightColumn(cells: string[], { columns }: Layout): void {
+  const hasUnknownHeader = cells.some((cell, index) => cell.trim() !== '' && !columns[index]);
+  if (hasUnknownHeader && !columns.includes('weight')) throw new HistoryFileError('missing_weight_column');
+}
+
 function findHeader(text: string): Header {
   const prefix = text.slice(0, HEADER_SEARCH_LENGTH);
   for (const delimiter of DELIMITERS) {
     const { data } = Papa.parse<string[]>(prefix, { delimiter, newline: '\n', preview: HEADER_SEARCH_ROW_COUNT });
     for (const [rowIndex, cells] of data.entries()) {
       const layout = parseLayout(cells);
-      if (layout) return { delimiter, rowIndex, layout };
+      if (!layout) continue;
+      assertWeightColumn(cells, layout);
+      return { delimiter, rowIndex, layout };
     }
   }
   throw new HistoryFileError('missing_header');

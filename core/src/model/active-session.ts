@@ -3,7 +3,7 @@ import type { LoggedSet, Session, SetValues } from './session';
 import { listSupersetIndexes } from './superset';
 import type { WorkoutItem } from './workout';
 
-const SESSION_TIMEOUT_MS = 6 * 60 * 60 * 1000;
+export const SESSION_TIMEOUT_MS = 6 * 60 * 60 * 1000;
 
 export interface SetPosition {
   itemIndex: number;

@@ -115,11 +115,9 @@ function extendsImport(session: Session, storedSession: Session): boolean {
 
 /** Returns what an import would write. */
 export function planImport(
-  fileSessions: readonly HistorySession[],
+  sources: readonly HistorySession[],
   { records, corrections, defaultTitle }: PlanOptions,
 ): ImportPlan {
-  // The reader has reported the rows of another app's session that is left without sets.
-  const sources = fileSessions.filter(({ items, origin }) => origin ?? items.some(({ sets }) => sets.length > 0));
   // This app's own export has ids, which earlier corrections of a name must not override.
   const storedCorrections = sources.some(({ origin }) => origin) ? [] : listStoredCorrections(records.session);
   const allCorrections = new Map([...storedCorrections, ...corrections].map(([name, id]) => [name.toLowerCase(), id]));
