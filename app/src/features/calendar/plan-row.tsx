@@ -1,9 +1,10 @@
 import type { Plan } from '@workout/core/model/plan';
+import type { PlanSelection } from '@workout/core/model/plan-changes';
 import { findCoverExerciseId } from '@workout/core/model/workout';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useToday } from '../../data/clock';
-import { changePlans, type PlanSelection } from '../../data/plans';
+import { changePlans } from '../../data/plans';
 import type { WithId } from '../../data/records';
 import { useWorkout } from '../../data/workouts';
 import { showDialog } from '../../ui/dialog';

@@ -1,11 +1,12 @@
 import { getWeek, getWeekday, listDates, parseCalendarDate } from '@workout/core/model/local-date';
 import type { Plan } from '@workout/core/model/plan';
+import type { PlanSelection } from '@workout/core/model/plan-changes';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccountRecords, useDevice } from '../../data/app-data';
 import { useToday } from '../../data/clock';
-import { changePlans, type PlanSelection } from '../../data/plans';
+import { changePlans } from '../../data/plans';
 import { useWorkout } from '../../data/workouts';
 import { Button } from '../../ui/button';
 import { Card, ListCard } from '../../ui/card';
