@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { countRemainingSets, findNextSet, logSet, selectItem, startSession } from '../src/model/active-session';
 import { removeItem, swapItem } from '../src/model/session-changes';
+import { moveLinkedItem } from '../src/model/superset';
 
 const createItem = (exerciseId, sets, isSupersetWithNext) => ({
   exerciseId,
@@ -53,4 +54,17 @@ test('the main button reaches every set of any workout', () => {
       expect(countRemainingSets(playSession(createSession(...items)).session)).toBe(0);
     }),
   );
+});
+
+test.each([
+  ['A+ B C', 0, 1, 'B+ A C'],
+  ['A+ B C D', 0, 2, 'B C A D'],
+  ['A+ B C', 1, 2, 'A C B'],
+  ['A+ B C', 2, 1, 'A+ C+ B'],
+])('in %s, moving item %d to %d gives %s', (layout, fromIndex, toIndex, expectedLayout) => {
+  const items = layout.split(' ').map(([name, link]) => createItem(name, 1, link === '+'));
+  const names = moveLinkedItem(items, fromIndex, toIndex).map(
+    (item) => item.exerciseId + (item.isSupersetWithNext ? '+' : ''),
+  );
+  expect(names.join(' ')).toBe(expectedLayout);
 });

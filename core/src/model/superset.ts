@@ -23,3 +23,18 @@ export function filterLinkedItems<Item extends LinkedItem>(
     return { ...item, isSupersetWithNext: hasLaterPartner || undefined };
   });
 }
+
+/** A moved item belongs to a superset if it stays within its own, or lands between the items of another. */
+export function moveLinkedItem<Item extends LinkedItem>(
+  items: readonly Item[],
+  fromIndex: number,
+  toIndex: number,
+): Item[] {
+  const movedItem = items[fromIndex];
+  const result = filterLinkedItems(items, (index) => index !== fromIndex);
+  if (!movedItem) return result;
+  result.splice(toIndex, 0, { ...movedItem, isSupersetWithNext: result[toIndex - 1]?.isSupersetWithNext });
+  return listSupersetIndexes(items, fromIndex).includes(toIndex)
+    ? result.map((item, index) => ({ ...item, isSupersetWithNext: items[index]?.isSupersetWithNext }))
+    : result;
+}

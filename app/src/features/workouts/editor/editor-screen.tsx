@@ -1,4 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
+import { filterLinkedItems, moveLinkedItem } from '@workout/core/model/superset';
 import { createDefaultItem, WORKOUT_LIMITS } from '@workout/core/model/workout';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -38,10 +39,20 @@ export function WorkoutEditorScreen(): ReactNode {
 
   const { isFinished, finishForm } = useFormExit(isDirty, () => router.dismissTo('/workouts'));
 
+  function setLinks(items: readonly { isSupersetWithNext?: boolean }[]): void {
+    items.forEach((item, index) => setValue(`items.${index}.isSupersetWithNext`, item.isSupersetWithNext ?? false));
+  }
+
   function removeItem(index: number): void {
-    const endsSuperset = index > 0 && !getValues(`items.${index}.isSupersetWithNext`);
-    if (endsSuperset) setValue(`items.${index - 1}.isSupersetWithNext`, false);
+    const items = filterLinkedItems(getValues('items'), (itemIndex) => itemIndex !== index);
     remove(index);
+    setLinks(items);
+  }
+
+  function moveItem(fromIndex: number, toIndex: number): void {
+    const items = moveLinkedItem(getValues('items'), fromIndex, toIndex);
+    move(fromIndex, toIndex);
+    setLinks(items);
   }
 
   function saveContent(content: WorkoutContent): void {
@@ -73,7 +84,7 @@ export function WorkoutEditorScreen(): ReactNode {
     >
       <ReorderableList
         items={fields}
-        onMove={move}
+        onMove={moveItem}
         header={
           <Card style={styles.nameCard}>
             <FormField
@@ -93,7 +104,7 @@ export function WorkoutEditorScreen(): ReactNode {
             index={index}
             isLast={index === fields.length - 1}
             onDragStart={onDragStart}
-            onMove={move}
+            onMove={moveItem}
             onRemove={removeItem}
           />
         )}
