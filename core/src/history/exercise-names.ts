@@ -13,7 +13,7 @@ const STOP_WORDS = new Set('with a la au aux avec mit dem am an der con en al al
 const SYNONYMS: Record<string, string[]> = {
   // "Barre" and "barra" are absent because they also mean a pull-up bar.
   barbell: ['BB', 'Langhantel', 'bilanciere', '杠铃'],
-  dumbbell: ['DB', 'haltère', 'Kurzhantel', 'Kurzhanteln', 'mancuerna', 'manubrio', 'manubri', '哑铃'],
+  dumbbell: ['DB', 'dumbell', 'haltère', 'Kurzhantel', 'Kurzhanteln', 'mancuerna', 'manubrio', 'manubri', '哑铃'],
   kettlebell: ['KB'],
   band: ['banded', 'resistance band'],
   cable: ['pulley', 'poulie', 'Kabel', 'Kabelzug', 'polea', 'cavo', 'cavi'],
