@@ -48,6 +48,20 @@ test('a draft that is discarded during its upload is not published', async () =>
   expect([await listCaptions(), device.records.draft]).toEqual([[], {}]);
 });
 
+test.each([
+  ['discarded', () => discardPostDraft(device.account)],
+  ['given another image', () => setDraftImage(device.account, 'post', { base64: jpeg.toString('base64') })],
+])('a post whose response was lost is deleted if its draft is %s offline', async (_, changeDraft) => {
+  faults.use(http.put(`${server.url}/photos/:id`, loseResponse, { once: true }));
+  await expect(sendPost()).rejects.toThrow();
+  device.goOffline();
+  await changeDraft();
+  await device.restartApp();
+  device.goOnline();
+  await device.runSync();
+  expect(await listCaptions()).toEqual([]);
+});
+
 test('Retry does not republish a post that was deleted after its response was lost', async () => {
   faults.use(http.put(`${server.url}/photos/:id`, loseResponse, { once: true }));
   await expect(sendPost()).rejects.toThrow();

@@ -1,5 +1,6 @@
 import type { Authentication } from '@workout/core/api/accounts';
 import { createApiClient, type CallApi } from '@workout/core/api/client';
+import type { DocumentKind } from '@workout/core/model/document';
 import type { User } from '@workout/core/model/user';
 import type { Device } from '../device/device';
 import type { Account, BaseData } from './app-data';
@@ -103,9 +104,10 @@ export function hasUnsentWork({
   local,
   draft,
   draftImage,
-}: Pick<AccountRecords, 'outbox' | 'local' | 'draft' | 'draftImage'>): boolean {
-  const hasDraft = Object.keys(draftImage).length > 0 || Object.values(draft).some(({ text }) => text !== '');
-  return hasDraft || Object.keys(outbox).length > 0 || local.activeSession !== undefined;
+  withdrawnPost,
+}: Omit<AccountRecords, DocumentKind>): boolean {
+  const hasEntries = [outbox, draftImage, withdrawnPost].some((records) => Object.keys(records).length > 0);
+  return hasEntries || Object.values(draft).some(({ text }) => text !== '') || local.activeSession !== undefined;
 }
 
 async function eraseRecords(transaction: AccountTransaction): Promise<void> {
@@ -116,13 +118,14 @@ async function eraseRecords(transaction: AccountTransaction): Promise<void> {
 }
 
 async function eraseRecordsIfSynced(transaction: AccountTransaction): Promise<void> {
-  const [outbox, local, draft, draftImage] = await Promise.all([
+  const [outbox, local, draft, draftImage, withdrawnPost] = await Promise.all([
     transaction.getAll('outbox'),
     transaction.getAll('local'),
     transaction.getAll('draft'),
     transaction.getAll('draftImage'),
+    transaction.getAll('withdrawnPost'),
   ]);
-  if (!hasUnsentWork({ outbox, local, draft, draftImage })) await eraseRecords(transaction);
+  if (!hasUnsentWork({ outbox, local, draft, draftImage, withdrawnPost })) await eraseRecords(transaction);
 }
 
 async function forgetSignIn(data: BaseData): Promise<void> {

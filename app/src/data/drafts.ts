@@ -1,36 +1,9 @@
-import { buildPath, parseResponse } from '@workout/core/api/client';
 import { hasErrorCode } from '@workout/core/api/errors';
 import type { Device, PreparedImage } from '../device/device';
 import type { Account, BaseData } from './app-data';
 import type { AccountTransaction, Draft, DraftKind } from './records';
-
-type ProgressListener = (fraction: number) => void;
-
-/** Returns the key of the upload. */
-export async function uploadImage(
-  device: Device,
-  account: Account,
-  image: PreparedImage,
-  onProgress?: ProgressListener,
-): Promise<string> {
-  try {
-    const url = device.apiUrl + buildPath('uploadImage', {});
-    const { status, bodyText } = await device.photos.uploadImage({
-      url,
-      token: await account.readToken(),
-      image,
-      onProgress,
-    });
-    return parseResponse<'uploadImage'>(status, bodyText).key;
-  } catch (error) {
-    device.monitor?.reportError(error, 'upload');
-    throw error;
-  }
-}
-
-export function toDataUri(image: PreparedImage): string {
-  return `data:image/jpeg;base64,${image.base64}`;
-}
+import { withdrawPost } from './sync/withdrawn-posts';
+import { uploadImage, type ProgressListener } from './uploads';
 
 async function mergeDraft(
   account: Account,
@@ -51,6 +24,7 @@ export function updateDraft(account: Account, kind: DraftKind, changes: Partial<
 export function setDraftImage(account: Account, kind: DraftKind, image: PreparedImage | undefined): Promise<void> {
   return account.store.runTransaction(async (transaction) => {
     // The old id may already be published with the old image, which a repeated request never replaces.
+    if (kind === 'post') await withdrawPost(transaction);
     await mergeDraft(account, transaction, kind, { id: account.createUuid(), uploadKey: undefined });
     await (image ? transaction.put('draftImage', kind, image) : transaction.delete('draftImage', kind));
   });
@@ -61,11 +35,11 @@ async function deleteDraft(transaction: AccountTransaction, kind: DraftKind): Pr
   await transaction.delete('draftImage', kind);
 }
 
-export async function discardPostDraft(account: Account): Promise<void> {
-  const draft = account.store.state.getState().draft.post;
-  await account.store.runTransaction((transaction) => deleteDraft(transaction, 'post'));
-  // An attempt whose response was lost has published the post. Usually there is nothing to delete.
-  if (draft?.uploadKey) account.callApi('deletePhoto', { id: draft.id }).catch(() => undefined);
+export function discardPostDraft(account: Account): Promise<void> {
+  return account.store.runTransaction(async (transaction) => {
+    await withdrawPost(transaction);
+    await deleteDraft(transaction, 'post');
+  });
 }
 
 function submitDraft(

@@ -1,4 +1,4 @@
-// The format of everything that is stored on the device. A change here needs a migration of existing records.
+// The format of everything that is stored on the device. Stored records must stay readable, so a new field is optional.
 import type { DocumentVersion } from '@workout/core/api/sync';
 import type { ActiveSession } from '@workout/core/model/active-session';
 import type { DocumentBodies, DocumentKind } from '@workout/core/model/document';
@@ -46,6 +46,8 @@ export type AccountRecords = { [Kind in DocumentKind]: Record<string, DocumentBo
   draft: Partial<Record<DraftKind, Draft>>;
   /** Separate from `draft`, which is written on every keystroke. */
   draftImage: Partial<Record<DraftKind, PreparedImage>>;
+  /** The ids of replaced or discarded drafts, which an attempt whose response was lost may have published. */
+  withdrawnPost: Record<string, true>;
   local: { activeSession?: ActiveSession; syncCursor?: SyncCursor };
 };
 export const EMPTY_ACCOUNT_RECORDS: AccountRecords = {
@@ -58,6 +60,7 @@ export const EMPTY_ACCOUNT_RECORDS: AccountRecords = {
   setting: {},
   draft: {},
   draftImage: {},
+  withdrawnPost: {},
   outbox: {},
   local: {},
 };

@@ -5,6 +5,7 @@ import { isServerRestored, requeueDocuments } from './restore-recovery';
 import { createRetryingTask, type RetryingTask } from '../retrying-task';
 import { pullDocuments } from './pull';
 import { pushOutbox } from './push';
+import { deleteWithdrawnPosts } from './withdrawn-posts';
 
 const POLL_INTERVAL_MS = 30_000;
 
@@ -26,12 +27,14 @@ export function createSyncTask(store: AccountStore, callApi: CallApi): RetryingT
         await pullDocuments(store, callApi, signal);
         await pushOutbox(store, callApi, signal);
       }
+      await deleteWithdrawnPosts(store, callApi);
     },
     pollIntervalMs: POLL_INTERVAL_MS,
     shouldPause: isTokenExpired,
   });
-  store.state.subscribe(({ outbox }, previous) => {
-    if (outbox !== previous.outbox && Object.values(outbox).some((entry) => !entry.isRejected)) void task.requestRun();
+  store.state.subscribe(({ outbox, withdrawnPost }, previous) => {
+    const hasNewEdits = outbox !== previous.outbox && Object.values(outbox).some((entry) => !entry.isRejected);
+    if (hasNewEdits || withdrawnPost !== previous.withdrawnPost) void task.requestRun();
   });
   return task;
 }

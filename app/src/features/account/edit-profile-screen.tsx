@@ -5,7 +5,7 @@ import { useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
 import { useAccount, useAppData } from '../../data/app-data';
-import { toDataUri, uploadImage } from '../../data/drafts';
+import { toDataUri, uploadImage } from '../../data/uploads';
 import { saveUser, useUser } from '../../data/user';
 import type { PreparedImage } from '../../device/device';
 import { Button } from '../../ui/button';
