@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import { SessionsGate } from '../features/shell/sessions-gate';
+import { AccountGate } from '../features/shell/account-gate';
 import * as deferredScreens from './deferred-screens';
 
 const SCREENS: Record<keyof typeof deferredScreens, ComponentType> = deferredScreens;
@@ -8,9 +8,9 @@ export function deferScreen(name: keyof typeof SCREENS): ComponentType {
   const Screen = SCREENS[name];
   return function DeferredScreen() {
     return (
-      <SessionsGate>
+      <AccountGate>
         <Screen />
-      </SessionsGate>
+      </AccountGate>
     );
   };
 }

@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import { SessionsGate } from '../features/shell/sessions-gate';
+import { AccountGate } from '../features/shell/account-gate';
 import { createChunkHook } from '../ui/chunk';
 import { LoadingState } from '../ui/states';
 import type * as Screens from './deferred-screens';
@@ -10,9 +10,9 @@ export function deferScreen(name: keyof typeof Screens): ComponentType {
   return function DeferredScreen() {
     const Screen = useScreens()?.[name];
     return Screen ? (
-      <SessionsGate>
+      <AccountGate>
         <Screen />
-      </SessionsGate>
+      </AccountGate>
     ) : (
       <LoadingState />
     );
