@@ -22,6 +22,7 @@ function affectsDownloads(records: AccountRecords, previous: AccountRecords): bo
   return (
     records.workout !== previous.workout ||
     records.plan !== previous.plan ||
+    records.session !== previous.session ||
     joinActiveExerciseIds(records) !== joinActiveExerciseIds(previous)
   );
 }

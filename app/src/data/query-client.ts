@@ -25,11 +25,12 @@ export function useAppQueryClient(): QueryClient {
       focusManager.setFocused(state === 'active'),
     );
     const unsubscribeFromResume = device.subscribeToResume(retryFailedQueries);
-    const unsubscribeFromSignIn = deviceStore.state.subscribe(retryFailedQueries);
+    // A sign-in writes to this store, also when it only renews the token.
+    const unsubscribeFromDeviceStore = deviceStore.state.subscribe(retryFailedQueries);
     return () => {
       appStateSubscription.remove();
       unsubscribeFromResume();
-      unsubscribeFromSignIn();
+      unsubscribeFromDeviceStore();
     };
   }, [device, deviceStore, queryClient]);
   return queryClient;

@@ -18,6 +18,10 @@ export function useCompletedSessions(): WithId<Session>[] {
   return useDeferredValue(useAccountRecords((records) => indexSessions(records.session).completed));
 }
 
+export function useHasTrained(): boolean {
+  return useAccountRecords((records) => indexSessions(records.session).completed.length > 0);
+}
+
 /** Returns the newest session that timed out and has been neither saved nor discarded. */
 export function useRecoverableSession(): WithId<Session> | undefined {
   return useAccountRecords((records) => indexSessions(records.session).recoverable);

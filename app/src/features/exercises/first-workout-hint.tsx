@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AreSessionsLoadedContext } from '../../data/app-data';
-import { useCompletedSessions } from '../../data/sessions';
+import { useHasTrained } from '../../data/sessions';
 import { useWorkouts } from '../../data/workouts';
 import { ListCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
@@ -13,7 +13,7 @@ import { layout } from '../../ui/theme';
 export function FirstWorkoutHint(): ReactNode {
   const { formatMessage } = useLocale();
   const areSessionsLoaded = use(AreSessionsLoadedContext);
-  const hasTrained = useCompletedSessions().length > 0;
+  const hasTrained = useHasTrained();
   const workout = useWorkouts().find(({ readyMade }) => readyMade?.goal === 'beginner');
   if (!areSessionsLoaded || hasTrained || !workout) return null;
   return (

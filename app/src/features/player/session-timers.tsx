@@ -1,8 +1,8 @@
-import { findNextSet, type ActiveSession } from '@workout/core/model/active-session';
+import { findNextSet, SESSION_TIMEOUT_MS, type ActiveSession } from '@workout/core/model/active-session';
 import { applyDeadlines, listTimerEvents, type TimerEvent } from '@workout/core/model/session-timer';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
-import { useActiveSession } from '../../data/active-session';
-import { useDevice } from '../../data/app-data';
+import { abandonTimedOutSession, useActiveSession } from '../../data/active-session';
+import { useAccount, useDevice } from '../../data/app-data';
 import { usePreference } from '../../data/settings';
 import type { ScheduledAlert } from '../../device/device';
 import { useLocale } from '../../ui/locale';
@@ -11,6 +11,17 @@ import { useSessionUpdate } from './use-session-update';
 
 // An event that is later than this passed while the app was suspended, and its notification has announced it.
 const MAX_CUE_DELAY_MS = 2000;
+const TIMEOUT_MARGIN_MS = 1000;
+
+/** The player keeps the screen awake, so the app can pass the timeout without ever being resumed. */
+function useSessionTimeout({ startedAt }: ActiveSession): void {
+  const account = useAccount();
+  useEffect(() => {
+    const delayMs = startedAt + SESSION_TIMEOUT_MS + TIMEOUT_MARGIN_MS - Date.now();
+    const timeout = setTimeout(() => void (account && abandonTimedOutSession(account)), delayMs);
+    return () => clearTimeout(timeout);
+  }, [account, startedAt]);
+}
 
 function RunningTimers({ session }: { session: ActiveSession }): null {
   const device = useDevice();
@@ -18,6 +29,7 @@ function RunningTimers({ session }: { session: ActiveSession }): null {
   const getExerciseName = useExerciseNames();
   const updateSession = useSessionUpdate();
   const isVoiceOn = usePreference('isVoiceOn');
+  useSessionTimeout(session);
 
   function describeNextSet(current: ActiveSession): string {
     const nextSet = findNextSet(current);

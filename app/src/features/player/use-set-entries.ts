@@ -56,6 +56,13 @@ export function useSetActions(): [SetActions, SetDrafts] {
   const device = useDevice();
   const updateSession = useSessionUpdate();
   const [drafts, setDrafts] = useState<SetDrafts>({});
+  // A typed weight is stored with its unit, so another unit must show it converted.
+  const unit = useWeightUnit();
+  const [draftUnit, setDraftUnit] = useState(unit);
+  if (draftUnit !== unit) {
+    setDraftUnit(unit);
+    setDrafts({});
+  }
   const saveDraft = (key: string, draft: SetDraft): void =>
     setDrafts((current) => ({ ...current, [key]: { ...current[key], ...draft } }));
   const clearDraft = (key: string): void => setDrafts((current) => ({ ...current, [key]: {} }));
