@@ -2,7 +2,7 @@ import { cp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MEDIA_DIRECTORY } from '@workout/catalog/media-manifest';
 import { build } from 'esbuild';
-import { ROOT_DIRECTORY } from './expo-cli';
+import { ROOT_DIRECTORY } from './root-directory';
 import { readRuntimeDependencies } from './release-package';
 
 async function replaceDirectory(sourceDirectory: string, targetDirectory: string): Promise<void> {

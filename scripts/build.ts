@@ -3,7 +3,8 @@ import { join } from 'node:path';
 import { build as buildWithVite } from 'vite';
 import { generateSW } from 'workbox-build';
 import { buildServer } from './build-server';
-import { exportApp, ROOT_DIRECTORY } from './expo-cli';
+import { exportApp } from './expo-cli';
+import { ROOT_DIRECTORY } from './root-directory';
 import { precompressAssets } from './precompress';
 import { writeReleasePackage } from './release-package';
 

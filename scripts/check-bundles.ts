@@ -2,7 +2,8 @@
 import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { exportApp, ROOT_DIRECTORY } from './expo-cli';
+import { exportApp } from './expo-cli';
+import { ROOT_DIRECTORY } from './root-directory';
 
 const ENTRY_MAP_PATTERNS = [
   /ios\/main-.*\.hbc\.map$/,

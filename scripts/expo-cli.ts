@@ -2,8 +2,7 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
-
-export const ROOT_DIRECTORY = join(import.meta.dirname, '..');
+import { ROOT_DIRECTORY } from './root-directory';
 
 export function spawnExpo(
   projectPath: string,

@@ -4,7 +4,7 @@ import { copyFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import rootPackage from '../package.json';
 import serverPackage from '../server/package.json';
-import { ROOT_DIRECTORY } from './expo-cli';
+import { ROOT_DIRECTORY } from './root-directory';
 
 /**
  * Returns the packages that the server bundle loads from node_modules. The others are bundled: the workspaces,

@@ -2,7 +2,7 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
-import { ROOT_DIRECTORY } from './expo-cli';
+import { ROOT_DIRECTORY } from './root-directory';
 
 interface Icon {
   path: string;

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { ROOT_DIRECTORY } from '../../scripts/expo-cli';
+import { ROOT_DIRECTORY } from '../../scripts/root-directory';
 
 /** The global setup: installs a copy of dist/ outside the checkout, as an operator does. Returns the teardown. */
 export default async function installRelease() {

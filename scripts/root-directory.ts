@@ -1,0 +1,3 @@
+import { join } from 'node:path';
+
+export const ROOT_DIRECTORY = join(import.meta.dirname, '..');
