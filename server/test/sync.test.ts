@@ -105,6 +105,22 @@ test('an import with fewer sets does not replace an earlier import of the sessio
   expect(await pullDocuments()).toEqual([session]);
 });
 
+test.each([
+  ['a stale edit leaves', { isEdited: true }, 'removed'],
+  ['a new import makes', { importedAt: '2027-01-06T10:00:00.000Z' }, 'completed'],
+])('%s a deleted import (%j) %s', async (_, changes, state) => {
+  const session = createSessionDocument({ importedAt: '2027-01-05T10:00:00.000Z' });
+  await member.pushDocuments(editDocument(session, { state: 'removed', items: [] }));
+  await member.pushDocuments(editDocument(session, changes));
+  expect(await pullDocuments()).toMatchObject([{ body: { state } }]);
+});
+
+test('a document of more than 250,000 characters is refused', async () => {
+  const item = { exerciseId: 'plank', sets: Array(70).fill({ kind: 'normal', reps: 1, notes: 'x'.repeat(2000) }) };
+  const { body } = await member.pushDocuments(createSessionDocument({ items: [item, item] }));
+  expect(body.fields).toEqual({ 'changes.0.document': expect.stringContaining('250000') });
+});
+
 test('a completed session can be deleted', async () => {
   const session = createSessionDocument();
   await member.pushDocuments(session);

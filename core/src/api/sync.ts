@@ -3,7 +3,7 @@ import { DocumentSchema, type DocumentKind } from '../model/document';
 import { createArraySchema, createIntegerSchema, createIntegerTextSchema, UuidSchema } from '../model/fields';
 import type { Route } from './route';
 
-export const SYNC_LIMITS = { maxPushCount: 50, maxEditIdCount: 16, pullPageSize: 200 };
+export const SYNC_LIMITS = { maxPushCount: 50, maxEditIdCount: 16, maxDocumentLength: 250_000, pullPageSize: 200 };
 
 const REVISION_RANGE = { min: 0, max: Number.MAX_SAFE_INTEGER };
 
@@ -12,7 +12,13 @@ export function getDocumentKey({ kind, id }: { kind: DocumentKind; id: string })
 }
 
 const ChangeSchema = v.object({
-  document: DocumentSchema,
+  document: v.pipe(
+    DocumentSchema,
+    v.check(
+      (document) => JSON.stringify(document).length <= SYNC_LIMITS.maxDocumentLength,
+      `Expected at most ${SYNC_LIMITS.maxDocumentLength} characters of JSON`,
+    ),
+  ),
   /**
    * Random ids of the local edits that this change contains, newest first. The server ignores a change whose
    * newest edit it has already applied, so a repeated or delayed request never undoes a later edit.

@@ -25,10 +25,16 @@ const REPEATS_IMPORT = `(
   )
 ) is true`;
 
+// Only a later import brings back a removed session.
+const REVIVES_IMPORT = `(
+  stored.body->>'state' = 'removed' and stored.body->>'importedAt' = excluded.body->>'importedAt'
+) is true`;
+
 // The second case is an old edit whose response was lost, and whose retry after a restore got a new version.
 const IS_NEWER = '(excluded.version > stored.version or stored.edit_ids[1] = any(excluded.edit_ids))';
 
 const RANK_DIFFERENCE = `${rankBody('excluded.body')} - ${rankBody('stored.body')}`;
 
 export const REPLACES_STORED_BODY = `
-  (${RANK_DIFFERENCE} > 0 or (${RANK_DIFFERENCE} = 0 and ${IS_NEWER})) and not (${IS_REPLAY} or ${REPEATS_IMPORT})`;
+  (${RANK_DIFFERENCE} > 0 or (${RANK_DIFFERENCE} = 0 and ${IS_NEWER}))
+  and not (${IS_REPLAY} or ${REPEATS_IMPORT} or ${REVIVES_IMPORT})`;
