@@ -1,5 +1,6 @@
+import { sharePageReads } from '@workout/server/features/photos/shared-page';
 import fc from 'fast-check';
-import { afterAll, beforeEach, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { startTestServer } from '../../test/harness/test-server';
 
 const server = await startTestServer();
@@ -121,4 +122,18 @@ test('members who request Top at once each get the page that they get alone', as
   const expectedPages = [];
   for (const viewer of viewers) expectedPages.push(await readPage(viewer));
   expect(await Promise.all(viewers.map(readPage))).toEqual(expectedPages);
+});
+
+test('a guest and two members share one read of a page, and a blocker reads their own', async () => {
+  const [author, liker, blocker] = await server.createMembers(3);
+  const { id } = await author.postPhoto();
+  await liker.callApi('likePhoto', { id });
+  await blocker.callApi('blockMember', { id: author.id });
+  const photo = await server.guest.callApi('getPhoto', { id });
+  const readPage = vi.fn(async (viewer) => ({ items: viewer ? [] : [photo], next: null }));
+
+  const callers = [undefined, ...[author, liker, blocker].map((member) => ({ userId: member.id }))];
+  const pages = await Promise.all(callers.map(sharePageReads(server.database, readPage)));
+  expect(pages.map(({ items }) => items[0]?.isLiked)).toEqual([false, false, true, undefined]);
+  expect(readPage).toHaveBeenCalledTimes(2);
 });

@@ -23,6 +23,11 @@ const selectViewerLikes = prepareStatement<
     where (select bool_and(${canSeeMember({ userId: sql`viewer_id`, isAgent: false })}) from authors as users)`,
 );
 
+/** The like can be newer than the page. */
+function markLiked(photo: Photo): Photo {
+  return { ...photo, isLiked: true, likeCount: Math.max(1, photo.likeCount) };
+}
+
 /**
  * For a page that differs between members only by their likes, blocks and suspension. Simultaneous requests share
  * a guest's page and add their own likes. A member to whom that page does not apply reads their own.
@@ -31,20 +36,21 @@ export function sharePageReads(
   database: Database,
   readPage: (viewer: Viewer) => Promise<Page<Photo>>,
 ): (caller: Caller | undefined) => Promise<Page<Photo>> {
-  const joinBatch = createBatchLoader(async (viewerIds: readonly string[], closeBatch) => {
+  const joinBatch = createBatchLoader(async (callers: readonly (Caller | undefined)[], closeBatch) => {
     closeBatch();
-    if (viewerIds.length === 1) return undefined;
+    if (callers.length === 1) return undefined;
     const page = await readPage(undefined);
+    const viewerIds = callers.flatMap((caller) => caller?.userId ?? []);
     const photoIds = page.items.map(({ id }) => id);
     const authorIds = page.items.map(({ authorId }) => authorId);
     return { page, viewers: await selectViewerLikes(database, { viewerIds, photoIds, authorIds }) };
   });
 
   return async function readSharedPage(caller) {
-    const batch = caller && !caller.isSuspended ? await joinBatch(caller.userId) : undefined;
-    const likedIds = batch?.viewers.find(({ viewerId }) => viewerId === caller?.userId)?.likedIds;
+    const batch = caller?.isSuspended ? undefined : await joinBatch(caller);
+    const likedIds = caller ? batch?.viewers.find(({ viewerId }) => viewerId === caller.userId)?.likedIds : [];
     if (!batch || !likedIds) return readPage(caller);
-    const items = batch.page.items.map((photo) => (likedIds.includes(photo.id) ? { ...photo, isLiked: true } : photo));
+    const items = batch.page.items.map((photo) => (likedIds.includes(photo.id) ? markLiked(photo) : photo));
     return { ...batch.page, items };
   };
 }
