@@ -23,6 +23,9 @@ export async function startMailbox(port = 0): Promise<Mailbox> {
       mailbox.pendingFailureCount -= 1;
       done(Object.assign(new Error('Try again later'), { responseCode: 451 }));
     },
+    onRcptTo({ address }, _session, done) {
+      done(address.endsWith('.invalid') ? new Error('5.1.2 No such domain') : undefined);
+    },
     onData(stream, { envelope }, done) {
       void buffer(stream).then(async (bytes) => {
         mailbox.mails.push({ ...(await PostalMime.parse(bytes)), recipient: envelope.rcptTo[0]?.address });

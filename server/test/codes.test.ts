@@ -32,6 +32,12 @@ test('a mail that the server refuses is sent again', async () => {
   expect(server.mailbox.pendingFailureCount).toBe(0);
 });
 
+test('mail to an address that does not exist is not retried', async () => {
+  const { email } = await server.createMember({ email: 'typo@example.invalid' });
+  await guest.callApi('requestPasswordReset', { email });
+  expect(await server.listMails(email)).toEqual([]);
+});
+
 describe('a password reset', () => {
   test('replaces the password and revokes all tokens', async () => {
     const member = await server.createMember({ emailConfirmedAt: new Date() });

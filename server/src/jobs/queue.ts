@@ -16,6 +16,14 @@ export interface JobPayloads {
   sweepUploads: object;
 }
 
+// Lower runs first, so that mail does not queue behind a slow file store.
+const PRIORITIES: Record<keyof JobPayloads, number> = {
+  sendCode: 0,
+  sendReplyMail: 0,
+  purgeAccount: 1,
+  sweepUploads: 1,
+};
+
 export type JobHandlers = { [Name in keyof JobPayloads]: (payload: JobPayloads[Name]) => Promise<void> };
 
 /** Inside a transaction, the job exists only if that commits. A failed job is retried with back-off. */
@@ -24,9 +32,9 @@ export async function enqueueJob<Name extends keyof JobPayloads>(
   name: Name,
   payload: JobPayloads[Name],
 ): Promise<void> {
-  await queryable.execute(
-    sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json, max_attempts := ${MAX_ATTEMPT_COUNT})`,
-  );
+  await queryable.execute(sql`
+    select graphile_worker.add_job(
+      ${name}, ${JSON.stringify(payload)}::json, max_attempts := ${MAX_ATTEMPT_COUNT}, priority := ${PRIORITIES[name]})`);
 }
 
 function createTaskList(database: Database, handlers: JobHandlers): TaskList {
