@@ -52,7 +52,7 @@ export const customExercises = pgTable('custom_exercises', documentColumns, defi
 export const bodyWeights = pgTable('body_weights', documentColumns, defineDocumentKeys);
 export const settings = pgTable('settings', documentColumns, defineDocumentKeys);
 
-/** A link has only the id. It belongs to the first member who synced that id, so that nobody can take it over. */
+/** A link has only the id. It belongs to the first member who synced that id, for as long as their account exists. */
 export const shares = pgTable('shares', { ...documentColumns, ...CREATION_COLUMN }, (table) => [
   ...defineDocumentKeys(table),
   index('shares_by_link').on(table.id, table.createdAt),

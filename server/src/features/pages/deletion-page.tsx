@@ -1,12 +1,43 @@
+import type { ParsedRouteInput } from '@workout/core/api/contract';
+import { hasErrorCode } from '@workout/core/api/errors';
 import type { MessageId } from '@workout/core/messages/messages';
 import type { Language } from '@workout/core/model/language';
+import { EmailSchema } from '@workout/core/model/user';
+import * as v from 'valibot';
 import { formatMessage } from '../../localization';
+import type { Services } from '../../services';
+import { redeemCode, requestCode } from '../accounts/codes';
+import { deleteAccount } from '../accounts/deletion';
 import { renderPage } from './layout';
 
-export interface DeletionForm {
+interface DeletionForm {
   step: 'email' | 'code' | 'done';
   email?: string;
   errorId?: MessageId;
+}
+
+/** A mailed code, not a password, so that it also works for an account that signs in with Google. */
+export async function processDeletionForm(
+  services: Services,
+  input: ParsedRouteInput<'submitDeletionForm'>,
+  ipAddress: string,
+): Promise<DeletionForm> {
+  const parsedEmail = v.safeParse(EmailSchema, input.email);
+  if (!parsedEmail.success) return { step: 'email', errorId: 'signIn.emailInvalid' };
+  const email = parsedEmail.output;
+  try {
+    if (input.code === undefined) {
+      await requestCode(services, email, 'delete_account', ipAddress);
+      return { step: 'code', email };
+    }
+    const user = await redeemCode(services, email, 'delete_account', input.code.trim());
+    await deleteAccount(services.database, user.id);
+    return { step: 'done' };
+  } catch (error) {
+    if (hasErrorCode(error, 'wrong_code')) return { step: 'code', email, errorId: 'apiError.wrong_code' };
+    if (hasErrorCode(error, 'rate_limited')) return { step: 'email', email, errorId: 'apiError.rate_limited' };
+    throw error;
+  }
 }
 
 export function renderDeletionPage(language: Language, { step, email, errorId }: DeletionForm): string {
