@@ -144,3 +144,15 @@ test("a blocked member's comment on the blocker's photo is hidden from everyone"
   await member.callApi('blockMember', { id: other.id });
   expect(await server.guest.listIds('listComments', { id })).toEqual([]);
 });
+
+test('the comment count leaves out a blocked member until the block ends', async () => {
+  const { id } = await member.postPhoto();
+  await other.postComment(id);
+  await member.postComment(id);
+  const counts = [];
+  for (const routeName of ['blockMember', 'unblockMember']) {
+    await member.callApi(routeName, { id: other.id });
+    counts.push((await server.guest.callApi('getPhoto', { id })).commentCount);
+  }
+  expect(counts).toEqual([1, 2]);
+});

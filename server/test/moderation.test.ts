@@ -269,3 +269,20 @@ describe('the slur filter', () => {
     ).toEqual([]);
   });
 });
+
+test('a member whose profile was reset can be reported again', async () => {
+  const report = { targetType: 'member', targetId: author.id, reason: 'abuse' };
+  await reporters[0].callApi('createReport', report);
+  await agent.callApi('removeItem', report);
+  await reporters[0].callApi('createReport', report);
+  expect(await agent.listAll('listCases')).toHaveLength(1);
+});
+
+test('the reporters of a restored photo can report its new caption, without hiding it', async () => {
+  const report = { targetType: 'photo', targetId: photo.id, reason: 'abuse' };
+  for (const reporter of reporters) await reporter.callApi('createReport', report);
+  await agent.callApi('restoreItem', report);
+  await author.callApi('putPhoto', { ...photo, caption: 'Buy more' });
+  for (const reporter of reporters) await reporter.callApi('createReport', report);
+  expect(await agent.listAll('listCases')).toMatchObject([{ state: 'visible' }]);
+});

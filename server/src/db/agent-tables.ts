@@ -13,7 +13,7 @@ const TARGET_COLUMNS = {
   authorId: defineUserReference(),
 };
 
-/** A resolved report stays, so that its reporter cannot report the item again. */
+/** A resolved report stays, so that its reporter cannot hide a restored item again. */
 export const reports = pgTable(
   'reports',
   {
@@ -23,6 +23,8 @@ export const reports = pgTable(
     state: text({ enum: ['open', 'resolved'] })
       .notNull()
       .default('open'),
+    /** The item's text when an agent restored it. */
+    restoredText: text(),
     ...CREATION_COLUMN,
   },
   (table) => [

@@ -1,6 +1,6 @@
 import { AUDIENCES } from '@workout/core/model/photo';
 import { sql } from 'drizzle-orm';
-import { check, index, integer, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, index, integer, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { defineUserReference } from './account-tables';
 import { CREATION_COLUMN } from './columns';
 
@@ -88,6 +88,8 @@ export const comments = pgTable(
     ...PHOTO_COLUMNS,
     authorId: defineUserReference(),
     text: text().notNull(),
+    /** True while there is a block between its author and the photo's. It is then neither shown nor counted. */
+    isBlocked: boolean().notNull().default(false),
     ...STATE_COLUMN,
     ...CREATION_COLUMN,
   },

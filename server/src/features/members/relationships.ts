@@ -7,6 +7,7 @@ import { blocks, follows } from '../../db/community-tables';
 import type { Database, Queryable } from '../../db/database';
 import { createPage, isPastCursor, PAGE_SIZE } from '../../db/paging';
 import type { Caller } from '../../http/routes';
+import { updateBlockedComments } from '../photos/comments';
 import { MEMBER_COLUMNS, readMemberProfile, toMember } from './members';
 import { canSeeMember, dropAgentRole } from './visibility';
 
@@ -48,11 +49,18 @@ export function blockMember(database: Database, blockerId: string, blockedId: st
     await lockMemberPair(transaction, blockerId, blockedId);
     await transaction.insert(blocks).values({ blockerId, blockedId }).onConflictDoNothing();
     await transaction.delete(follows).where(and(inArray(follows.followerId, pair), inArray(follows.followeeId, pair)));
+    await updateBlockedComments(transaction, pair);
   });
 }
 
-export async function unblockMember(database: Database, blockerId: string, blockedId: string): Promise<void> {
-  await database.delete(blocks).where(and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId)));
+export function unblockMember(database: Database, blockerId: string, blockedId: string): Promise<void> {
+  const isBlock = and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId));
+  return database.transaction(async (transaction) => {
+    if ((await transaction.$count(blocks, isBlock)) === 0) return;
+    await lockMemberPair(transaction, blockerId, blockedId);
+    await transaction.delete(blocks).where(isBlock);
+    await updateBlockedComments(transaction, [blockerId, blockedId]);
+  });
 }
 
 const RELATIONS = {

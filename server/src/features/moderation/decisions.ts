@@ -3,13 +3,13 @@ import { createNotFoundError } from '@workout/core/api/errors';
 import type { ReportReason, ReportTarget } from '@workout/core/model/report';
 import { eq } from 'drizzle-orm';
 import { users } from '../../db/account-tables';
-import { agentActions, notices } from '../../db/agent-tables';
+import { agentActions, notices, reports } from '../../db/agent-tables';
 import type { Queryable } from '../../db/database';
 import type { Caller } from '../../http/routes';
 import { updateProfile } from '../accounts/users';
 import { deleteComment } from '../photos/comments';
 import { deletePhoto } from '../photos/write-photos';
-import { closeCase, openCase } from './cases';
+import { closeCase, hasTarget, openCase } from './cases';
 import { lockTarget, setTargetState } from './targets';
 
 const RESET_PROFILE = { displayName: 'Member', bio: '', avatarKey: null };
@@ -45,7 +45,8 @@ export async function hideItem(transaction: Queryable, agent: Caller, target: Re
 }
 
 export async function restoreItem(transaction: Queryable, agent: Caller, target: ReportTarget): Promise<void> {
-  const { authorId } = await closeCase(transaction, target);
+  const { authorId, text } = await closeCase(transaction, target);
+  await transaction.update(reports).set({ restoredText: text }).where(hasTarget(reports, target));
   await setTargetState(transaction, target, 'visible');
   await logDecision(transaction, agent, { ...target, verb: 'restore', authorId });
 }

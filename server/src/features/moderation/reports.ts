@@ -1,6 +1,6 @@
 import type { ParsedRouteInput } from '@workout/core/api/contract';
 import { ApiError, createNotFoundError } from '@workout/core/api/errors';
-import { and, count, eq } from 'drizzle-orm';
+import { and, count, eq, isNull, sql } from 'drizzle-orm';
 import { reports } from '../../db/agent-tables';
 import type { Queryable } from '../../db/database';
 import type { Caller } from '../../http/routes';
@@ -23,7 +23,12 @@ export async function createReport(
   const [report] = await transaction
     .insert(reports)
     .values({ ...target, authorId, reporterId: caller.userId, reason })
-    .onConflictDoNothing()
+    // A member can report an item again after a decision, unless it was restored and has not changed.
+    .onConflictDoUpdate({
+      target: [reports.targetType, reports.targetId, reports.reporterId],
+      set: { state: 'open', reason, createdAt: sql`now()` },
+      setWhere: sql`${reports.state} = 'resolved' and ${reports.restoredText} is distinct from ${lockedTarget.text}`,
+    })
     .returning();
   if (!report) return;
   await openCase(transaction, target, lockedTarget);
@@ -31,6 +36,6 @@ export async function createReport(
   const [openReports] = await transaction
     .select({ count: count() })
     .from(reports)
-    .where(and(hasTarget(reports, target), eq(reports.state, 'open')));
+    .where(and(hasTarget(reports, target), eq(reports.state, 'open'), isNull(reports.restoredText)));
   if (openReports && openReports.count >= REPORT_COUNT_TO_HIDE) await setTargetState(transaction, target, 'hidden');
 }

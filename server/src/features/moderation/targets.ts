@@ -5,7 +5,7 @@ import { users } from '../../db/account-tables';
 import { comments, photos } from '../../db/community-tables';
 import type { Queryable } from '../../db/database';
 import { canSeePhotoAsMember, canSeePublishedPhoto, type Viewer } from '../members/visibility';
-import { lockPhotoOfComment } from '../photos/comments';
+import { lockPhotosOfComments } from '../photos/comments';
 
 export interface LockedTarget {
   authorId: string;
@@ -33,7 +33,7 @@ async function selectTarget(
         .where(eq(photos.id, targetId))
         .for('no key update', { of: photos });
     case 'comment':
-      await lockPhotoOfComment(transaction, targetId);
+      await lockPhotosOfComments(transaction, eq(comments.id, targetId));
       return transaction
         .select({
           authorId: comments.authorId,

@@ -2,8 +2,8 @@ import type { ParsedRouteInput } from '@workout/core/api/contract';
 import { createNotFoundError } from '@workout/core/api/errors';
 import type { Page } from '@workout/core/api/route';
 import type { Comment } from '@workout/core/model/photo';
-import { and, eq, or, sql } from 'drizzle-orm';
-import { comments, photos } from '../../db/community-tables';
+import { and, eq, exists, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
+import { blocks, comments, photos } from '../../db/community-tables';
 import type { Database, Queryable } from '../../db/database';
 import {
   createPage,
@@ -90,14 +90,37 @@ export async function putComment(
 }
 
 /** Every change of a comment locks its photo first, as deleting the photo does, so that they cannot deadlock. */
-export async function lockPhotoOfComment(transaction: Queryable, commentId: string): Promise<void> {
-  const photoId = transaction.select({ photoId: comments.photoId }).from(comments).where(eq(comments.id, commentId));
-  await transaction.select({ id: photos.id }).from(photos).where(eq(photos.id, photoId)).for('no key update');
+export async function lockPhotosOfComments(transaction: Queryable, condition: SQL | undefined): Promise<void> {
+  const photoIds = transaction.select({ photoId: comments.photoId }).from(comments).where(condition);
+  await transaction
+    .select({ id: photos.id })
+    .from(photos)
+    .where(inArray(photos.id, photoIds))
+    .orderBy(photos.id)
+    .for('no key update');
+}
+
+/** Call it after a block between the two members of `pair` was added or removed. */
+export async function updateBlockedComments(transaction: Queryable, pair: string[]): Promise<void> {
+  const isBetweenPair = and(
+    inArray(comments.authorId, pair),
+    inArray(comments.photoAuthorId, pair),
+    ne(comments.authorId, comments.photoAuthorId),
+  );
+  const pairBlocks = transaction
+    .select()
+    .from(blocks)
+    .where(and(inArray(blocks.blockerId, pair), inArray(blocks.blockedId, pair)));
+  await lockPhotosOfComments(transaction, isBetweenPair);
+  await transaction
+    .update(comments)
+    .set({ isBlocked: exists(pairBlocks) })
+    .where(isBetweenPair);
 }
 
 /** `userId` must be the author of the comment or of its photo. */
 export async function deleteComment(transaction: Queryable, userId: string, commentId: string): Promise<void> {
-  await lockPhotoOfComment(transaction, commentId);
+  await lockPhotosOfComments(transaction, eq(comments.id, commentId));
   const [comment] = await transaction
     .update(comments)
     .set({ state: 'deleted', text: '' })
