@@ -128,7 +128,15 @@ describe('timers', () => {
 describe('ending', () => {
   test('a session that ends at 00:55 in Shanghai has the new local date', () => {
     vi.stubEnv('TZ', 'Asia/Shanghai');
-    expect(endSession(logNextSets(1), 'finished', Date.parse('2027-01-17T16:55:00Z')).localDate).toBe('2027-01-18');
+    const session = logNextSets(1, Date.parse('2027-01-17T15:55:00Z'));
+    expect(endSession(session, 'finished', Date.parse('2027-01-17T16:55:00Z')).localDate).toBe('2027-01-18');
+  });
+
+  test('a session that is finished three hours after its last set ends at that set', () => {
+    const session = logNextSets(1, Date.parse('2027-01-17T16:55:00Z'));
+    expect(endSession(session, 'finished', Date.parse('2027-01-17T19:55:00Z')).endedAt).toBe(
+      '2027-01-17T16:55:00.000Z',
+    );
   });
 
   test('a session that times out ends when and where its last set was logged', () => {

@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
 import { BENCH_PRESS_ITEM, PLANK_ITEM } from '../../test/harness/documents';
+import { startSession } from '../src/model/active-session';
 import { findExerciseNotes, listRecentAttempts } from '../src/model/exercise-history';
 import { getPrefill } from '../src/model/prefill';
+import { removeSet } from '../src/model/session-changes';
 
 const createSet = (value, reps) => ({ reps, weight: { value, unit: 'kg' } });
 const createItem = (firstSet = null) => ({ target: BENCH_PRESS_ITEM, sets: [firstSet, null, null] });
@@ -29,6 +31,21 @@ test('a pyramid repeats while the member follows it', () => {
 
 test('a changed weight carries over to the later sets', () => {
   expect(getValues(createItem(createSet(65, 10)), 2, PYRAMID)).toEqual(createSet(65, 10));
+});
+
+test('a back-off set keeps its weight after a heavier top set', () => {
+  expect(getValues(createItem(createSet(170, 3)), 1, [createSet(165, 3), createSet(145, 6)])).toEqual(
+    createSet(145, 6),
+  );
+});
+
+test('a timed set keeps a longer time of last session', () => {
+  expect(getValues({ target: PLANK_ITEM, sets: [null, null] }, 0, [{ durationSec: 35 }])).toEqual({ durationSec: 35 });
+});
+
+test('removing a set leaves the warm-up', () => {
+  const [item] = removeSet(startSession('id', { items: [BENCH_PRESS_ITEM] }, 0)).items;
+  expect([0, 1].map((setIndex) => getValues(item, setIndex, [WARM_UP, ...PYRAMID]))).toEqual([WARM_UP, PYRAMID[0]]);
 });
 
 test('a set beyond those of last time repeats the last of them', () => {

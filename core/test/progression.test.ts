@@ -20,6 +20,7 @@ test.each([
   ['one session', [createSets(12)]],
   ['a missed rep', [createSets(12), createSets(12, [12, 12, 11])]],
   ['a missing set', [createSets(12, [12, 12]), createSets(12)]],
+  ['a rep that was just gained', [createSets(undefined, [13, 13, 13]), createSets()]],
   ['a recent increase', [createSets(14), createSets(12)]],
 ])('nothing is suggested after %s', (_, attempts) => {
   expect(suggestAfter(attempts)).toBeUndefined();

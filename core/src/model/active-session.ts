@@ -4,6 +4,7 @@ import { listSupersetIndexes } from './superset';
 import type { WorkoutItem } from './workout';
 
 export const SESSION_TIMEOUT_MS = 6 * 60 * 60 * 1000;
+const FORGOTTEN_FINISH_MS = 2 * 60 * 60 * 1000;
 
 export interface SetPosition {
   itemIndex: number;
@@ -14,6 +15,8 @@ export interface ActiveItem {
   target: WorkoutItem;
   /** One entry per planned set; null until that set is logged. */
   sets: (LoggedSet | null)[];
+  /** The number of sets before any was added or removed. */
+  initialSetCount?: number;
   /** What the member has changed in the sets that are not logged yet, by set index. */
   enteredValues?: Record<number, SetValues>;
   /** Undefined unless the member has changed the note in this session. */
@@ -54,7 +57,7 @@ export interface SessionTemplate {
 }
 
 export function createActiveItem(target: WorkoutItem): ActiveItem {
-  return { target, sets: Array.from({ length: target.sets }, () => null) };
+  return { target, initialSetCount: target.sets, sets: Array.from({ length: target.sets }, () => null) };
 }
 
 export function startSession(id: string, workout: SessionTemplate, now: number): ActiveSession {
@@ -206,9 +209,10 @@ export function hasTimedOut(session: ActiveSession, now: number): boolean {
 
 export type SessionOutcome = 'finished' | 'discarded' | 'timed_out';
 
-/** Returns the record of `session`. One that timed out ends at its last set, not at `now`. */
+/** Returns the record of `session`. One that timed out, or was finished hours late, ends at its last set. */
 export function endSession(session: ActiveSession, outcome: SessionOutcome, now: number): Session {
-  const end = outcome === 'timed_out' ? session.lastActivity : { at: now, localDate: toLocalDate(now) };
+  const isLate = countLoggedSets(session) > 0 && now - session.lastActivity.at > FORGOTTEN_FINISH_MS;
+  const end = outcome === 'timed_out' || isLate ? session.lastActivity : { at: now, localDate: toLocalDate(now) };
   return {
     workoutId: session.workoutId,
     workoutTitle: session.workoutTitle,

@@ -2,15 +2,16 @@ import type { ActiveItem } from './active-session';
 import { isWorkSet, type LoggedSet, type SetValues } from './session';
 import { haveEqualWeight } from './weight';
 
-/** An open set is a warm-up if it was one last time, provided that the item also has room for all work sets. */
+/** An open set is a warm-up if it was one last time, provided that the item also has or had room for all work sets. */
 function isWarmUpAt(
-  { sets, enteredValues }: ActiveItem,
+  { sets, enteredValues, initialSetCount = 0 }: ActiveItem,
   setIndex: number,
   previousSets: readonly LoggedSet[],
 ): boolean {
   const kind = (sets[setIndex] ?? enteredValues?.[setIndex])?.kind;
   if (kind ?? sets[setIndex]) return kind === 'warm_up';
-  const warmUpCount = Math.min(sets.length, previousSets.length) - previousSets.filter(isWorkSet).length;
+  const setCount = Math.max(sets.length, initialSetCount);
+  const warmUpCount = Math.min(setCount, previousSets.length) - previousSets.filter(isWorkSet).length;
   return setIndex < warmUpCount && !sets.slice(0, setIndex).some((set) => set && isWorkSet(set));
 }
 
@@ -21,8 +22,8 @@ export interface Prefill {
 }
 
 /**
- * Returns the initial values of the set at `setIndex`. They follow `allPreviousSets`, so that a pyramid repeats,
- * until the member logs a different weight; from then on they follow the latest logged set.
+ * Returns the initial values of the set at `setIndex`. They follow `allPreviousSets`, so that a pyramid repeats.
+ * A different logged weight carries over to the sets that had the same weight as that one last time.
  * Warm-ups follow only warm-ups, work sets only work sets, and a drop set only its counterpart.
  */
 export function getPrefill(item: ActiveItem, setIndex: number, allPreviousSets: readonly LoggedSet[]): Prefill {
@@ -36,13 +37,17 @@ export function getPrefill(item: ActiveItem, setIndex: number, allPreviousSets: 
   const latestIndex = earlierSets.findLastIndex((set) => set !== null && set.kind !== 'drop');
   const latestSet = earlierSets[latestIndex];
   const counterpart = previousSets[latestIndex];
-  const followsPrevious = !latestSet || (counterpart !== undefined && haveEqualWeight(latestSet, counterpart));
+  const hadOwnWeight = previousSet && counterpart && !haveEqualWeight(previousSet, counterpart);
+  const followsPrevious = !latestSet || hadOwnWeight || (counterpart && haveEqualWeight(latestSet, counterpart));
   const isDrop = previousSet?.kind === 'drop';
   const source = followsPrevious || isDrop ? (previousSet ?? latestSet ?? previousSets.at(-1)) : latestSet;
 
-  // A duration always starts from the target: a set that was stopped early must not shorten the next countdown.
+  // A set that was stopped early must not shorten the next countdown.
   const { reps, durationSec } = item.target;
-  const values: SetValues = durationSec === undefined ? { reps: source?.reps ?? reps } : { durationSec };
+  const values: SetValues =
+    durationSec === undefined
+      ? { reps: source?.reps ?? reps }
+      : { durationSec: Math.max(durationSec, source?.durationSec ?? 0) };
   values.weight = source?.weight;
   if (isWarmUp) values.kind = 'warm_up';
   else if (isDrop) values.kind = 'drop';

@@ -48,8 +48,11 @@ export function suggestNextStep(
   if (!sets.every((set) => haveEqualWeight(firstSet, set))) return undefined;
 
   const reason = { setCount: Math.min(...attempts.map(({ length }) => length)), achieved: { [field]: achievedCount } };
-  if (!firstSet.weight?.value || exercise.weightMode === 'none')
-    return { ...reason, next: { [field]: achievedCount + COUNT_STEPS[field] } };
+  if (!firstSet.weight?.value || exercise.weightMode === 'none') {
+    const nextCount = achievedCount + COUNT_STEPS[field];
+    const isReached = attempts[0]?.every((set) => (set[field] ?? 0) >= nextCount);
+    return isReached ? undefined : { ...reason, next: { [field]: nextCount } };
+  }
   const weight = stepWeight(convertWeight(firstSet.weight, unit), exercise);
   return { ...reason, next: { [field]: target[field], weight } };
 }
