@@ -103,3 +103,16 @@ test('the recent routines of an import become workouts, with their warm-ups', as
   for (const name of ['Add to My workouts', /^Push, heavy/, 'Start']) await app.pressButton(name);
   await expect(app.getByRole('button', /^Set \d: /)).toHaveText(['W', '2', 'D']);
 });
+
+test('a first import in pounds switches the app to pounds', async ({ app }) => {
+  await app.pickFile('Choose file', STRONG_FILE);
+  await app.pressDialogButton('lb');
+  await confirmImport(app);
+  await app.openPath('profile');
+  await expect(app.getByRole('radio', 'lb')).toBeChecked();
+});
+
+test('a file over 20 MB is refused', async ({ app }) => {
+  await app.pickFile('Choose file', Buffer.alloc(20 * 1024 * 1024 + 1));
+  await expect(app.getByRole('alert')).toHaveText('That file is larger than 20 MB.');
+});

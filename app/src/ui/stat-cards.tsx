@@ -32,7 +32,7 @@ export function StatCards({ stats }: { stats: readonly Stat[] }): ReactNode {
             </Text>
           </View>
           {note !== undefined && (
-            <Text variant="tag" color="accentText">
+            <Text variant="label" maxFontSizeMultiplier={1.4}>
               {note}
             </Text>
           )}

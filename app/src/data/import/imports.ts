@@ -1,4 +1,5 @@
 import type { MemberDocument } from '@workout/core/model/document';
+import { isCompleted } from '@workout/core/model/session';
 import type { Account } from '../app-data';
 import { writeDocument } from '../documents';
 import type { ImportRecords } from './import-ids';
@@ -16,6 +17,14 @@ export function readImportRecords({ store }: Account): Promise<ImportRecords> {
   }));
 }
 
+/** Someone who starts with an import trains in the unit of its latest weight. */
+function listUnitSettings({ store }: Account, { sessions }: ImportPlan): MemberDocument[] {
+  const sets = [...sessions.values()].flatMap(({ items }) => items.flatMap((item) => item.sets));
+  const units = sets.findLast(({ weight }) => weight)?.weight?.unit;
+  const hasTrained = Object.values(store.state.getState().session).some(isCompleted);
+  return units && !hasTrained ? [{ kind: 'setting', id: 'units', body: { units } }] : [];
+}
+
 /** An interrupted import can be repeated: it then adds only what is missing. */
 export async function runImport(
   account: Account,
@@ -24,6 +33,7 @@ export async function runImport(
 ): Promise<void> {
   const importedAt = new Date().toISOString();
   const documents = [
+    ...listUnitSettings(account, plan),
     ...Array.from(plan.customExercises, ([id, body]): MemberDocument => ({
       kind: 'customExercise',
       id,

@@ -57,6 +57,6 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: 12,
     borderRadius: RADIUS.control,
-    backgroundColor: colors.accentFill,
+    backgroundColor: colors.fill,
   },
 }));

@@ -38,9 +38,10 @@ export function useWorkoutFacts(): WorkoutFacts {
     describeItem(item, allItems) {
       const { exerciseId, sets, reps, durationSec, restSec, isSupersetWithNext } = item;
       const target = `${sets} × ${durationSec === undefined ? reps : formatMessage('unit.seconds', { seconds: durationSec })}`;
+      const fullTarget = isPerSide(exerciseId) ? formatMessage('workout.perSide', { target }) : target;
       const parts = [
         describeSuperset(item, allItems, locale),
-        isPerSide(exerciseId) ? formatMessage('workout.perSide', { target }) : target,
+        item.includesWarmUps ? formatMessage('workout.withWarmUps', { target: fullTarget }) : fullTarget,
         restSec > 0 && !isSupersetWithNext && formatMessage('workout.rest', { seconds: restSec }),
       ];
       return parts.filter(Boolean).join(' · ');
