@@ -82,3 +82,31 @@ test('a comment that arrives while its photo is being deleted is refused', async
   });
   expect(await response).toMatchObject({ code: 'not_found' });
 });
+
+describe('a photo with a date and with comments off', () => {
+  const OPTIONS = { takenOn: '2020-02-29', areCommentsOff: true };
+  let commentId;
+  beforeEach(async () => {
+    commentId = await reader.postComment(photo.id);
+    await author.callApi('putPhoto', { ...photo, ...OPTIONS });
+  });
+
+  test('keeps both when a PUT omits them', async () => {
+    expect(await author.postPhoto({ id: photo.id })).toMatchObject({ ...OPTIONS, createdAt: photo.createdAt });
+  });
+
+  test('shows its date only to its author, also in simultaneous reads of Top', async () => {
+    const viewers = Array.from({ length: 5 }, () => [server.guest, reader, author]).flat();
+    const pages = await Promise.all(viewers.map((viewer) => viewer.callApi('listTopPhotos')));
+    expect(pages.map(({ items }) => items.find(({ id }) => id === photo.id).takenOn)).toEqual(
+      viewers.map((viewer) => (viewer === author ? OPTIONS.takenOn : null)),
+    );
+  });
+
+  test("accepts only its author's comments, and a retry of a stored one", async () => {
+    await expect(reader.postComment(photo.id)).rejects.toMatchObject({ code: 'comments_off' });
+    await reader.callApi('putComment', { id: commentId, photoId: photo.id, text: 'Nice' });
+    const answerId = await author.postComment(photo.id);
+    expect(await reader.listIds('listComments', { id: photo.id })).toEqual([commentId, answerId]);
+  });
+});

@@ -12,6 +12,7 @@ export const STATUS_BY_ERROR_CODE = {
   wrong_credentials: 401,
   forbidden: 403,
   suspended: 403,
+  comments_off: 403,
   not_found: 404,
   email_taken: 409,
   code_required: 409,

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { createTextSchema, UuidSchema } from '../model/fields';
+import { LocalDateSchema } from '../model/local-date';
 import { AUDIENCES, CaptionSchema, CommentSchema, PHOTO_LIMITS, PhotoSchema } from '../model/photo';
 import { createPageSchema, CURSOR_FIELD, ID_FIELD, type Route } from './route';
 
@@ -10,13 +11,16 @@ export const PHOTO_ROUTES = {
   putPhoto: {
     method: 'PUT',
     path: '/photos/:id',
-    summary: 'Publishes an upload. Repeating it changes only the caption and the audience.',
+    summary:
+      'Publishes an upload. Repeating it changes only the caption, the audience and, if given, `takenOn` and `areCommentsOff`.',
     access: 'member',
     input: v.object({
       ...ID_FIELD,
       mediaKey: UuidSchema,
       caption: v.optional(CaptionSchema, ''),
       audience: v.picklist(AUDIENCES),
+      takenOn: v.optional(v.nullable(LocalDateSchema)),
+      areCommentsOff: v.optional(v.boolean()),
     }),
     output: PhotoSchema,
   },
@@ -63,7 +67,7 @@ export const PHOTO_ROUTES = {
   putComment: {
     method: 'PUT',
     path: '/comments/:id',
-    summary: 'Adds a comment. Repeating it has no further effect.',
+    summary: 'Adds a comment, or fails with comments_off. Repeating it has no further effect.',
     access: 'community',
     input: v.object({ ...ID_FIELD, photoId: UuidSchema, text: createTextSchema(PHOTO_LIMITS.comment) }),
     output: v.object({}),

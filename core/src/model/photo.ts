@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { createTextSchema, TimestampSchema, UuidSchema } from './fields';
+import { LocalDateSchema } from './local-date';
 import { MemberSchema } from './member';
 
 export const PHOTO_LIMITS = { caption: { min: 0, max: 300 }, comment: { min: 1, max: 500 } };
@@ -22,6 +23,10 @@ export const PhotoSchema = v.object({
   placeholderColor: v.string(),
   caption: v.string(),
   audience: v.picklist(AUDIENCES),
+  /** Null unless the author has set it and is the caller. */
+  takenOn: v.nullable(LocalDateSchema),
+  /** If true, only the author can add comments. */
+  areCommentsOff: v.boolean(),
   likeCount: v.number(),
   commentCount: v.number(),
   score: v.number(),

@@ -41,6 +41,8 @@ export const photos = pgTable(
     ...IMAGE_COLUMNS,
     caption: text().notNull(),
     audience: text({ enum: AUDIENCES }).notNull(),
+    takenOn: text(),
+    areCommentsOff: boolean().notNull().default(false),
     ...STATE_COLUMN,
     /** Triggers maintain both counts. */
     likeCount: integer().notNull().default(0),

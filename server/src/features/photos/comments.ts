@@ -1,5 +1,5 @@
 import type { ParsedRouteInput } from '@workout/core/api/contract';
-import { createNotFoundError } from '@workout/core/api/errors';
+import { ApiError, createNotFoundError } from '@workout/core/api/errors';
 import type { Page } from '@workout/core/api/route';
 import type { Comment } from '@workout/core/model/photo';
 import { and, eq, exists, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
@@ -67,16 +67,21 @@ export async function listComments(
   );
 }
 
-const insertComment = prepareStatement<ViewerValues & ParsedRouteInput<'putComment'>, object>(
+const COMMENT_ID = defineParameter('id', 'uuid');
+const CAN_COMMENT = sql`(not photo.are_comments_off or photo.author_id = ${VIEWER_PARAMETER.userId})`;
+
+const insertComment = prepareStatement<ViewerValues & ParsedRouteInput<'putComment'>, { isStored: boolean }>(
   'insert_comment',
   sql`
     with photo as (${LOCKED_PHOTO}), inserted as (
       insert into comments (id, text, author_id, photo_id, photo_author_id)
-      select ${defineParameter('id', 'uuid')}, ${defineParameter('text', 'text')}, ${VIEWER_PARAMETER.userId}, id, author_id
-      from photo
+      select ${COMMENT_ID}, ${defineParameter('text', 'text')}, ${VIEWER_PARAMETER.userId}, id, author_id
+      from photo where ${CAN_COMMENT}
       on conflict do nothing
     )
-    select from photo`,
+    select ${CAN_COMMENT}
+      or exists (select from comments where id = ${COMMENT_ID} and author_id = ${VIEWER_PARAMETER.userId}) as "isStored"
+    from photo`,
 );
 
 export async function putComment(
@@ -87,6 +92,7 @@ export async function putComment(
   assertAcceptableText({ text: input.text });
   const [photo] = await insertComment(database, { ...input, ...bindViewer(dropAgentRole(caller)) });
   if (!photo) throw createNotFoundError('photoId');
+  if (!photo.isStored) throw new ApiError('comments_off', 'The author has turned comments off for this photo');
 }
 
 /** Every change of a comment locks its photo first, as deleting the photo does, so that they cannot deadlock. */

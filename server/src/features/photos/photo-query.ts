@@ -9,6 +9,7 @@ import {
   bindViewer,
   canSeePhoto,
   canSeePhotoAsMember,
+  isViewer,
   VIEWER_PARAMETER,
   type Viewer,
   type ViewerValues,
@@ -31,7 +32,7 @@ export const NEWEST_PAGE = sql`order by ${NEWEST_FIRST} ${limitToPage()}`;
 
 /** Selects the photo `photoId` if the viewer may like it or comment on it. The lock delays its deletion. */
 export const LOCKED_PHOTO = sql`
-  select photos.id, author_id, like_count from photos join users on users.id = author_id
+  select photos.id, author_id, like_count, are_comments_off from photos join users on users.id = author_id
   where photos.id = ${defineParameter('photoId', 'uuid')} and ${canSeePhotoAsMember(VIEWER_PARAMETER)}
   for no key update of photos`;
 
@@ -48,6 +49,7 @@ export function preparePhotoQuery<Values extends object>(
         placeholder_color as "placeholderColor", caption, audience, like_count as "likeCount",
         comment_count as "commentCount", state = 'hidden' as hidden, display_name as "displayName",
         avatar_key as "avatarKey", round(date_part('epoch', photos.created_at) * 1000) as "createdAtMs",
+        case when ${isViewer(VIEWER_PARAMETER)} then taken_on end as "takenOn", are_comments_off as "areCommentsOff",
         exists (select from likes where photo_id = photos.id and user_id = ${VIEWER_PARAMETER.userId} offset 0) as "isLiked"
       from (${source}) as photos
       cross join lateral (select * from users where id = author_id offset 0) as users
@@ -70,6 +72,8 @@ export function toPhoto(row: PhotoRow, scoredAt = Date.now()): Photo {
     placeholderColor: row.placeholderColor,
     caption: row.caption,
     audience: row.audience,
+    takenOn: row.takenOn,
+    areCommentsOff: row.areCommentsOff,
     likeCount: row.likeCount,
     commentCount: row.commentCount,
     score: computeTopScore(row.likeCount, scoredAt - row.createdAtMs),

@@ -29,8 +29,8 @@ function markLiked(photo: Photo): Photo {
 }
 
 /**
- * For a page that differs between members only by their likes, blocks and suspension. Simultaneous requests share
- * a guest's page and add their own likes. A member to whom that page does not apply reads their own.
+ * For a page that differs between members only by their likes, blocks, suspension and own photos. Simultaneous
+ * requests share a guest's page and add their own likes. A member to whom that page does not apply reads their own.
  */
 export function sharePageReads(
   database: Database,
@@ -49,7 +49,9 @@ export function sharePageReads(
   return async function readSharedPage(caller) {
     const batch = caller?.isSuspended ? undefined : await joinBatch(caller);
     const likedIds = caller ? batch?.viewers.find(({ viewerId }) => viewerId === caller.userId)?.likedIds : [];
-    if (!batch || !likedIds) return readPage(caller);
+    // A guest's page lacks `takenOn`.
+    const isAuthor = batch?.page.items.some(({ authorId }) => authorId === caller?.userId);
+    if (!batch || !likedIds || isAuthor) return readPage(caller);
     const items = batch.page.items.map((photo) => (likedIds.includes(photo.id) ? markLiked(photo) : photo));
     return { ...batch.page, items };
   };

@@ -11,7 +11,7 @@ export async function putPhoto(
   authorId: string,
   input: ParsedRouteInput<'putPhoto'>,
 ): Promise<void> {
-  const { id, mediaKey, caption, audience } = input;
+  const { id, mediaKey, caption, audience, takenOn, areCommentsOff } = input;
   assertAcceptableText({ caption });
   // Serializes a request with its own retry, which would otherwise find the upload attached and no photo yet.
   await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${id}, 0))`);
@@ -19,7 +19,7 @@ export async function putPhoto(
   const [photo] = await transaction.select().from(photos).where(eq(photos.id, id)).for('no key update');
   if (photo) {
     if (photo.authorId !== authorId || photo.state === 'deleted') throw createNotFoundError('id');
-    await transaction.update(photos).set({ caption, audience }).where(eq(photos.id, id));
+    await transaction.update(photos).set({ caption, audience, takenOn, areCommentsOff }).where(eq(photos.id, id));
     return;
   }
   const { width, height, placeholderColor } = await attachUpload(

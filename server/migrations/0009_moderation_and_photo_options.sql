@@ -1,5 +1,7 @@
 ALTER TABLE "reports" ADD COLUMN "restored_text" text;--> statement-breakpoint
 ALTER TABLE "comments" ADD COLUMN "is_blocked" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "photos" ADD COLUMN "taken_on" text;--> statement-breakpoint
+ALTER TABLE "photos" ADD COLUMN "are_comments_off" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 -- An earlier decision may have been a Restore.
 update reports set restored_text = '' where state = 'resolved';
 --> statement-breakpoint
