@@ -9,7 +9,7 @@ const FEATURE_EDGES = {
   import: ['sign-in', 'exercises'],
   calendar: ['sign-in', 'exercises', 'workouts'],
   sharing: ['sign-in'],
-  community: ['sign-in', 'images', 'drafts'],
+  community: ['sign-in', 'images', 'drafts', 'calendar'],
   members: ['sign-in', 'images', 'community', 'sharing'],
   support: ['sign-in', 'images', 'drafts'],
   account: ['sign-in', 'images', 'drafts'],

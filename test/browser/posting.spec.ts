@@ -104,3 +104,43 @@ test('two private photos are shown side by side', async ({ app, member }) => {
     )
     .toEqual([40, 40]);
 });
+
+test('an unsent photo is announced, and replaced only after a question', async ({ app, member }) => {
+  await app.openAs(member, 'new-post');
+  await app.pickFile('Take photo', await createCameraJpeg(1));
+  await expect(app.getByRole('img', 'Selected photo')).toBeVisible();
+  await app.openPath('progress-photos');
+  await expect(app.getText("A photo hasn't been sent yet")).toBeVisible();
+  await app.pressButton('Continue your draft');
+  await app.pressButton('Take photo');
+  await expect(app.getByRole('dialog', "Replace the photo that hasn't been sent?")).toBeVisible();
+});
+
+test('a post says so if the server is unavailable', async ({ app, member, page }) => {
+  await page.route('**/uploads', (route) => route.fulfill({ status: 503, json: { code: 'unavailable', message: '' } }));
+  await app.openAs(member, 'new-post');
+  await app.pickFile('Choose photo', await createCameraJpeg(1));
+  await app.pressButton('Post');
+  await expect(app.getByRole('alert')).toHaveText(/^The service is unavailable right now.*Your draft is saved/s);
+});
+
+test("a photo's caption is edited and its comments are turned off", async ({ app, member }) => {
+  await app.openAs(member, `photo/${(await member.postPhoto({ caption: 'At my gym at six' })).id}`);
+  await app.pressButton('More');
+  await app.pressDialogButton('Edit');
+  await app.getField('Caption').fill('Leg day');
+  await app.getByRole('switch', 'Allow comments').click();
+  await app.pressButton('Save');
+  await expect(app.getText('Comments are off for this photo')).toBeVisible();
+  expect(await listPhotos(member)).toMatchObject([{ caption: 'Leg day', areCommentsOff: true }]);
+});
+
+test("a member's typed caption is gone after another tab signs out", async ({ app, member, context, wrapPage }) => {
+  await app.openAs(member, 'new-post');
+  await app.getField('Caption').fill('Private');
+  const otherTab = wrapPage(await context.newPage());
+  await otherTab.openPath('profile');
+  await otherTab.pressButton(/^Sign out/);
+  await otherTab.pressDialogButton('Sign out');
+  await expect(app.getField('Caption')).toHaveValue('');
+});

@@ -23,7 +23,7 @@ export const test = baseTest.extend({
     await member.callApi('followMember', { id: friend.id });
     await friend.callApi('followMember', { id: member.id });
     await member.postComment(photo.id);
-    await member.postPhoto({ audience: 'only_me' });
+    const ownPhoto = await member.postPhoto({ audience: 'only_me' });
     await member.askSupport();
 
     const findId = (kind) => documents.find((document) => document.kind === kind).id;
@@ -31,6 +31,7 @@ export const test = baseTest.extend({
       memberId: member.id,
       friendId: friend.id,
       photoId: photo.id,
+      ownPhotoId: ownPhoto.id,
       workoutId: findId('workout'),
       sessionId: findId('session'),
     });

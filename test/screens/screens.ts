@@ -44,6 +44,11 @@ export const SCREENS = {
   'body-weight': { path: 'body-weight', messageId: 'bodyWeight.trend', steps: [pressButton('common.save')] },
   'change-password': { path: 'change-password', messageId: 'password.current', steps: [pressButton('password.save')] },
   'confirm-email': { path: 'confirm-email', messageId: 'code.sendAgain' },
+  'edit-photo': {
+    path: 'edit-photo?id=:ownPhotoId',
+    messageId: 'post.takenOn',
+    steps: [pressRadio('audience.everyone')],
+  },
   'edit-profile': { path: 'edit-profile', messageId: 'profile.isPublic' },
   'exercise-history/[id]': { path: 'exercise-history/barbell-bench-press', messageId: 'chart.bestPerSession' },
   'exercise/[id]': {

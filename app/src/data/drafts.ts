@@ -1,4 +1,5 @@
 import { hasErrorCode } from '@workout/core/api/errors';
+import { toLocalDate } from '@workout/core/model/local-date';
 import type { Device, PreparedImage } from '../device/device';
 import type { Account, BaseData } from './app-data';
 import type { AccountTransaction, Draft, DraftKind } from './records';
@@ -25,7 +26,11 @@ export function setDraftImage(account: Account, kind: DraftKind, image: Prepared
   return account.store.runTransaction(async (transaction) => {
     // The old id may already be published with the old image, which a repeated request never replaces.
     if (kind === 'post') await withdrawPost(transaction);
-    await mergeDraft(account, transaction, kind, { id: account.createUuid(), uploadKey: undefined });
+    await mergeDraft(account, transaction, kind, {
+      id: account.createUuid(),
+      takenOn: toLocalDate(Date.now()),
+      uploadKey: undefined,
+    });
     await (image ? transaction.put('draftImage', kind, image) : transaction.delete('draftImage', kind));
   });
 }
@@ -45,10 +50,10 @@ export function discardPostDraft(account: Account): Promise<void> {
 function submitDraft(
   { callApi }: Account,
   kind: DraftKind,
-  { id, text, audience, uploadKey }: Draft,
+  { id, text, uploadKey, ...options }: Draft,
 ): Promise<unknown> {
   return kind === 'post'
-    ? callApi('putPhoto', { id, mediaKey: uploadKey ?? '', caption: text, audience })
+    ? callApi('putPhoto', { id, mediaKey: uploadKey ?? '', caption: text, ...options })
     : callApi('putSupportMessage', { id, text, attachmentKey: uploadKey });
 }
 

@@ -1,5 +1,6 @@
 import { useQueryClient, type InfiniteData, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { Page } from '@workout/core/api/route';
+import { toLocalDate, type LocalDate } from '@workout/core/model/local-date';
 import type { Photo } from '@workout/core/model/photo';
 import { useEffect } from 'react';
 import type { Account } from './app-data';
@@ -8,6 +9,10 @@ import { setToggle, useOptimisticToggle } from './toggle';
 
 const PHOTO_LISTS = ['listTopPhotos', 'listFollowingPhotos', 'listMemberPhotos'] as const;
 export type FeedName = 'listTopPhotos' | 'listFollowingPhotos';
+
+export function getPhotoDate({ takenOn, createdAt }: Photo): LocalDate {
+  return takenOn ?? toLocalDate(new Date(createdAt));
+}
 
 /** Applies `update` to every cached photo. Returning undefined removes the photo from the lists. */
 export function updateCachedPhotos(queryClient: QueryClient, update: (photo: Photo) => Photo | undefined): void {

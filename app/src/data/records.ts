@@ -2,6 +2,7 @@
 import type { DocumentVersion } from '@workout/core/api/sync';
 import type { ActiveSession } from '@workout/core/model/active-session';
 import type { DocumentBodies, DocumentKind } from '@workout/core/model/document';
+import type { LocalDate } from '@workout/core/model/local-date';
 import type { Audience } from '@workout/core/model/photo';
 import type { BarSetup } from '@workout/core/model/plates';
 import type { Settings } from '@workout/core/model/settings';
@@ -37,6 +38,8 @@ export interface Draft {
   id: string;
   text: string;
   audience: Audience;
+  takenOn?: LocalDate;
+  areCommentsOff?: boolean;
   /** Set once the image is uploaded. */
   uploadKey?: string;
 }

@@ -5,6 +5,7 @@ export { CalendarScreen } from '../features/calendar/calendar-screen';
 export { PlanScreen } from '../features/calendar/plan-screen';
 export { ActivityScreen } from '../features/community/activity-screen';
 export { CommunityScreen } from '../features/community/community-screen';
+export { EditPhotoScreen } from '../features/community/edit-photo-screen';
 export { NewPostScreen } from '../features/community/new-post-screen';
 export { PhotoScreen } from '../features/community/photo-screen';
 export { ExerciseScreen } from '../features/exercises/exercise-screen';

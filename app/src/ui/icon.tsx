@@ -26,6 +26,7 @@ import Image from '@lucide/icons/icons/image';
 import Info from '@lucide/icons/icons/info';
 import Link2 from '@lucide/icons/icons/link-2';
 import List from '@lucide/icons/icons/list';
+import Lock from '@lucide/icons/icons/lock';
 import MapPin from '@lucide/icons/icons/map-pin';
 import Maximize from '@lucide/icons/icons/maximize';
 import MessageCircle from '@lucide/icons/icons/message-circle';
@@ -85,6 +86,7 @@ const ICONS = {
   offline: WifiOff,
   pause: Pause,
   play: Play,
+  private: Lock,
   profile: User,
   search: Search,
   send: Send,

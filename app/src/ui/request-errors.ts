@@ -3,6 +3,7 @@ import type { MessageId } from '@workout/core/messages/messages';
 
 /** The codes that a member can act on. Each has the message `apiError.<code>`. */
 const EXPLAINED_CODES = [
+  'comments_off',
   'common_password',
   'email_taken',
   'invalid_image',

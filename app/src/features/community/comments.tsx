@@ -40,7 +40,11 @@ export function CommentRow({ comment, photo }: { comment: Comment; photo: Photo 
   };
   const reportAction = {
     label: formatMessage('report.action'),
-    onPress: () => reportItem({ targetType: 'comment', targetId: id }, () => void refetchComments(queryClient)),
+    onPress: () =>
+      reportItem({ targetType: 'comment', targetId: id }, () => {
+        void refetchComments(queryClient);
+        blockAction.onPress();
+      }),
   };
   const actions = [
     ...(userId === author.id || userId === photo.authorId ? [deleteAction] : []),

@@ -1,13 +1,13 @@
 import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
-import { countCodePoints } from '@workout/core/model/fields';
-import { AUDIENCES, PHOTO_LIMITS } from '@workout/core/model/photo';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAccountRecords, useDevice, type Account } from '../../data/app-data';
+import { useToday } from '../../data/clock';
 import { discardPostDraft, sendDraft, setDraftImage, updateDraft } from '../../data/drafts';
 import { toDataUri } from '../../data/uploads';
 import { refetchPhotoLists } from '../../data/photos';
+import type { PhotoSource } from '../../device/device';
 import { Button, IconButton } from '../../ui/button';
 import { showConfirmation } from '../../ui/dialog';
 import { Picture } from '../../ui/graphics';
@@ -16,13 +16,12 @@ import { goBack } from '../../ui/navigation';
 import { ProgressBar } from '../../ui/progress-bar';
 import { getRequestErrorId } from '../../ui/request-errors';
 import { ScrollPage, StackScreen } from '../../ui/screen';
-import { SegmentedControl } from '../../ui/segmented-control';
-import { Text } from '../../ui/text';
-import { FieldError, TextField } from '../../ui/text-field';
+import { FieldError } from '../../ui/text-field';
 import { createThemedStyles, layout, RADIUS } from '../../ui/theme';
 import { useDraftText } from '../drafts/use-draft-text';
 import { usePickPhoto } from '../images/use-pick-photo';
 import { useRunAsMember } from '../sign-in/member-action';
+import { isCaptionTooLong, PhotoFields } from './photo-fields';
 
 export function NewPostScreen(): ReactNode {
   const styles = useStyles();
@@ -31,12 +30,16 @@ export function NewPostScreen(): ReactNode {
   const runAsMember = useRunAsMember();
   const { formatMessage } = useLocale();
   const image = useAccountRecords((records) => records.draftImage.post);
-  const audience = useAccountRecords((records) => records.draft.post?.audience ?? 'everyone');
+  const draft = useAccountRecords((records) => records.draft.post);
+  const audience = draft?.audience ?? 'everyone';
+  const today = useToday();
   const [caption, setCaption] = useDraftText('post');
   const [progress, setProgress] = useState(0);
-  const pickPhoto = usePickPhoto((pickedImage) =>
-    runAsMember((account) => setDraftImage(account, 'post', pickedImage)),
-  );
+  const [hasPicked, setHasPicked] = useState(false);
+  const pickPhoto = usePickPhoto((pickedImage) => {
+    setHasPicked(true);
+    runAsMember((account) => setDraftImage(account, 'post', pickedImage));
+  });
   // An upload continues when the screen is closed and opened again.
   const isPending = useIsMutating({ mutationKey: ['post'] }) > 0;
   const { mutate, error } = useMutation({
@@ -45,8 +48,15 @@ export function NewPostScreen(): ReactNode {
     onSuccess: () => void refetchPhotoLists(queryClient),
   });
 
-  const captionLength = { length: countCodePoints(caption.trim()), max: PHOTO_LIMITS.caption.max };
-  const isTooLong = captionLength.length > captionLength.max;
+  /** A photo from the camera exists nowhere else. */
+  function requestPhoto(source: PhotoSource): void {
+    if (!image || (hasPicked && !error)) return pickPhoto(source);
+    showConfirmation({
+      title: formatMessage('post.confirmReplace'),
+      action: { label: formatMessage('post.replace'), onPress: () => pickPhoto(source) },
+    });
+  }
+
   const publishPost = (): void =>
     runAsMember((account) => mutate(account, { onSuccess: (id) => id && router.replace(`/photo/${id}`) }));
   const confirmDiscard = (): void =>
@@ -81,7 +91,7 @@ export function NewPostScreen(): ReactNode {
           <Button
             label={formatMessage(error ? 'common.retry' : `post.submit.${audience}`)}
             isBusy={isPending}
-            isDisabled={!image || isTooLong}
+            isDisabled={!image || isCaptionTooLong(caption)}
             onPress={publishPost}
           />
         </>
@@ -110,25 +120,15 @@ export function NewPostScreen(): ReactNode {
               onPress={() => pickPhoto('camera')}
             />
           </View>
-          <TextField
-            multiline
-            label={formatMessage('post.caption')}
-            value={caption}
-            readOnly={isPending}
-            onChangeText={setCaption}
-            error={isTooLong ? formatMessage('common.tooLong', captionLength) : undefined}
-            style={layout.textArea}
+          <PhotoFields
+            caption={caption}
+            audience={audience}
+            takenOn={draft?.takenOn ?? today}
+            areCommentsOff={draft?.areCommentsOff ?? false}
+            isReadOnly={isPending}
+            onCaptionChange={setCaption}
+            onOptionsChange={(changes) => runAsMember((account) => updateDraft(account, 'post', changes))}
           />
-          <SegmentedControl
-            label={formatMessage('audience.label')}
-            values={AUDIENCES}
-            getLabel={(value) => formatMessage(`audience.${value}`)}
-            selectedValue={audience}
-            onChange={(value) => runAsMember((account) => updateDraft(account, 'post', { audience: value }))}
-          />
-          <Text variant="caption" color="mutedText">
-            {formatMessage(`audience.${audience}.hint`)}
-          </Text>
         </View>
       </ScrollPage>
     </StackScreen>

@@ -1,8 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { Photo } from '@workout/core/model/photo';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../data/app-data';
-import { refetchPhotoLists, updateCachedPhotos } from '../../data/photos';
+import { updateCachedPhotos } from '../../data/photos';
 import { IconButton } from '../../ui/button';
 import { showConfirmation, showDialog } from '../../ui/dialog';
 import { useLocale } from '../../ui/locale';
@@ -17,20 +18,11 @@ export function PhotoMenu({ photo }: { photo: Photo }): ReactNode {
   const requestAsMember = useRequestAsMember();
   const reportItem = useReport();
   const isOwn = useAccount()?.userId === photo.authorId;
-  const { id, mediaKey, caption } = photo;
-  const otherAudience = photo.audience === 'everyone' ? 'only_me' : 'everyone';
+  const { id } = photo;
 
   function removeAndLeave(): void {
     updateCachedPhotos(queryClient, (cachedPhoto) => (cachedPhoto.id === id ? undefined : cachedPhoto));
     goBack();
-  }
-
-  function changeAudience(): void {
-    requestAsMember(async (account) => {
-      const changedPhoto = await account.callApi('putPhoto', { id, mediaKey, caption, audience: otherAudience });
-      updateCachedPhotos(queryClient, (cachedPhoto) => (cachedPhoto.id === id ? changedPhoto : cachedPhoto));
-      await refetchPhotoLists(queryClient);
-    });
   }
 
   const blockAction = useBlockAction(photo.author, goBack);
@@ -38,16 +30,10 @@ export function PhotoMenu({ photo }: { photo: Photo }): ReactNode {
     label: formatMessage('common.delete'),
     onPress: () => requestAsMember((account) => account.callApi('deletePhoto', { id }).then(removeAndLeave)),
   };
-  const audienceLabel = formatMessage(`photo.changeAudience.${otherAudience}`);
   const ownActions = [
     {
-      label: audienceLabel,
-      onPress: () =>
-        showConfirmation({
-          title: audienceLabel,
-          message: formatMessage(`audience.${otherAudience}.hint`),
-          action: { label: audienceLabel, onPress: changeAudience },
-        }),
+      label: formatMessage('common.edit'),
+      onPress: () => router.navigate({ pathname: '/edit-photo', params: { id } }),
     },
     {
       label: deleteAction.label,

@@ -7,6 +7,7 @@ import { useLocale } from '../../ui/locale';
 import { PagedList, PendingState } from '../../ui/query-states';
 import { StackScreen } from '../../ui/screen';
 import { EmptyState, NotFoundScreen } from '../../ui/states';
+import { Text } from '../../ui/text';
 import type { VirtualListHandle } from '../../ui/virtual-list-props';
 import { CommentComposer, CommentRow } from './comments';
 import { PhotoCard } from './photo-card';
@@ -25,7 +26,12 @@ export function PhotoScreen(): ReactNode {
       title={formatMessage('photo.title')}
       headerAction={photo && <PhotoMenu photo={photo} />}
       footer={
-        photo?.audience !== 'only_me' && <CommentComposer photoId={id} onSent={() => listRef.current?.scrollToEnd()} />
+        photo?.audience !== 'only_me' &&
+        (photo?.areCommentsOff ? (
+          <Text color="mutedText">{formatMessage('apiError.comments_off')}</Text>
+        ) : (
+          <CommentComposer photoId={id} onSent={() => listRef.current?.scrollToEnd()} />
+        ))
       }
     >
       {photo ? (
@@ -35,7 +41,8 @@ export function PhotoScreen(): ReactNode {
           ListHeaderComponent={<PhotoCard photo={photo} variant="detail" />}
           renderItem={({ item }) => <CommentRow comment={item} photo={photo} />}
           emptyState={
-            photo.audience === 'everyone' && <EmptyState icon="comment" title={formatMessage('comment.empty')} />
+            photo.audience === 'everyone' &&
+            !photo.areCommentsOff && <EmptyState icon="comment" title={formatMessage('comment.empty')} />
           }
         />
       ) : (

@@ -5,11 +5,12 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { setBlock } from '../../data/members';
 import { usePagedQuery } from '../../data/server-queries';
-import { showConfirmation } from '../../ui/dialog';
+import { showDialog } from '../../ui/dialog';
 import { useLocale } from '../../ui/locale';
 import { StackScreen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { MemberList } from '../community/member-list';
+import { useReport } from '../community/use-report';
 import { useRequestAsMember } from '../sign-in/member-action';
 
 export function FollowsScreen(): ReactNode {
@@ -43,21 +44,27 @@ export function BlockedMembersScreen(): ReactNode {
   const { formatMessage } = useLocale();
   const queryClient = useQueryClient();
   const requestAsMember = useRequestAsMember();
+  const reportItem = useReport();
   const query = usePagedQuery('listBlockedMembers', {});
 
-  function confirmUnblock(member: Member): void {
-    showConfirmation({
-      title: member.displayName,
-      action: {
-        label: formatMessage('block.undo'),
-        onPress: () => requestAsMember((account) => setBlock(queryClient, account, member.id, false)),
-      },
+  function showMenu({ id, displayName }: Member): void {
+    showDialog({
+      title: displayName,
+      message: formatMessage('block.undoConsequence'),
+      isMenu: true,
+      actions: [
+        { label: formatMessage('report.action'), onPress: () => reportItem({ targetType: 'member', targetId: id }) },
+        {
+          label: formatMessage('block.undo'),
+          onPress: () => requestAsMember((account) => setBlock(queryClient, account, id, false)),
+        },
+      ],
     });
   }
 
   return (
     <StackScreen title={formatMessage('block.title')}>
-      <MemberList query={query} emptyTitle={formatMessage('block.empty')} onPress={confirmUnblock} />
+      <MemberList query={query} emptyTitle={formatMessage('block.empty')} onPress={showMenu} />
     </StackScreen>
   );
 }

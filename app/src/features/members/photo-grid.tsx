@@ -1,8 +1,8 @@
-import { toLocalDate } from '@workout/core/model/local-date';
 import type { Photo } from '@workout/core/model/photo';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { getPhotoDate } from '../../data/photos';
 import { usePagedQuery } from '../../data/server-queries';
 import { Icon } from '../../ui/icon';
 import { useLocale } from '../../ui/locale';
@@ -38,13 +38,13 @@ export function PhotoGrid({ memberId, header, picker }: PhotoGridProps): ReactNo
         >
           <PhotoFrame photo={photo} size="small" aspectRatio={1} />
           {photo.audience === 'only_me' && (
-            <View style={styles.tag}>
-              <Tag label={formatMessage('audience.only_me')} />
+            <View role="img" aria-label={formatMessage('audience.only_me')} style={styles.lock}>
+              <Icon name="private" size={16} />
             </View>
           )}
           {picker && (
             <View style={styles.date}>
-              <Tag label={formatDate(toLocalDate(new Date(photo.createdAt)), { dateStyle: 'short' })} />
+              <Tag label={formatDate(getPhotoDate(photo), { dateStyle: 'short' })} />
             </View>
           )}
           {picker?.selectedIds.includes(photo.id) && (
@@ -60,7 +60,7 @@ export function PhotoGrid({ memberId, header, picker }: PhotoGridProps): ReactNo
 
 const useStyles = createThemedStyles((colors) => ({
   cell: { margin: 2, overflow: 'hidden', borderRadius: RADIUS.tag },
-  tag: { position: 'absolute', left: 4, bottom: 4 },
+  lock: { position: 'absolute', left: 4, bottom: 4, padding: 5, borderRadius: 13, backgroundColor: colors.fill },
   date: { position: 'absolute', left: 4, top: 4 },
   check: { position: 'absolute', bottom: 4, right: 6, padding: 4, borderRadius: 13, backgroundColor: colors.accent },
 }));

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { deleteAccount, hasUnsentWork, signOut } from '../../data/accounts';
 import { useAppData, type Account } from '../../data/app-data';
 import { ListCard } from '../../ui/card';
-import { showConfirmation } from '../../ui/dialog';
+import { showConfirmation, showDialog } from '../../ui/dialog';
 import { ListRow } from '../../ui/list-row';
 import { useLocale } from '../../ui/locale';
 import { SectionHeader } from '../../ui/screen';
@@ -29,10 +29,14 @@ export function AccountSection({ account, user }: { account: Account; user: User
   }
 
   function requestDeletion(): void {
-    showConfirmation({
+    showDialog({
       title: formatMessage('deletion.question'),
       message: formatMessage('deletion.consequence'),
-      action: { label: formatMessage('deletion.confirm'), onPress: runDeletion },
+      hasCancel: true,
+      actions: [
+        { label: formatMessage('deletion.confirm'), onPress: runDeletion },
+        { label: formatMessage('export.title'), onPress: () => router.navigate('/export') },
+      ],
     });
   }
 

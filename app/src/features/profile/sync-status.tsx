@@ -23,9 +23,10 @@ function getDocumentTitle(records: AccountRecords, { id }: OutboxEntry): string 
   );
 }
 
-function getStatusMessageId({ hasRun, error }: TaskStatus, unsentCount: number): MessageId {
+function getStatusMessageId({ hasRun, error }: TaskStatus, unsentCount: number, hasUnsentPhoto: boolean): MessageId {
   if (isTokenExpired(error)) return 'sync.expired';
   if (unsentCount > 0) return 'sync.pending';
+  if (hasUnsentPhoto) return 'post.unsent';
   if (!hasRun) return 'common.loading';
   return error ? 'sync.offline' : 'sync.upToDate';
 }
@@ -35,6 +36,7 @@ export function SyncStatus({ account }: { account: Account }): ReactNode {
   const runWrite = useRunWrite();
   const status = useStore(account.sync.status);
   const entries = Object.values(useStore(account.store.state, (records) => records.outbox));
+  const hasUnsentPhoto = useStore(account.store.state, ({ draftImage }) => draftImage.post !== undefined);
   const rejectedTitles = entries
     .filter((entry) => entry.isRejected)
     .map((entry) => getDocumentTitle(account.store.state.getState(), entry) ?? formatMessage('settings.title'));
@@ -43,7 +45,7 @@ export function SyncStatus({ account }: { account: Account }): ReactNode {
     <>
       <View style={styles.row}>
         <Text role="status" variant="caption" color="mutedText" style={styles.status}>
-          {formatMessage(getStatusMessageId(status, entries.length), { count: entries.length })}
+          {formatMessage(getStatusMessageId(status, entries.length, hasUnsentPhoto), { count: entries.length })}
         </Text>
         {isTokenExpired(status.error) ? (
           <Button

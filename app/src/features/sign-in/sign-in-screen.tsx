@@ -13,6 +13,7 @@ import { useLocale } from '../../ui/locale';
 import { goBack } from '../../ui/navigation';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { FormScreen, useServerForm } from '../../ui/server-form';
+import { Text } from '../../ui/text';
 import { DisplayNameField, EmailField, PasswordField } from './account-fields';
 import { GoogleStep, type GoogleRequest } from './google-step';
 import { pendingAction } from './member-action';
@@ -120,6 +121,9 @@ export function SignInScreen(): ReactNode {
       {mode === 'signUp' ? (
         <>
           <DisplayNameField onSubmitEditing={form.submitForm} />
+          <Text variant="caption" color="mutedText">
+            {formatMessage('google.displayName.message')}
+          </Text>
           <TermsNotice />
         </>
       ) : (

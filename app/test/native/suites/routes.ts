@@ -21,6 +21,7 @@ function createExpectations(userId) {
     'body-weight': { text: 'Other members never see it.' },
     'change-password': { text: 'Save password' },
     'confirm-email': { text: /^We sent a code/ },
+    'edit-photo': { params: { id: UNKNOWN_ID }, text: 'This is no longer available' },
     'edit-profile': { text: 'Edit profile' },
     'exercise-history/[id]': { params: { id: 'barbell-bench-press' }, text: /^4 January 2027/ },
     'exercise/[id]': { params: { id: 'plank' }, text: 'Add to workout' },

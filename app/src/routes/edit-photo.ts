@@ -1,0 +1,3 @@
+import { deferScreen } from '../screens/defer-screen';
+
+export default deferScreen('EditPhotoScreen');
