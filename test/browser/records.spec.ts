@@ -25,6 +25,7 @@ test('an exercise shows its records, chart and history', async ({ app }) => {
   await app.openPath('exercise/barbell-bench-press');
   await app.pressButton('My records and history');
   await expect(app.getByRole('group', 'Heaviest weight: 70 kg')).toBeVisible();
+  await app.getByRole('radio', 'All').click();
   await expect(app.getByRole('img', /^Heaviest weight: 61 kg, 4 Jan 2020 – 70 kg/)).toBeVisible();
   await expect(app.getByRole('button', '4 January 2020 135 lb × 8')).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { scaleFont } from './font-scale';
-import { useColors, type ColorName } from './theme';
+import { createThemedStyles, type ColorName } from './theme';
 
 const variants = StyleSheet.create({
   timer: { fontSize: 44, lineHeight: 50, fontWeight: '700', fontVariant: ['tabular-nums'] },
@@ -16,6 +16,11 @@ const variants = StyleSheet.create({
   overline: { fontSize: 12, lineHeight: 16, letterSpacing: 0.3, textTransform: 'uppercase' },
 });
 
+// In a browser, a registered style is a class, and an inline one is compiled at every render.
+const useColorStyles = createThemedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof variants;
   color?: ColorName;
@@ -29,12 +34,12 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...props}
-      style={scaleFont([variants[variant], { color: colors[color] }, style], maxFontSizeMultiplier)}
+      style={scaleFont([variants[variant], colorStyles[color], style], maxFontSizeMultiplier)}
     />
   );
 }

@@ -15,18 +15,14 @@ import type { VirtualListProps } from './virtual-list-props';
 
 const INITIAL_ROW_COUNT = 8;
 const SCROLLER_STYLE = { flex: 1, minHeight: 0, overflowX: 'hidden', overflowY: 'auto' } as const;
-const GRID_STYLE = { display: 'flex', flexWrap: 'wrap' } as const;
-const CELL_STYLE = {
-  display: 'flex',
-  flexDirection: 'column',
-  contentVisibility: 'auto',
-  containIntrinsicHeight: 'auto 100px',
-} as const;
+// The browser's work per frame grows with the number of skippable elements, so it skips groups of rows.
+const GROUP_SIZE = 12;
+const GROUP_STYLE = { display: 'grid', contentVisibility: 'auto', containIntrinsicHeight: 'auto 500px' } as const;
 
-type CellProps<Item> = Pick<VirtualListProps<Item>, 'renderItem'> & { item: Item; index: number; width: string };
+type CellProps<Item> = Pick<VirtualListProps<Item>, 'renderItem'> & { item: Item; index: number };
 
-function Cell<Item>({ renderItem, item, index, width }: CellProps<Item>): ReactNode {
-  return <div style={{ ...CELL_STYLE, width }}>{renderItem({ item, index })}</div>;
+function Cell<Item>({ renderItem, item, index }: CellProps<Item>): ReactNode {
+  return renderItem({ item, index });
 }
 const MemoizedCell = memo(Cell) as typeof Cell;
 
@@ -74,21 +70,21 @@ export function VirtualList<Item>({
     return () => observer.disconnect();
   }, [maxCount, data.length]);
 
+  const groupStyle = { ...GROUP_STYLE, gridTemplateColumns: `repeat(${numColumns}, minmax(0, 1fr))` };
+  const cells = data
+    .slice(0, maxCount)
+    .map((item, index) => (
+      <MemoizedCell key={keyExtractor?.(item) ?? index} renderItem={renderItem} item={item} index={index} />
+    ));
   return (
     <div ref={scrollerRef} style={SCROLLER_STYLE}>
       <View style={contentContainerStyle}>
         {ListHeaderComponent}
-        <div style={numColumns > 1 ? GRID_STYLE : undefined}>
-          {data.slice(0, maxCount).map((item, index) => (
-            <MemoizedCell
-              key={keyExtractor?.(item) ?? index}
-              renderItem={renderItem}
-              item={item}
-              index={index}
-              width={`${100 / numColumns}%`}
-            />
-          ))}
-        </div>
+        {Array.from({ length: Math.ceil(cells.length / GROUP_SIZE) }, (_, groupIndex) => (
+          <div key={groupIndex} style={groupStyle}>
+            {cells.slice(groupIndex * GROUP_SIZE, (groupIndex + 1) * GROUP_SIZE)}
+          </div>
+        ))}
         <div ref={endRef} />
         {data.length === 0 && ListEmptyComponent}
         {isComplete && ListFooterComponent}

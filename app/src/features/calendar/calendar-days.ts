@@ -15,10 +15,20 @@ interface CalendarDay {
   states: PlanState[];
 }
 
-function groupByDate(
-  sessions: WithId<Session>[],
-  occurrences: WithId<Plan>[],
-  today: LocalDate,
+export interface CalendarSource {
+  sessions: WithId<Session>[];
+  plans: WithId<Plan>[];
+  today: LocalDate;
+}
+
+export function useCalendarSource(): CalendarSource {
+  return { sessions: useCompletedSessions(), plans: usePlans(), today: useToday() };
+}
+
+/** Omits the days that have no entry. */
+export function groupByDate(
+  { sessions, plans, today }: CalendarSource,
+  range: DateRange,
 ): Record<LocalDate, CalendarDay> {
   const days: Record<LocalDate, CalendarDay> = {};
   function markDay(date: LocalDate, state: PlanState): CalendarDay {
@@ -27,16 +37,11 @@ function groupByDate(
     return day;
   }
 
-  for (const session of sessions) markDay(session.localDate, 'done').sessions.unshift(session);
-  for (const plan of occurrences) {
+  for (const session of sessions)
+    if (isInDateRange(session.localDate, range)) markDay(session.localDate, 'done').sessions.unshift(session);
+  for (const plan of listOccurrences(plans, range)) {
     const state = getPlanState(plan, days[plan.date]?.sessions ?? [], today);
     if (state !== 'done') markDay(plan.date, state).openPlans.push(plan);
   }
   return days;
-}
-
-/** Omits the days that have no entry. */
-export function useCalendarDays(range: DateRange): Record<LocalDate, CalendarDay> {
-  const sessions = useCompletedSessions().filter((session) => isInDateRange(session.localDate, range));
-  return groupByDate(sessions, listOccurrences(usePlans(), range), useToday());
 }

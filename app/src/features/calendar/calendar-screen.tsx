@@ -9,7 +9,7 @@ import { usePrefetch } from '../../ui/navigation';
 import { ScrollPage, SectionHeader, TabScreen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
 import { useOpenAsMember } from '../sign-in/member-action';
-import { useCalendarDays } from './calendar-days';
+import { groupByDate, useCalendarSource } from './calendar-days';
 import { CalendarStats } from './calendar-stats';
 import { LogSessionButton } from './log-session-button';
 import { MonthGrid } from './month-grid';
@@ -22,7 +22,8 @@ export function CalendarScreen(): ReactNode {
   const today = useToday();
   const [selectedDate, setSelectedDate] = useState<LocalDate>();
   const date = selectedDate ?? today;
-  const day = useCalendarDays({ firstDate: date, lastDate: date })[date];
+  const day = groupByDate(useCalendarSource(), { firstDate: date, lastDate: date })[date];
+  usePrefetch('/history');
   usePrefetch('/progress');
 
   return (

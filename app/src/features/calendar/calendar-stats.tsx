@@ -2,23 +2,21 @@ import { getWeek } from '@workout/core/model/local-date';
 import { countGoalWeeks, countStreakDays } from '@workout/core/model/streak';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '../../data/app-data';
-import { useToday } from '../../data/clock';
-import { useCompletedSessions } from '../../data/sessions';
 import { useAccountSetting } from '../../data/settings';
 import { useLocale } from '../../ui/locale';
 import { StatCards } from '../../ui/stat-cards';
 import { useRunAsMember } from '../sign-in/member-action';
-import { useCalendarDays } from './calendar-days';
+import { groupByDate, useCalendarSource } from './calendar-days';
 import { WeeklyGoalSheet } from './weekly-goal';
 
 export function CalendarStats(): ReactNode {
   const { formatMessage } = useLocale();
   const runAsMember = useRunAsMember();
-  const today = useToday();
-  const sessions = useCompletedSessions();
+  const source = useCalendarSource();
+  const { sessions, today } = source;
   const week = getWeek(today, useDevice().locale.firstWeekday);
   const streakDays = countStreakDays(sessions, today);
-  const weekDays = Object.values(useCalendarDays(week));
+  const weekDays = Object.values(groupByDate(source, week));
   const doneCount = weekDays.flatMap((day) => day.sessions).length;
   const openCount = weekDays.flatMap((day) => day.openPlans).length;
   const goal = useAccountSetting('weeklyGoal');

@@ -1,94 +1,24 @@
-import {
-  addLocalDays,
-  addLocalMonths,
-  getMonthStart,
-  getWeek,
-  listDates,
-  type LocalDate,
-} from '@workout/core/model/local-date';
-import type { PlanState } from '@workout/core/model/plan';
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { useDevice } from '../../data/app-data';
-import { useToday } from '../../data/clock';
+import { addLocalMonths, getMonthStart, type LocalDate } from '@workout/core/model/local-date';
+import { Activity, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { useLocale } from '../../ui/locale';
 import { Text } from '../../ui/text';
-import { createThemedStyles, layout } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
-import { useCalendarDays } from './calendar-days';
+import { layout } from '../../ui/theme';
+import { useCalendarSource } from './calendar-days';
+import { MonthDays, type DateSelection } from './month-days';
 
-const DAYS_PER_WEEK = 7;
-
-interface DayCellProps {
-  date: LocalDate;
-  states: readonly PlanState[] | undefined;
-  isToday: boolean;
-  isSelected: boolean;
-  isDisabled: boolean;
-  onSelect: (date: LocalDate) => void;
-}
-
-function DayCell({ date, states = [], isToday, isSelected, isDisabled, onSelect }: DayCellProps): ReactNode {
-  const styles = useStyles();
+export function MonthGrid({ selectedDate, onSelect, ...limits }: DateSelection): ReactNode {
   const { formatDate, formatMessage } = useLocale();
-  const labelParts = [
-    formatDate(date, { weekday: 'long', month: 'long', day: 'numeric' }),
-    ...states.map((state) => formatMessage(`plan.state.${state}`)),
-  ];
-  const unselectedColor = isToday ? 'accentText' : 'text';
-  return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
-      aria-label={labelParts.join(', ')}
-      disabled={isDisabled}
-      onPress={() => onSelect(date)}
-      style={styles.cell}
-    >
-      <View collapsable={false} style={[styles.number, isSelected && styles.selectedNumber]}>
-        <Text
-          variant={isToday || isSelected ? 'strong' : 'body'}
-          color={isSelected ? 'card' : unselectedColor}
-          maxFontSizeMultiplier={1.4}
-        >
-          {Number(date.slice(-2))}
-        </Text>
-      </View>
-      <View style={styles.markers}>
-        {states.map((state) => (
-          <View key={state} style={styles[state]} />
-        ))}
-      </View>
-    </Touchable>
-  );
-}
-
-interface MonthGridProps {
-  selectedDate: LocalDate;
-  /** Days outside these cannot be selected. */
-  minDate?: LocalDate;
-  maxDate?: LocalDate;
-  onSelect: (date: LocalDate) => void;
-}
-
-export function MonthGrid({ selectedDate, minDate = '', maxDate, onSelect }: MonthGridProps): ReactNode {
-  const styles = useStyles();
-  const { formatDate, formatMessage } = useLocale();
-  const { firstWeekday } = useDevice().locale;
-  const today = useToday();
+  const source = useCalendarSource();
   // Paging applies only while the selection stays; a new selection shows its own month.
   const [paging, setPaging] = useState({ selectedDate, monthOffset: 0 });
   const monthOffset = paging.selectedDate === selectedDate ? paging.monthOffset : 0;
 
   const monthStart = addLocalMonths(getMonthStart(selectedDate), monthOffset);
-  const range = {
-    firstDate: getWeek(monthStart, firstWeekday).firstDate,
-    lastDate: addLocalDays(addLocalMonths(monthStart, 1), -1),
-  };
-  const dates = listDates(range);
-  const days = useCalendarDays(range);
+  // The neighbours are rendered ahead, so that paging only has to reveal one.
+  const monthStarts = [-1, 0, 1].map((offset) => addLocalMonths(monthStart, offset));
 
   function selectDate(date: LocalDate): void {
     setPaging({ selectedDate: date, monthOffset: 0 });
@@ -112,46 +42,13 @@ export function MonthGrid({ selectedDate, minDate = '', maxDate, onSelect }: Mon
           onPress={() => setPaging({ selectedDate, monthOffset: monthOffset + 1 })}
         />
       </View>
-      <View aria-hidden style={styles.grid}>
-        {dates.slice(0, DAYS_PER_WEEK).map((date, index) => (
-          <Text key={index} variant="caption" color="mutedText" style={styles.weekday}>
-            {formatDate(date, { weekday: 'narrow' })}
-          </Text>
-        ))}
-      </View>
-      <View role="radiogroup" aria-label={formatMessage('plan.date')} style={styles.grid}>
-        {dates.map((date, index) =>
-          date < monthStart ? (
-            <View key={index} style={styles.cell} />
-          ) : (
-            <DayCell
-              key={index}
-              date={date}
-              states={days[date]?.states}
-              isToday={date === today}
-              isSelected={date === selectedDate}
-              isDisabled={date < minDate || (maxDate !== undefined && date > maxDate)}
-              onSelect={selectDate}
-            />
-          ),
-        )}
-      </View>
+      {monthStarts.map((start) => (
+        <Activity key={start} mode={start === monthStart ? 'visible' : 'hidden'}>
+          <MonthDays {...limits} monthStart={start} source={source} selectedDate={selectedDate} onSelect={selectDate} />
+        </Activity>
+      ))}
     </Card>
   );
 }
 
-// Slightly under a seventh, so that rounding never wraps the last column.
-const COLUMN_WIDTH = '14.28%';
-
-const useStyles = createThemedStyles((colors) => ({
-  card: { paddingHorizontal: 4, paddingTop: 2, paddingBottom: 6, gap: 2 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  weekday: { width: COLUMN_WIDTH, textAlign: 'center' },
-  cell: { width: COLUMN_WIDTH, height: 48, alignItems: 'center', justifyContent: 'center', gap: 2 },
-  number: { width: 34, height: 34, alignItems: 'center', justifyContent: 'center', borderRadius: 17 },
-  selectedNumber: { backgroundColor: colors.text },
-  markers: { flexDirection: 'row', alignItems: 'center', height: 8, gap: 3 },
-  done: { width: 8, height: 8, borderRadius: 4, backgroundColor: colors.accent },
-  planned: { width: 8, height: 8, borderRadius: 4, borderWidth: 2, borderColor: colors.accent },
-  missed: { width: 8, height: 2, backgroundColor: colors.mutedText },
-}));
+const styles = StyleSheet.create({ card: { paddingHorizontal: 4, paddingTop: 2, paddingBottom: 6, gap: 2 } });

@@ -2,7 +2,7 @@ import { isCustomExercise } from '@workout/core/model/custom-exercise';
 import type { ExerciseSummary } from '@workout/core/model/exercise';
 import { hasExerciseSets } from '@workout/core/model/exercise-history';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppData } from '../../data/app-data';
 import { useExercise, useExerciseGuide } from '../../data/catalog';
@@ -86,6 +86,8 @@ export function ExerciseScreen(): ReactNode {
   const exercise = useExercise(useLocalSearchParams<{ id: string }>().id);
   const isMuted = usePreference('isDetailMuted') ?? false;
   const [isAdding, setIsAdding] = useState(false);
+  // Deferred, so that the screen paints before the guides are loaded.
+  const isSettled = useDeferredValue(true, false);
   if (!exercise) return <NotFoundScreen />;
   const isCustom = isCustomExercise(exercise);
 
@@ -113,8 +115,8 @@ export function ExerciseScreen(): ReactNode {
           {exercise.names[language]}
         </Text>
         <ExerciseTags exercise={exercise} />
-        <HistoryButton exerciseId={exercise.id} />
-        {!isCustom && <ExerciseGuide exerciseId={exercise.id} />}
+        {isSettled && <HistoryButton exerciseId={exercise.id} />}
+        {isSettled && !isCustom && <ExerciseGuide exerciseId={exercise.id} />}
       </ScrollPage>
       {isAdding && <AddToWorkoutSheet exercise={exercise} onClose={() => setIsAdding(false)} />}
     </StackScreen>

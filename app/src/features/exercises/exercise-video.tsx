@@ -87,14 +87,16 @@ function OfflineNotice({ onRetry }: { onRetry: () => void }): ReactNode {
 }
 
 export function ExerciseVideo(props: ExerciseVideoProps): ReactNode {
-  const { videoUrl } = props.exercise;
+  // Replacing a player is slow, so the rest of the screen changes first.
+  const exercise = useDeferredValue(props.exercise);
+  const { videoUrl } = exercise;
   const [failedUrl, setFailedUrl] = useState<string>();
   return (
     <View style={useStyles().frame}>
       {failedUrl === videoUrl ? (
         <OfflineNotice onRetry={() => setFailedUrl(undefined)} />
       ) : (
-        <Playback {...props} onError={() => setFailedUrl(videoUrl)} />
+        <Playback {...props} exercise={exercise} onError={() => setFailedUrl(videoUrl)} />
       )}
     </View>
   );

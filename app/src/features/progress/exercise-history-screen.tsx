@@ -1,6 +1,8 @@
 import type { WeightMode } from '@workout/core/model/exercise';
-import { listExerciseEntries, type ExerciseEntry } from '@workout/core/model/exercise-history';
+import { hasExerciseSets, listExerciseEntries, type ExerciseEntry } from '@workout/core/model/exercise-history';
+import { addLocalMonths } from '@workout/core/model/local-date';
 import { findBestValues, listRecords, type RecordKind } from '@workout/core/model/personal-records';
+import type { Session } from '@workout/core/model/session';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -20,7 +22,21 @@ import { VirtualList } from '../../ui/virtual-list';
 import { LineChart } from './line-chart';
 import { describeRecord } from './record-format';
 
-function RecordsAndChart({ entries, weightMode }: { entries: ExerciseEntry[]; weightMode: WeightMode }): ReactNode {
+/** Returns the sessions of the chart's initial period: the year up to the last time that the exercise was done. */
+function selectLastYear<Source extends Session>(sessions: Source[], exerciseId: string): Source[] {
+  const lastDate = sessions.find((session) => hasExerciseSets(session, exerciseId))?.localDate;
+  const firstDate = lastDate ? addLocalMonths(lastDate, -12) : '';
+  const count = sessions.findIndex(({ localDate }) => localDate < firstDate);
+  return count === -1 ? sessions : sessions.slice(0, count);
+}
+
+interface ChartAndRecordsProps {
+  entries: ExerciseEntry[];
+  hasAllEntries: boolean;
+  weightMode: WeightMode;
+}
+
+function ChartAndRecords({ entries, hasAllEntries, weightMode }: ChartAndRecordsProps): ReactNode {
   const locale = useLocale();
   const { formatMessage } = locale;
   const unit = useWeightUnit();
@@ -37,7 +53,6 @@ function RecordsAndChart({ entries, weightMode }: { entries: ExerciseEntry[]; we
     .reverse();
   return (
     <View style={layout.listHeader}>
-      <StatCards stats={records.map((record) => describeRecord(record, unit, locale))} />
       {entries.length > 1 && (
         <LineChart
           title={formatMessage(`record.${kind}`)}
@@ -54,6 +69,7 @@ function RecordsAndChart({ entries, weightMode }: { entries: ExerciseEntry[]; we
           }
         />
       )}
+      {hasAllEntries && <StatCards stats={records.map((record) => describeRecord(record, unit, locale))} />}
     </View>
   );
 }
@@ -62,9 +78,11 @@ export function ExerciseHistoryScreen(): ReactNode {
   const locale = useLocale();
   const { id } = useLocalSearchParams<{ id: string }>();
   const exercise = useExercise(id);
-  const entries = listExerciseEntries(useCompletedSessions(), id);
-  // Deferred, so that the records and the chart paint first.
-  const rows = useDeferredValue(entries, []);
+  const sessions = useCompletedSessions();
+  // Deferred, so that the chart paints before the whole log is searched for records.
+  const hasAllEntries = useDeferredValue(true, false);
+  const entries = listExerciseEntries(hasAllEntries ? sessions : selectLastYear(sessions, id), id);
+  const rows = hasAllEntries ? entries : [];
   if (!exercise) return <NotFoundScreen />;
 
   return (
@@ -82,7 +100,9 @@ export function ExerciseHistoryScreen(): ReactNode {
         data={rows}
         keyExtractor={({ session }) => session.id}
         contentContainerStyle={layout.list}
-        ListHeaderComponent={<RecordsAndChart entries={entries} weightMode={exercise.weightMode} />}
+        ListHeaderComponent={
+          <ChartAndRecords entries={entries} hasAllEntries={hasAllEntries} weightMode={exercise.weightMode} />
+        }
         renderItem={({ item: { session, sets }, index }) => (
           <ListRow
             position={getRowPosition(index, rows)}

@@ -32,7 +32,7 @@ interface LineChartProps {
 export function LineChart({ title, points: allPoints, formatValue, header }: LineChartProps): ReactNode {
   const colors = useColors();
   const { formatMessage, formatDate } = useLocale();
-  const [period, setPeriod] = useState<(typeof PERIODS)[number]>('all');
+  const [period, setPeriod] = useState<(typeof PERIODS)[number]>('year');
   const points = selectPeriod(allPoints, period);
   const { linePath, dotPath, minValue, maxValue } = plotPoints(points);
   const formatDay = (date: LocalDate): string => formatDate(date, { day: 'numeric', month: 'short', year: 'numeric' });
