@@ -1,8 +1,8 @@
 /** The features that each app feature may import. */
 const FEATURE_EDGES = {
-  exercises: ['sign-in'],
+  exercises: ['sign-in', 'choices'],
   workouts: ['sign-in', 'exercises', 'drafts'],
-  player: ['sign-in', 'exercises', 'workouts', 'sets'],
+  player: ['sign-in', 'exercises', 'workouts', 'sets', 'choices'],
   history: ['sign-in', 'exercises', 'workouts', 'sets', 'calendar', 'sharing', 'progress', 'drafts'],
   progress: ['sign-in', 'exercises', 'calendar'],
   export: ['sign-in'],
@@ -13,7 +13,7 @@ const FEATURE_EDGES = {
   members: ['sign-in', 'images', 'community', 'sharing'],
   support: ['sign-in', 'images', 'drafts'],
   account: ['sign-in', 'images', 'drafts'],
-  profile: ['sign-in', 'community', 'members', 'calendar', 'exercises'],
+  profile: ['sign-in', 'community', 'members', 'calendar', 'exercises', 'choices'],
   shell: ['player', 'profile', 'calendar'],
 };
 

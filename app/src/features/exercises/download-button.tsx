@@ -2,15 +2,16 @@ import type { ExerciseSummary } from '@workout/core/model/exercise';
 import type { ReactNode } from 'react';
 import { useAppData } from '../../data/app-data';
 import { useIsDownloaded } from '../../data/downloads';
-import { savePreference, usePreference } from '../../data/settings';
+import { usePreference } from '../../data/settings';
 import { IconButton } from '../../ui/button';
 import { toggleValue } from '../../ui/chip-row';
 import { useLocale } from '../../ui/locale';
 import { showToast, useRunWrite } from '../../ui/toast';
+import { useSavePreference } from '../choices/use-save-choice';
 
 export function DownloadButton({ exercise }: { exercise: ExerciseSummary }): ReactNode {
   const data = useAppData();
-  const runWrite = useRunWrite();
+  const savePreference = useSavePreference();
   const { formatMessage } = useLocale();
   const requestedIds = usePreference('downloadedExerciseIds') ?? [];
   const isDownloaded = useIsDownloaded(exercise.videoUrl);
@@ -27,9 +28,7 @@ export function DownloadButton({ exercise }: { exercise: ExerciseSummary }): Rea
       icon={isDownloaded ? 'downloaded' : 'download'}
       color={isRequested ? 'accentText' : 'text'}
       label={formatMessage(isRequested ? 'video.removeDownload' : 'video.download')}
-      onPress={() =>
-        runWrite(() => savePreference(data, 'downloadedExerciseIds', toggleValue(requestedIds, exercise.id)))
-      }
+      onPress={() => savePreference('downloadedExerciseIds', toggleValue(requestedIds, exercise.id))}
     />
   );
 }

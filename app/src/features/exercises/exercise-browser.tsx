@@ -4,18 +4,17 @@ import { sortForSwap } from '@workout/core/model/workout-fit';
 import memoizeOne from 'memoize-one';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAppData } from '../../data/app-data';
 import { useCatalog } from '../../data/catalog';
-import { saveSetting, useSetting } from '../../data/settings';
+import { useSetting } from '../../data/settings';
 import { ChipRow } from '../../ui/chip-row';
 import { getRowPosition } from '../../ui/list-row';
 import { useLocale, type Locale } from '../../ui/locale';
 import { SearchField } from '../../ui/search-field';
 import { EmptyState } from '../../ui/states';
 import { layout } from '../../ui/theme';
-import { useRunWrite } from '../../ui/toast';
 import { VirtualList } from '../../ui/virtual-list';
 import type { VirtualListHandle } from '../../ui/virtual-list-props';
+import { useSaveSetting } from '../choices/use-save-choice';
 import { describeExercise, ExerciseRow } from './exercise-row';
 import { FirstWorkoutHint } from './first-workout-hint';
 import { GearFilterChip } from './own-gear';
@@ -35,8 +34,7 @@ interface ExerciseBrowserProps {
 }
 
 export function ExerciseBrowser({ picker }: ExerciseBrowserProps): ReactNode {
-  const data = useAppData();
-  const runWrite = useRunWrite();
+  const saveSetting = useSaveSetting();
   const locale = useLocale();
   const { formatMessage } = locale;
   const [filter, setFilter] = useState(EMPTY_FILTER);
@@ -55,7 +53,7 @@ export function ExerciseBrowser({ picker }: ExerciseBrowserProps): ReactNode {
   }
 
   function clearGearFilter(): void {
-    if (isGearFilterOn) runWrite(() => saveSetting(data, 'isGearFilterOn', false));
+    if (isGearFilterOn) saveSetting('isGearFilterOn', false);
   }
 
   function clearFilters(): void {

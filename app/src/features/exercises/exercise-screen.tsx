@@ -4,10 +4,9 @@ import { hasExerciseSets } from '@workout/core/model/exercise-history';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useAppData } from '../../data/app-data';
 import { useExercise, useExerciseGuide } from '../../data/catalog';
 import { useCompletedSessions } from '../../data/sessions';
-import { savePreference, usePreference } from '../../data/settings';
+import { usePreference } from '../../data/settings';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { useLocale } from '../../ui/locale';
@@ -16,7 +15,7 @@ import { LoadingState, NotFoundScreen } from '../../ui/states';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import { createThemedStyles, layout, RADIUS } from '../../ui/theme';
-import { useRunWrite } from '../../ui/toast';
+import { useSavePreference } from '../choices/use-save-choice';
 import { useRunAsMember } from '../sign-in/member-action';
 import { AddToWorkoutSheet } from './add-to-workout-sheet';
 import { CustomExerciseButton } from './custom-exercise-editor';
@@ -79,8 +78,7 @@ function ExerciseGuide({ exerciseId }: { exerciseId: string }): ReactNode {
 }
 
 export function ExerciseScreen(): ReactNode {
-  const data = useAppData();
-  const runWrite = useRunWrite();
+  const savePreference = useSavePreference();
   const runAsMember = useRunAsMember();
   const { language, formatMessage } = useLocale();
   const exercise = useExercise(useLocalSearchParams<{ id: string }>().id);
@@ -108,7 +106,7 @@ export function ExerciseScreen(): ReactNode {
           <ExerciseVideo
             exercise={exercise}
             isMuted={isMuted}
-            onMutedChange={(value) => runWrite(() => savePreference(data, 'isDetailMuted', value))}
+            onMutedChange={(value) => savePreference('isDetailMuted', value)}
           />
         )}
         <Text role="heading" variant="title">

@@ -1,14 +1,13 @@
 import { GEAR, type Gear } from '@workout/core/model/exercise';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAppData } from '../../data/app-data';
-import { saveSetting, useSetting } from '../../data/settings';
+import { useSetting } from '../../data/settings';
 import { Button, IconButton } from '../../ui/button';
 import { Chip, ChipGroup, toggleValue } from '../../ui/chip-row';
 import { useLocale, type Locale } from '../../ui/locale';
 import { Sheet } from '../../ui/sheet';
 import { layout } from '../../ui/theme';
-import { useRunWrite } from '../../ui/toast';
+import { useSaveSetting } from '../choices/use-save-choice';
 
 export function describeGear(gear: readonly Gear[], { formatMessage }: Locale): string {
   if (gear.length === 0) return formatMessage('equipment.none');
@@ -17,15 +16,14 @@ export function describeGear(gear: readonly Gear[], { formatMessage }: Locale): 
 
 /** It has its own copy of the selection, so that a second tap does not wait for the first to be stored. */
 export function GearChecklist(): ReactNode {
-  const data = useAppData();
-  const runWrite = useRunWrite();
+  const saveSetting = useSaveSetting();
   const { formatMessage } = useLocale();
   const [ownGear, setOwnGear] = useState(useSetting('gear') ?? []);
 
   function toggleGear(kind: Gear): void {
     const gear = toggleValue(ownGear, kind);
     setOwnGear(gear);
-    runWrite(() => saveSetting(data, 'gear', gear));
+    saveSetting('gear', gear);
   }
 
   return (
@@ -54,15 +52,14 @@ export function GearSheet({ onClose }: { onClose: () => void }): ReactNode {
 
 /** Switches the library's filter. It asks for the gear if the member has not named any yet. */
 export function GearFilterChip(): ReactNode {
-  const data = useAppData();
-  const runWrite = useRunWrite();
+  const saveSetting = useSaveSetting();
   const { formatMessage } = useLocale();
   const isFilterOn = useSetting('isGearFilterOn') ?? false;
   const isGearKnown = useSetting('gear') !== undefined;
   const [isEditing, setIsEditing] = useState(false);
 
   function toggleFilter(): void {
-    runWrite(() => saveSetting(data, 'isGearFilterOn', !isFilterOn));
+    saveSetting('isGearFilterOn', !isFilterOn);
     setIsEditing(!isFilterOn && !isGearKnown);
   }
 

@@ -2,8 +2,7 @@ import { formatRange } from '@workout/core/model/fields';
 import { BAR_WEIGHTS, DEFAULT_BAR_SETUPS, loadBar, PLATE_WEIGHTS, type BarSetup } from '@workout/core/model/plates';
 import { parseWeightValue, WEIGHT_RANGE, type WeightUnit } from '@workout/core/model/weight';
 import { useState, type ReactNode } from 'react';
-import { useAppData } from '../../data/app-data';
-import { savePreference, usePreference } from '../../data/settings';
+import { usePreference } from '../../data/settings';
 import { Button } from '../../ui/button';
 import { ChipGroup, toggleValue } from '../../ui/chip-row';
 import { useLocale } from '../../ui/locale';
@@ -11,7 +10,7 @@ import { ModalScreen, ScrollPage } from '../../ui/screen';
 import { formatWeight } from '../../ui/set-format';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
-import { useRunWrite } from '../../ui/toast';
+import { useSavePreference } from '../choices/use-save-choice';
 import { LoadedBar } from './loaded-bar';
 
 interface PlateCalculatorProps {
@@ -22,8 +21,7 @@ interface PlateCalculatorProps {
 }
 
 export function PlateCalculator({ initialText, unit, onUse, onClose }: PlateCalculatorProps): ReactNode {
-  const data = useAppData();
-  const runWrite = useRunWrite();
+  const savePreference = useSavePreference();
   const locale = useLocale();
   const { formatMessage, formatNumber } = locale;
   const setups = usePreference('barSetups') ?? DEFAULT_BAR_SETUPS;
@@ -33,7 +31,7 @@ export function PlateCalculator({ initialText, unit, onUse, onClose }: PlateCalc
   const { platesPerSide, totalWeight } = loadBar(targetWeight ?? 0, setup);
   const total = formatWeight({ value: totalWeight, unit }, locale);
   const changeSetup = (changes: Partial<BarSetup>): void =>
-    runWrite(() => savePreference(data, 'barSetups', { ...setups, [unit]: { ...setup, ...changes } }));
+    savePreference('barSetups', { ...setups, [unit]: { ...setup, ...changes } });
 
   function confirmWeight(): void {
     onUse(totalWeight);

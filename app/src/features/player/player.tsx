@@ -4,15 +4,14 @@ import { findExerciseNotes } from '@workout/core/model/exercise-history';
 import { suggestNextStep } from '@workout/core/model/progression';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, type View } from 'react-native';
-import { useAppData } from '../../data/app-data';
 import { useExercise } from '../../data/catalog';
 import { useCompletedSessions } from '../../data/sessions';
-import { savePreference, usePreference, useWeightUnit } from '../../data/settings';
+import { usePreference, useWeightUnit } from '../../data/settings';
 import { Button } from '../../ui/button';
 import { useLocale } from '../../ui/locale';
 import { StackScreen } from '../../ui/screen';
 import { SwitchRow } from '../../ui/switch-row';
-import { useRunWrite } from '../../ui/toast';
+import { useSavePreference } from '../choices/use-save-choice';
 import { ExerciseVideo } from '../exercises/exercise-video';
 import { ExerciseButtons, PlatesButton, SetButtons } from './change-buttons';
 import { ExerciseHeading } from './exercise-heading';
@@ -29,8 +28,7 @@ import { useRecentAttempts, useSetActions, useSetRows } from './use-set-entries'
 import { VoiceToggle } from './voice-toggle';
 
 export function Player({ session, item }: { session: ActiveSession; item: ActiveItem }): ReactNode {
-  const data = useAppData();
-  const runWrite = useRunWrite();
+  const savePreference = useSavePreference();
   const { formatMessage } = useLocale();
   const exercise = useExercise(item.target.exerciseId);
   const isSoundOn = usePreference('isPlayerSoundOn') ?? false;
@@ -87,7 +85,7 @@ export function Player({ session, item }: { session: ActiveSession; item: Active
           <ExerciseVideo
             exercise={exercise}
             isMuted={!isSoundOn}
-            onMutedChange={(isMuted) => runWrite(() => savePreference(data, 'isPlayerSoundOn', !isMuted))}
+            onMutedChange={(isMuted) => savePreference('isPlayerSoundOn', !isMuted)}
           />
         )}
         <ExerciseHeading session={session} item={item} />
@@ -121,7 +119,7 @@ export function Player({ session, item }: { session: ActiveSession; item: Active
         <SwitchRow
           label={formatMessage('player.showVideo')}
           isOn={isVideoOn}
-          onChange={(isOn) => runWrite(() => savePreference(data, 'isPlayerVideoOn', isOn))}
+          onChange={(isOn) => savePreference('isPlayerVideoOn', isOn)}
         />
         <VoiceToggle />
       </PlayerPage>

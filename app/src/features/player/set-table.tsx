@@ -4,15 +4,14 @@ import { LOG_LIMITS } from '@workout/core/model/session';
 import { WEIGHT_RANGE } from '@workout/core/model/weight';
 import { memo, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
-import { useAppData } from '../../data/app-data';
-import { saveSetting, useWeightUnit } from '../../data/settings';
+import { useWeightUnit } from '../../data/settings';
 import { Icon } from '../../ui/icon';
 import { useLocale } from '../../ui/locale';
 import { Text } from '../../ui/text';
 import { FieldError, Input } from '../../ui/text-field';
 import { createThemedStyles, MIN_TARGET_SIZE, RADIUS } from '../../ui/theme';
-import { useRunWrite } from '../../ui/toast';
 import { Touchable } from '../../ui/touchable';
+import { useSaveSetting } from '../choices/use-save-choice';
 import { SetOptionsButton } from '../sets/set-options';
 import { parseSetEntry } from './set-entry';
 import type { SetActions, SetRowData } from './use-set-entries';
@@ -32,8 +31,7 @@ function HeaderRow({
   weightMode: WeightMode;
 }): ReactNode {
   const styles = useStyles();
-  const data = useAppData();
-  const runWrite = useRunWrite();
+  const saveSetting = useSaveSetting();
   const { formatMessage } = useLocale();
   const unit = useWeightUnit();
   const otherUnit = unit === 'kg' ? 'lb' : 'kg';
@@ -41,32 +39,26 @@ function HeaderRow({
     weightMode !== 'none' && formatMessage(`player.column.${weightMode}`, { unit: formatMessage(`unit.${unit}`) });
   return (
     <View style={styles.headerRow}>
-      <Text
-        variant="overline"
-        maxFontSizeMultiplier={1.1}
-        color="mutedText"
-        numberOfLines={1}
-        style={styles.numberCell}
-      >
+      <Text variant="overline" maxFontSizeMultiplier={1} color="mutedText" numberOfLines={1} style={styles.numberCell}>
         {formatMessage('player.column.set')}
       </Text>
-      <Text variant="overline" maxFontSizeMultiplier={1.1} color="mutedText" style={styles.previousCell}>
+      <Text variant="overline" maxFontSizeMultiplier={1} color="mutedText" style={styles.previousCell}>
         {formatMessage('player.column.previous')}
       </Text>
       {weightTitle && (
         <Touchable
           aria-label={`${weightTitle}, ${formatMessage('player.switchUnit', { unit: formatMessage(`unit.${otherUnit}`) })}`}
-          onPress={() => runWrite(() => saveSetting(data, 'units', otherUnit))}
+          onPress={() => saveSetting('units', otherUnit)}
           style={[styles.valueCell, styles.unitButton]}
         >
-          <Text variant="overline" maxFontSizeMultiplier={1.1} color="accentText" style={styles.centered}>
+          <Text variant="overline" maxFontSizeMultiplier={1} color="accentText" style={styles.centered}>
             {weightTitle}
           </Text>
         </Touchable>
       )}
       <Text
         variant="overline"
-        maxFontSizeMultiplier={1.1}
+        maxFontSizeMultiplier={1}
         color="mutedText"
         numberOfLines={1}
         style={[styles.valueCell, styles.centered]}
@@ -105,7 +97,7 @@ const SetRow = memo(function SetRow({
           rpe={row.rpe}
           onChange={(options) => actions.changeRow(row, options)}
         />
-        <Text variant="caption" color="mutedText" style={styles.previousCell}>
+        <Text variant="caption" color="mutedText" maxFontSizeMultiplier={1.2} style={styles.previousCell}>
           {row.previousText ?? '–'}
         </Text>
         {weightMode !== 'none' && (

@@ -1,12 +1,11 @@
 import { LANGUAGES, type Language } from '@workout/core/model/language';
 import { useState, type ReactNode } from 'react';
-import { useAppData } from '../../data/app-data';
-import { saveSetting, useSetting } from '../../data/settings';
+import { useSetting } from '../../data/settings';
 import { ListRow } from '../../ui/list-row';
 import { useLocale } from '../../ui/locale';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { useRunWrite } from '../../ui/toast';
+import { useSaveSetting } from '../choices/use-save-choice';
 
 /** Each language is named in itself, so that its speakers find it whatever language is shown. */
 const LANGUAGE_NAMES: Record<Language, string> = {
@@ -20,8 +19,7 @@ const LANGUAGE_NAMES: Record<Language, string> = {
 };
 
 export function LanguageSetting(): ReactNode {
-  const data = useAppData();
-  const runWrite = useRunWrite();
+  const saveSetting = useSaveSetting();
   const { language, formatMessage } = useLocale();
   const selectedLanguage = useSetting('language') ?? null;
   const [isOpen, setIsOpen] = useState(false);
@@ -41,7 +39,7 @@ export function LanguageSetting(): ReactNode {
               selection={{ role: 'radio', isSelected: option === selectedLanguage }}
               onPress={() => {
                 setIsOpen(false);
-                runWrite(() => saveSetting(data, 'language', option));
+                saveSetting('language', option);
               }}
             />
           ))}

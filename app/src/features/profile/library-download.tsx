@@ -1,22 +1,20 @@
 import type { ReactNode } from 'react';
-import { useAppData } from '../../data/app-data';
 import { useLibraryProgress } from '../../data/downloads';
-import { savePreference, usePreference } from '../../data/settings';
+import { usePreference } from '../../data/settings';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { useLocale } from '../../ui/locale';
 import { ProgressBar } from '../../ui/progress-bar';
 import { SectionHeader } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { useRunWrite } from '../../ui/toast';
+import { useSavePreference } from '../choices/use-save-choice';
 
 function toMegabytes(byteCount: number): number {
   return Math.round(byteCount / 1_000_000);
 }
 
 export function LibraryDownload(): ReactNode {
-  const data = useAppData();
-  const runWrite = useRunWrite();
+  const savePreference = useSavePreference();
   const { formatMessage } = useLocale();
   const isRequested = usePreference('isLibraryDownloaded') ?? false;
   const { downloadedBytes, totalBytes, hasFailed } = useLibraryProgress();
@@ -24,7 +22,7 @@ export function LibraryDownload(): ReactNode {
   const sizes = { downloaded: toMegabytes(downloadedBytes), total: toMegabytes(totalBytes) };
   const isComplete = downloadedBytes === totalBytes;
   const progressMessageId = hasFailed ? 'downloads.waiting' : 'downloads.progress';
-  const toggleDownload = (): void => runWrite(() => savePreference(data, 'isLibraryDownloaded', !isRequested));
+  const toggleDownload = (): void => savePreference('isLibraryDownloaded', !isRequested);
 
   return (
     <>
