@@ -21,7 +21,7 @@
       body {
         overflow: hidden;
         hyphens: auto;
-        hyphenate-limit-chars: 16;
+        hyphenate-limit-chars: 13;
         background: light-dark(#f4f5f7, #0c0d0f);
       }
       #root {

@@ -24,3 +24,10 @@ test('a custom exercise that is removed from the library stays in history', asyn
   await app.getByRole('searchbox').fill('tyre');
   await expect(app.getText('No exercises match these filters')).toBeVisible();
 });
+
+test('closing the editor asks before it discards a typed name', async ({ app }) => {
+  await app.getField('Name').fill('Tyre Flip');
+  await app.pressDialogButton('Close');
+  await app.pressDialogButton('Keep editing');
+  await expect(app.getField('Name')).toHaveValue('Tyre Flip');
+});

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { createWorkoutDocument } from '../harness/documents';
+import { createSessionDocument, createWorkoutDocument } from '../harness/documents';
 import { test } from './fixtures';
 
 test.use({ serviceWorkers: 'allow' });
@@ -84,4 +84,18 @@ test("a guest's language survives a reload", async ({ app }) => {
   await expect(app.getByRole('heading', 'Perfil')).toBeVisible();
   await app.page.reload();
   await expect(app.getByRole('heading', 'Perfil')).toBeVisible();
+});
+
+test('records, charts and body weight work offline', async ({ app, member }) => {
+  await member.pushDocuments(createSessionDocument(), createSessionDocument({ localDate: '2027-01-03' }));
+  await app.signIn(member);
+  await app.waitUntilCached();
+  await app.setOffline(true);
+  await app.openPath('progress');
+  await app.pressButton(/^Barbell Bench Press/);
+  await expect(app.getByRole('img', /^Heaviest weight: 61 kg/)).toBeVisible();
+  await app.openPath('body-weight');
+  await app.getByRole('textbox').fill('70');
+  await app.pressButton('Save');
+  await expect(app.getText(/70 kg/).first()).toBeVisible();
 });

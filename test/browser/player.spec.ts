@@ -151,3 +151,19 @@ test('a double tap logs one set', async ({ app, member }) => {
   await app.finishEarly();
   await expect(app.getByRole('group', 'Sets: 1')).toBeVisible();
 });
+
+test('a player that stays open for six hours offers to save the session', async ({ app, member, page }) => {
+  await page.clock.install();
+  await app.startWorkout(member, createWorkoutDocument());
+  await app.pressButton('Log set 1 of 3');
+  await expect(app.getByRole('timer')).toBeVisible();
+  await page.clock.fastForward('06:01:00');
+  await expect(app.getByRole('button', 'Save as completed')).toBeVisible();
+});
+
+test('a typed weight is converted when the unit changes', async ({ app, member }) => {
+  await app.startWorkout(member, createWorkoutDocument());
+  await app.getField('Weight, set 1').fill('100');
+  await app.pressButton('kg, Switch to lb');
+  await expect(app.getField('Weight, set 1')).toHaveValue('220.5');
+});

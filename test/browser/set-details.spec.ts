@@ -92,7 +92,7 @@ test('a changed rest applies to the next set, and is listed at Finish', async ({
   await expect(app.getByRole('timer')).toHaveText(/3:00|2:5\d/);
   await app.pressButton('Finish');
   await app.pressDialogButton('Finish');
-  await expect(app.getByRole('dialog')).toContainText('+ Barbell Bench Press · 3 × 10 · rest 180 s');
+  await expect(app.getByRole('dialog')).toContainText('Barbell Bench Press 3 × 10 · rest 90 s → 3 × 10 · rest 180 s');
 });
 
 test('the next set stays in view on a small phone', async ({ app, member, page }) => {

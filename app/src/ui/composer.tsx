@@ -2,6 +2,7 @@ import { countCodePoints, type Range } from '@workout/core/model/fields';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { IconButton } from './button';
+import { FONT_SCALE } from './font-scale';
 import { useLocale } from './locale';
 import { FieldError, Input } from './text-field';
 import { createThemedStyles, MIN_TARGET_SIZE } from './theme';
@@ -23,7 +24,7 @@ export function Composer({ label, text, lengthRange, isSending, leading, onChang
   const length = countCodePoints(text.trim());
   const isTooLong = length > lengthRange.max;
   // A browser's text area does not grow with its text.
-  const isLong = length > 28 || text.includes('\n');
+  const isLong = length * FONT_SCALE > 28 || text.includes('\n');
   return (
     <>
       {isTooLong && <FieldError message={formatMessage('common.tooLong', { length, max: lengthRange.max })} />}
@@ -35,7 +36,6 @@ export function Composer({ label, text, lengthRange, isSending, leading, onChang
           label={label}
           placeholder={label}
           value={text}
-
           isInvalid={isTooLong}
           onChangeText={(newText) => isSending || onChange(newText)}
           style={[styles.input, isLong && styles.longInput]}
@@ -60,7 +60,7 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: 2, marginRight: -8 },
   input: {
     flex: 1,
-    height: MIN_TARGET_SIZE,
+    height: MIN_TARGET_SIZE + (FONT_SCALE > 1 ? 10 : 0),
     paddingTop: 10,
     fontSize: 16,
     verticalAlign: 'top',

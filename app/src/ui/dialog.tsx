@@ -37,13 +37,12 @@ function closeDialog(): void {
   useOpenDialog.setState(null, true);
 }
 
-export function DialogHost(): ReactNode {
+/** For a dialog above a modal, which iOS presents only from inside that modal. Elsewhere, use `showDialog`. */
+export function DialogSheet({ onClose, ...dialog }: Dialog & { onClose: () => void }): ReactNode {
   const { formatMessage } = useLocale();
-  const dialog = useOpenDialog();
-  if (!dialog) return null;
   const actions = dialog.hasCancel ? [...dialog.actions, { label: formatMessage('common.cancel') }] : dialog.actions;
   return (
-    <Sheet title={dialog.title} onClose={closeDialog}>
+    <Sheet title={dialog.title} onClose={onClose}>
       <View style={layout.page}>
         {dialog.message !== undefined && <Text color="mutedText">{dialog.message}</Text>}
         {actions.map(({ label, onPress }, index) => (
@@ -52,7 +51,7 @@ export function DialogHost(): ReactNode {
             label={label}
             variant={index === 0 && !dialog.isMenu ? 'primary' : 'secondary'}
             onPress={() => {
-              closeDialog();
+              onClose();
               onPress?.();
             }}
           />
@@ -60,4 +59,9 @@ export function DialogHost(): ReactNode {
       </View>
     </Sheet>
   );
+}
+
+export function DialogHost(): ReactNode {
+  const dialog = useOpenDialog();
+  return dialog && <DialogSheet {...dialog} onClose={closeDialog} />;
 }

@@ -1,7 +1,7 @@
 import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
 
 const DEFAULT_FONT_SIZE = 16;
-const FONT_SCALE = parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_FONT_SIZE;
+export const FONT_SCALE = parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_FONT_SIZE;
 
 /** Applies the browser's font size setting, which react-native-web ignores. */
 export function scaleFont(style: StyleProp<TextStyle>, maxMultiplier: number): StyleProp<TextStyle> {

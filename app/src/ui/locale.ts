@@ -52,6 +52,11 @@ export function createLocale(
   };
 }
 
+/** For a date that starts a line: many languages write weekdays and months in lower case. */
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 export const LocaleContext = createContext<Locale | null>(null);
 
 export function useLocale(): Locale {

@@ -21,7 +21,7 @@ export function TabScreen({ title, headerAction, children }: TabScreenProps): Re
     <View style={[styles.background, { paddingTop: insets.top }]}>
       <View style={styles.column}>
         <View style={styles.tabHeader}>
-          <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1.2} style={layout.fill}>
+          <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1} style={layout.fill}>
             {title}
           </Text>
           {headerAction}
@@ -67,7 +67,13 @@ export function StackScreen({
           )}
           <View style={layout.fill}>
             {typeof title === 'string' ? (
-              <Text role="heading" variant="strong" numberOfLines={1} style={layout.centeredText}>
+              <Text
+                role="heading"
+                variant="strong"
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.2}
+                style={layout.centeredText}
+              >
                 {title}
               </Text>
             ) : (

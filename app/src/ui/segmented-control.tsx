@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from './text';
-import { createThemedStyles, MIN_TARGET_SIZE, RADIUS } from './theme';
+import { createThemedStyles, layout, MIN_TARGET_SIZE, RADIUS } from './theme';
 import { Touchable } from './touchable';
 
 interface SegmentedControlProps<Value> {
@@ -30,7 +30,12 @@ export function SegmentedControl<Value extends string>({
           onPress={() => onChange(value)}
           style={[styles.segment, value === selectedValue && styles.selectedSegment]}
         >
-          <Text variant="label" color={value === selectedValue ? 'text' : 'mutedText'}>
+          <Text
+            variant="label"
+            maxFontSizeMultiplier={1.2}
+            style={layout.centeredText}
+            color={value === selectedValue ? 'text' : 'mutedText'}
+          >
             {getLabel(value)}
           </Text>
         </Touchable>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './button';
 import { Card } from './card';
+import { FONT_SCALE } from './font-scale';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { layout } from './theme';
@@ -14,7 +15,7 @@ interface Stat {
   editAction?: { label: string; onPress: () => void };
 }
 
-/** Shows two cards per row. */
+/** Shows two cards per row, or one if the text is large. */
 export function StatCards({ stats }: { stats: readonly Stat[] }): ReactNode {
   return (
     <View style={styles.grid}>
@@ -47,7 +48,7 @@ export function StatCards({ stats }: { stats: readonly Stat[] }): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  card: { flexGrow: 1, flexBasis: '40%', paddingVertical: 14, gap: 2 },
+  card: { flexGrow: 1, flexBasis: FONT_SCALE > 1.25 ? '100%' : '40%', paddingVertical: 14, gap: 2 },
   value: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   // Covers the card, with its icon in the corner.
   editButton: {

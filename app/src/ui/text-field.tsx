@@ -58,7 +58,7 @@ export function TextField({ label, error, trailing, style, ...props }: TextField
   const styles = useStyles();
   return (
     <View style={styles.field}>
-      <Text aria-hidden variant="label" color="mutedText" numberOfLines={1}>
+      <Text aria-hidden variant="label" color="mutedText" numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
       <View style={styles.inputRow}>

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useToday } from '../../data/clock';
 import { Button, IconButton } from '../../ui/button';
 import { ListCard } from '../../ui/card';
-import { useLocale } from '../../ui/locale';
+import { capitalize, useLocale } from '../../ui/locale';
 import { usePrefetch } from '../../ui/navigation';
 import { ScrollPage, SectionHeader, TabScreen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
@@ -48,7 +48,7 @@ export function CalendarScreen(): ReactNode {
         <CalendarStats />
         <MonthGrid selectedDate={date} onSelect={setSelectedDate} />
         <SectionHeader
-          title={formatDate(date, { weekday: 'long', month: 'short', day: 'numeric' })}
+          title={capitalize(formatDate(date, { weekday: 'long', month: 'short', day: 'numeric' }))}
           action={
             <Button
               variant="link"

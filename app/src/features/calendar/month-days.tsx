@@ -90,8 +90,8 @@ export const MonthDays = memo(function MonthDays({
     <>
       <View aria-hidden style={styles.grid}>
         {dates.slice(0, DAYS_PER_WEEK).map((date, index) => (
-          <Text key={index} variant="caption" color="mutedText" style={styles.weekday}>
-            {formatDate(date, { weekday: 'narrow' })}
+          <Text key={index} variant="caption" color="mutedText" maxFontSizeMultiplier={1.2} style={styles.weekday}>
+            {formatDate(date, { weekday: 'short' })}
           </Text>
         ))}
       </View>
@@ -122,8 +122,8 @@ const COLUMN_WIDTH = '14.28%';
 const useStyles = createThemedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   weekday: { width: COLUMN_WIDTH, textAlign: 'center' },
-  cell: { width: COLUMN_WIDTH, height: 48, alignItems: 'center', justifyContent: 'center', gap: 2 },
-  number: { width: 34, height: 34, alignItems: 'center', justifyContent: 'center', borderRadius: 17 },
+  cell: { width: COLUMN_WIDTH, height: 50, alignItems: 'center', justifyContent: 'center', gap: 1 },
+  number: { width: 34, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: 17 },
   selectedNumber: { backgroundColor: colors.text },
   markers: { flexDirection: 'row', alignItems: 'center', height: 8, gap: 3 },
   done: { width: 8, height: 8, borderRadius: 4, backgroundColor: colors.accent },

@@ -3,7 +3,7 @@ import { Activity, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { useLocale } from '../../ui/locale';
+import { capitalize, useLocale } from '../../ui/locale';
 import { Text } from '../../ui/text';
 import { layout } from '../../ui/theme';
 import { useCalendarSource } from './calendar-days';
@@ -34,7 +34,7 @@ export function MonthGrid({ selectedDate, onSelect, ...limits }: DateSelection):
           onPress={() => setPaging({ selectedDate, monthOffset: monthOffset - 1 })}
         />
         <Text role="heading" aria-live="polite" variant="strong" style={[layout.fill, layout.centeredText]}>
-          {formatDate(monthStart, { month: 'long', year: 'numeric' })}
+          {capitalize(formatDate(monthStart, { month: 'long', year: 'numeric' }))}
         </Text>
         <IconButton
           icon="forward"

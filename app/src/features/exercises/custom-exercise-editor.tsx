@@ -11,6 +11,7 @@ import { useAccountRecords, useDevice } from '../../data/app-data';
 import { saveDocument } from '../../data/documents';
 import { Button, IconButton } from '../../ui/button';
 import { ChipGroup } from '../../ui/chip-row';
+import { DialogSheet } from '../../ui/dialog';
 import { useLocale } from '../../ui/locale';
 import { ScrollPage, ModalScreen } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
@@ -34,6 +35,8 @@ function CustomExerciseEditor({
   const [id] = useState(() => exerciseId ?? createUuid());
   const storedExercise = useAccountRecords((records) => records.customExercise[id]);
   const [exercise, setExercise] = useState(storedExercise ?? EMPTY_CUSTOM_EXERCISE);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const hasChanges = exercise !== (storedExercise ?? EMPTY_CUSTOM_EXERCISE);
   const [nameError, setNameError] = useState<string>();
 
   function saveExercise(values: CustomExercise): void {
@@ -55,7 +58,7 @@ function CustomExerciseEditor({
     <ModalScreen
       surface="card"
       title={formatMessage(storedExercise ? 'common.edit' : 'customExercise.new')}
-      onClose={onClose}
+      onClose={hasChanges ? () => setIsConfirming(true) : onClose}
       footer={
         <Button label={formatMessage('common.save')} onPress={() => saveExercise({ ...exercise, isRetired: false })} />
       }
@@ -98,6 +101,16 @@ function CustomExerciseEditor({
           />
         )}
       </ScrollPage>
+      {isConfirming && (
+        <DialogSheet
+          title={formatMessage('editor.confirmLeave')}
+          actions={[
+            { label: formatMessage('common.discard'), onPress: onClose },
+            { label: formatMessage('editor.keepEditing') },
+          ]}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
     </ModalScreen>
   );
 }

@@ -18,7 +18,7 @@ import { saveWorkout, useWorkout } from '../../data/workouts';
 import { Button, IconButton } from '../../ui/button';
 import { ListCard } from '../../ui/card';
 import { showConfirmation } from '../../ui/dialog';
-import { useLocale } from '../../ui/locale';
+import { capitalize, useLocale } from '../../ui/locale';
 import { goBack } from '../../ui/navigation';
 import { ScrollPage, StackScreen } from '../../ui/screen';
 import { describeSets } from '../../ui/set-format';
@@ -111,7 +111,9 @@ export function SummaryScreen(): ReactNode {
             {session.workoutTitle}
           </Text>
           <Text color="mutedText">
-            {formatDate(session.localDate, { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' })}
+            {capitalize(
+              formatDate(session.localDate, { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' }),
+            )}
           </Text>
         </View>
         {Boolean(session.notes) && <Text>{session.notes}</Text>}
@@ -131,7 +133,7 @@ export function SummaryScreen(): ReactNode {
               }),
             },
             {
-              label: formatMessage('summary.sets'),
+              label: formatMessage('summary.sets', { count: countSets(session) }),
               value: String(countSets(session)),
               note:
                 volume > 0

@@ -27,8 +27,11 @@ function PlanSummary({ plan, history }: { plan: ImportPlan; history: History }):
     <View style={layout.listHeader}>
       <StatCards
         stats={[
-          { label: formatMessage('import.sessions'), value: formatNumber(plan.sessions.size) },
-          { label: formatMessage('summary.sets'), value: formatNumber(setCount) },
+          {
+            label: formatMessage('import.sessions', { count: plan.sessions.size }),
+            value: formatNumber(plan.sessions.size),
+          },
+          { label: formatMessage('summary.sets', { count: setCount }), value: formatNumber(setCount) },
         ]}
       />
       {plan.duplicateCount > 0 && <Text>{formatMessage('import.duplicates', { count: plan.duplicateCount })}</Text>}

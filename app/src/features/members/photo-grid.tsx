@@ -8,8 +8,8 @@ import { Icon } from '../../ui/icon';
 import { useLocale } from '../../ui/locale';
 import { PagedList } from '../../ui/query-states';
 import { EmptyState } from '../../ui/states';
-import { Tag } from '../../ui/tag';
-import { createThemedStyles, RADIUS } from '../../ui/theme';
+import { Text } from '../../ui/text';
+import { createThemedStyles, layout, RADIUS } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { PhotoFrame } from '../community/photo-frame';
 
@@ -36,21 +36,23 @@ export function PhotoGrid({ memberId, header, picker }: PhotoGridProps): ReactNo
           onPress={() => (picker ? picker.onToggle(photo) : router.push(`/photo/${photo.id}`))}
           style={styles.cell}
         >
-          <PhotoFrame photo={photo} size="small" aspectRatio={1} />
-          {photo.audience === 'only_me' && (
-            <View role="img" aria-label={formatMessage('audience.only_me')} style={styles.lock}>
-              <Icon name="private" size={16} />
-            </View>
-          )}
+          <View style={styles.frame}>
+            <PhotoFrame photo={photo} size="small" aspectRatio={1} />
+            {photo.audience === 'only_me' && (
+              <View role="img" aria-label={formatMessage('audience.only_me')} style={styles.lock}>
+                <Icon name="private" size={16} />
+              </View>
+            )}
+            {picker?.selectedIds.includes(photo.id) && (
+              <View style={styles.check}>
+                <Icon name="check" color="onStrong" size={18} />
+              </View>
+            )}
+          </View>
           {picker && (
-            <View style={styles.date}>
-              <Tag label={formatDate(getPhotoDate(photo), { dateStyle: 'short' })} />
-            </View>
-          )}
-          {picker?.selectedIds.includes(photo.id) && (
-            <View style={styles.check}>
-              <Icon name="check" color="onStrong" size={18} />
-            </View>
+            <Text variant="tag" color="mutedText" maxFontSizeMultiplier={1.2} style={layout.centeredText}>
+              {formatDate(getPhotoDate(photo), { dateStyle: 'short' })}
+            </Text>
           )}
         </Touchable>
       )}
@@ -59,8 +61,8 @@ export function PhotoGrid({ memberId, header, picker }: PhotoGridProps): ReactNo
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  cell: { margin: 2, overflow: 'hidden', borderRadius: RADIUS.tag },
+  cell: { margin: 2, gap: 2 },
+  frame: { overflow: 'hidden', borderRadius: RADIUS.tag },
   lock: { position: 'absolute', left: 4, bottom: 4, padding: 5, borderRadius: 13, backgroundColor: colors.fill },
-  date: { position: 'absolute', left: 4, top: 4 },
   check: { position: 'absolute', bottom: 4, right: 6, padding: 4, borderRadius: 13, backgroundColor: colors.accent },
 }));

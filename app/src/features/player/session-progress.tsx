@@ -26,12 +26,12 @@ export function SessionTitle({ session }: { session: ActiveSession }): ReactNode
     <>
       <Touchable onPress={() => setIsListOpen(true)} style={styles.title}>
         <View style={styles.titleRow}>
-          <Text variant="strong" numberOfLines={1} style={layout.shrink}>
+          <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.1} style={layout.shrink}>
             {session.workoutTitle}
           </Text>
           <Icon name="down" color="mutedText" size={16} />
         </View>
-        <Text variant="caption" color="mutedText" numberOfLines={1} style={styles.subtitle}>
+        <Text variant="caption" color="mutedText" numberOfLines={1} maxFontSizeMultiplier={1.1} style={styles.subtitle}>
           <ElapsedTime startedAt={session.startedAt} />
           {` · ${formatMessage('player.position', { number: session.currentItemIndex + 1, count: session.items.length })}`}
         </Text>

@@ -43,7 +43,7 @@ export function TimerPanel({ session }: { session: ActiveSession }): ReactNode {
             onPress={() => updateSession((current, now) => adjustRest(current, -REST_STEP_SEC, now))}
             style={styles.button}
           >
-            <Text variant="strong" color="onStrong">
+            <Text variant="strong" color="onStrong" maxFontSizeMultiplier={1.2}>
               −{REST_STEP_SEC}
             </Text>
           </Touchable>
@@ -52,7 +52,7 @@ export function TimerPanel({ session }: { session: ActiveSession }): ReactNode {
             onPress={() => updateSession((current, now) => adjustRest(current, REST_STEP_SEC, now))}
             style={styles.button}
           >
-            <Text variant="strong" color="onStrong">
+            <Text variant="strong" color="onStrong" maxFontSizeMultiplier={1.2}>
               +{REST_STEP_SEC}
             </Text>
           </Touchable>

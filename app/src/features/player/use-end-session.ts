@@ -39,13 +39,18 @@ export function useEndSession(session: ActiveSession): { requestFinish: () => vo
   }
 
   function describeChanges(oldItems: readonly WorkoutItem[], newItems: readonly WorkoutItem[]): string {
-    const [oldLines = [], newLines = []] = [oldItems, newItems].map((items) =>
-      items.map((item) => `${getExerciseName(item.exerciseId)} · ${describeItem(item, items)}`),
-    );
-    return [
-      ...oldLines.filter((line) => !newLines.includes(line)).map((line) => `− ${line}`),
-      ...newLines.filter((line) => !oldLines.includes(line)).map((line) => `+ ${line}`),
-    ].join('\n');
+    const exerciseIds = new Set([...oldItems, ...newItems].map(({ exerciseId }) => exerciseId));
+    const changes = [...exerciseIds].flatMap((id) => {
+      const [oldText, newText] = [oldItems, newItems].map(
+        (items) =>
+          items
+            .filter(({ exerciseId }) => exerciseId === id)
+            .map((item) => describeItem(item, items))
+            .join('; ') || '–',
+      );
+      return oldText === newText ? [] : `${getExerciseName(id)}\n${oldText} → ${newText}`;
+    });
+    return changes.join('\n\n');
   }
 
   function offerToKeepChanges(): void {

@@ -1,7 +1,12 @@
 import type { WeightMode } from '@workout/core/model/exercise';
 import { hasExerciseSets, listExerciseEntries, type ExerciseEntry } from '@workout/core/model/exercise-history';
 import { addLocalMonths } from '@workout/core/model/local-date';
-import { findBestValues, listRecords, type RecordKind } from '@workout/core/model/personal-records';
+import {
+  findBestValues,
+  listRecords,
+  type PersonalRecord,
+  type RecordKind,
+} from '@workout/core/model/personal-records';
 import type { Session } from '@workout/core/model/session';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useState, type ReactNode } from 'react';
@@ -47,6 +52,11 @@ function ChartAndRecords({ entries, hasAllEntries, weightMode }: ChartAndRecords
   const kind = kinds.find((candidate) => candidate === selectedKind) ?? kinds[0];
   if (!kind) return <EmptyState icon="exercises" title={formatMessage('record.empty')} />;
 
+  function formatRecordDate(record: PersonalRecord): string | undefined {
+    const firstEntry = entries[sessionBests.findLastIndex((best) => best[record.kind] === record.value)];
+    return firstEntry && locale.formatDate(firstEntry.session.localDate, { dateStyle: 'medium' });
+  }
+
   const points = entries
     .map(({ session }, index) => ({ date: session.localDate, value: sessionBests[index]?.[kind] ?? 0 }))
     .filter(({ value }) => value > 0)
@@ -69,7 +79,11 @@ function ChartAndRecords({ entries, hasAllEntries, weightMode }: ChartAndRecords
           }
         />
       )}
-      {hasAllEntries && <StatCards stats={records.map((record) => describeRecord(record, unit, locale))} />}
+      {hasAllEntries && (
+        <StatCards
+          stats={records.map((record) => ({ ...describeRecord(record, unit, locale), note: formatRecordDate(record) }))}
+        />
+      )}
     </View>
   );
 }

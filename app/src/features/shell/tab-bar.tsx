@@ -59,7 +59,7 @@ export function TabBar({ selectedRouteName, navigation }: TabBarProps): ReactNod
                   {section === 'profile' && hasSupportReply && <Badge label={formatMessage('support.newReply')} />}
                   {section === 'profile' && account && <SyncProblemBadge account={account} />}
                 </View>
-                <Text variant="tag" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.label}>
+                <Text variant="tag" color={color} numberOfLines={1} maxFontSizeMultiplier={1} style={styles.label}>
                   {formatMessage(`${section}.title`)}
                 </Text>
               </Touchable>

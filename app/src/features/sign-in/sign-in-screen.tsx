@@ -89,7 +89,7 @@ export function SignInScreen(): ReactNode {
     <FormScreen
       form={form}
       title={formatMessage(`signIn.title.${mode}`)}
-      message={formatMessage('signIn.reason')}
+      message={mode === 'signUp' ? formatMessage('signIn.reason') : undefined}
       submitLabel={formatMessage(`signIn.submit.${mode}`)}
       onClose={goBack}
     >

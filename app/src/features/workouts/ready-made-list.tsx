@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useWorkouts } from '../../data/workouts';
+import { FONT_SCALE } from '../../ui/font-scale';
 import { useLocale } from '../../ui/locale';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
@@ -11,7 +12,7 @@ import { Touchable } from '../../ui/touchable';
 import { Thumbnail } from '../exercises/thumbnail';
 import { useWorkoutFacts } from './workout-facts';
 
-const THUMBNAIL_SIZE = 140;
+const THUMBNAIL_SIZE = Math.round(140 * Math.min(Math.max(FONT_SCALE, 1), 1.5));
 
 export function ReadyMadeList(): ReactNode {
   const styles = useStyles();
