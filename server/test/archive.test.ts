@@ -12,12 +12,14 @@ const [member, stranger] = await server.createMembers(2);
 const session = createSessionDocument();
 const workout = createWorkoutDocument();
 await member.pushDocuments(session, workout);
-const privatePhoto = await member.postPhoto({ audience: 'only_me', caption: 'Week one' });
+const privatePhoto = await member.postPhoto({ audience: 'only_me', caption: 'Week one', takenOn: '2026-12-11' });
 const screenshotKey = await member.uploadImage();
 await member.askSupport('My knee hurts', screenshotKey);
 await member.postComment((await stranger.postPhoto({ caption: 'stranger-marker' })).id, 'Well done');
 await stranger.pushDocuments(createWorkoutDocument({ title: 'stranger-marker' }));
 await stranger.askSupport('stranger-marker');
+await member.callApi('followMember', { id: (await server.createMember({ displayName: 'Friend' })).id });
+await member.callApi('blockMember', { id: (await server.createMember({ displayName: 'Troll' })).id });
 
 const archiveBytes = (await member.sendRequest('GET', '/me/archive')).body;
 const files = unzipSync(archiveBytes);
@@ -52,11 +54,23 @@ test('the archive has captions, comments and support messages', () => {
 
 test("the archive has exactly the member's images", async () => {
   const expectedFiles = {};
-  for (const key of [privatePhoto.mediaKey, screenshotKey])
-    expectedFiles[`images/${key}.jpg`] = new Uint8Array((await member.sendRequest('GET', `/files/${key}`)).body);
+  const { photos, supportMessages } = readJson('community.json');
+  for (const [key, { image }] of [
+    [privatePhoto.mediaKey, photos[0]],
+    [screenshotKey, supportMessages[0]],
+  ])
+    expectedFiles[image] = new Uint8Array((await member.sendRequest('GET', `/files/${key}`)).body);
   expect(unzipSync(new Uint8Array(archiveBytes), { filter: ({ name }) => name.startsWith('images/') })).toEqual(
     expectedFiles,
   );
+});
+
+test('the archive names an image by date and kind, and members by display name', () => {
+  expect(readJson('community.json')).toMatchObject({
+    photos: [{ image: `images/2026-12-11-private-${privatePhoto.mediaKey.slice(0, 8)}.jpg` }],
+    following: [{ displayName: 'Friend' }],
+    blocks: [{ displayName: 'Troll' }],
+  });
 });
 
 test("the archive has none of another member's data", () => {
@@ -72,5 +86,7 @@ test('an image whose file is missing is left out of the archive', async () => {
   const [lostPhoto, { mediaKey }] = [await author.postPhoto(), await author.postPhoto()];
   await server.runSql('update uploads set key = gen_random_uuid() where key = $1', [lostPhoto.mediaKey]);
   const names = Object.keys(unzipSync((await author.sendRequest('GET', '/me/archive')).body));
-  expect(names.filter((name) => name.startsWith('images/'))).toEqual([`images/${mediaKey}.jpg`]);
+  expect(names.filter((name) => name.startsWith('images/'))).toEqual([
+    expect.stringContaining(`-public-${mediaKey.slice(0, 8)}.jpg`),
+  ]);
 });

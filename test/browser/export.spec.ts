@@ -23,5 +23,7 @@ test('a log exported offline imports into another account', async ({ app, member
 test('the archive includes a private photo', async ({ app, member }) => {
   const { mediaKey } = await member.postPhoto({ audience: 'only_me' });
   await app.openAs(member, 'export');
-  expect(Object.keys(unzipSync(await app.downloadFile('Download as ZIP')))).toContain(`images/${mediaKey}.jpg`);
+  expect(Object.keys(unzipSync(await app.downloadFile('Download as ZIP')))).toContainEqual(
+    expect.stringContaining(`-private-${mediaKey.slice(0, 8)}.jpg`),
+  );
 });

@@ -5,19 +5,20 @@ import type { Handlers } from '../../http/routes';
 import type { FileStore } from '../../outside/files';
 import type { Services } from '../../services';
 import { getFileName } from '../uploads/uploads';
-import { readAccountData, readCommunityData, readImageKeys } from './member-data';
+import { readImagePaths, type ImagePaths } from './image-paths';
+import { readAccountData, readCommunityData } from './member-data';
 import { formatTrainingLog, readTrainingData } from './training-data';
 
 /** Reads one image at a time, as the client consumes the archive. */
 async function* generateEntries(
   files: FileStore,
   textsByName: Record<string, string>,
-  imageKeys: readonly string[],
+  imagePaths: ImagePaths,
 ): AsyncGenerator<{ name: string; input: string | Uint8Array }> {
   for (const [name, input] of Object.entries(textsByName)) yield { name, input };
-  for (const key of imageKeys) {
+  for (const [key, name] of imagePaths) {
     try {
-      yield { name: `images/${key}.jpg`, input: await files.readFile(getFileName(key, 'full')) };
+      yield { name, input: await files.readFile(getFileName(key, 'full')) };
     } catch (error) {
       // A file can be missing after a restore, which must not keep the member from the rest.
       if (!hasErrorCode(error, 'not_found')) throw error;
@@ -37,17 +38,17 @@ export function createArchiveHandlers({
   return {
     async getArchive({ caller: { userId }, reply }) {
       await consumeRateLimit('archivesPerMember', userId);
-      const account = await readAccountData(database, userId);
+      const imagePaths = await readImagePaths(database, userId);
+      const account = await readAccountData(database, userId, imagePaths);
       const training = await readTrainingData(database, userId);
       const textsByName = {
         'account.json': formatJson(account),
-        'community.json': formatJson(await readCommunityData(database, userId)),
+        'community.json': formatJson(await readCommunityData(database, userId, imagePaths)),
         'training.json': formatJson(training),
         'training-log.csv': await formatTrainingLog(database, training, account.language),
       };
-      const imageKeys = await readImageKeys(database, userId);
       reply.header('Content-Disposition', 'attachment; filename="workout-exercise.zip"');
-      return makeZip(generateEntries(files, textsByName, imageKeys));
+      return makeZip(generateEntries(files, textsByName, imagePaths));
     },
   };
 }
