@@ -42,12 +42,16 @@ export async function processDeletionForm(
 
 export function renderDeletionPage(language: Language, { step, email, errorId }: DeletionForm): string {
   const title = formatMessage(language, 'page.delete-account.title');
+  const error = errorId && (
+    <p id="error" role="alert">
+      {formatMessage(language, errorId)}
+    </p>
+  );
   return renderPage(
     { language, title },
     <>
       <h1>{title}</h1>
       <p>{formatMessage(language, step === 'done' ? 'deletion.done' : 'deletion.consequence')}</p>
-      {errorId && <p role="alert">{formatMessage(language, errorId)}</p>}
       {step !== 'done' && (
         <form method="post">
           <input type="hidden" name="language" value={language} />
@@ -67,10 +71,19 @@ export function renderDeletionPage(language: Language, { step, email, errorId }:
               <p>{formatMessage(language, 'code.sentIfKnown')}</p>
               <label>
                 {formatMessage(language, 'code.label')}
-                <input name="code" inputMode="numeric" autoComplete="one-time-code" required />
+                <input
+                  name="code"
+                  inputMode="numeric"
+                  autoComplete="one-time-code"
+                  aria-invalid={Boolean(error)}
+                  aria-describedby={error && 'error'}
+                  autoFocus={Boolean(error)}
+                  required
+                />
               </label>
             </>
           )}
+          {error}
           <button>{formatMessage(language, step === 'code' ? 'deletion.confirm' : 'code.send')}</button>
         </form>
       )}
