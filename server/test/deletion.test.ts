@@ -63,7 +63,9 @@ async function fillEveryTable() {
     await actor.callApi('likePhoto', photo);
     await actor.callApi('followMember', { id: author.id });
     await actor.reportItem('photo', photo.id);
-    await author.reportItem('comment', await actor.postComment(photo.id, MARKER));
+    await actor.postComment(photo.id, MARKER);
+    // The case about the other member's comment keeps its text.
+    await author.reportItem('comment', await actor.postComment(photo.id, actor === member ? MARKER : 'Reported'));
   }
   const removedPhoto = {
     targetType: 'photo',
@@ -154,7 +156,10 @@ test('the web form deletes an account only with the mailed code', async () => {
   const submitForm = (fields) =>
     server.guest.sendRequest('POST', '/delete-account', new URLSearchParams({ email: member.email, ...fields }));
   await submitForm({});
-  expect((await submitForm({ code: 'wrong' })).status).toBe(400);
+  expect(await submitForm({ code: 'wrong' })).toMatchObject({
+    status: 400,
+    body: expect.stringMatching(/name="code"[^>]*><\/label><p[^>]*role="alert"/),
+  });
   expect((await submitForm({ code: await server.readMailedCode(member.email) })).body).toContain(
     'Your account is deleted',
   );

@@ -156,3 +156,11 @@ test('the comment count leaves out a blocked member until the block ends', async
   }
   expect(counts).toEqual([1, 2]);
 });
+
+test("a block removes the pair's likes of each other's photos, and no others", async () => {
+  const photos = [await member.postPhoto(), await other.postPhoto()];
+  for (const liker of [member, other]) for (const photo of photos) await liker.callApi('likePhoto', photo);
+  await member.callApi('blockMember', { id: other.id });
+  for (const [index, author] of [member, other].entries())
+    expect(await author.callApi('getPhoto', { id: photos[index].id })).toMatchObject({ likeCount: 1, isLiked: true });
+});

@@ -4,7 +4,7 @@ import { MemberSchema } from './member';
 import { REPORT_REASONS } from './report';
 
 /** What an agent did to a member or to their content. */
-export const NOTICE_KINDS = ['photo_removed', 'comment_removed', 'member_removed', 'suspended'] as const;
+export const NOTICE_KINDS = ['photo_removed', 'comment_removed', 'member_removed', 'suspended', 'reinstated'] as const;
 
 export const ActivitySchema = v.object({
   id: UuidSchema,

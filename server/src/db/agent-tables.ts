@@ -41,6 +41,8 @@ export const moderationCases = pgTable(
     ...TARGET_COLUMNS,
     /** The item's text when the case was opened. Editing or deleting the item does not change it. */
     reportedText: text().notNull().default(''),
+    /** That of the first report, which is deleted with its reporter. Null if an agent opened the case. */
+    reason: text({ enum: REPORT_REASONS }),
     ...CREATION_COLUMN,
   },
   (table) => [
@@ -57,7 +59,7 @@ export const notices = pgTable(
     recipientId: defineUserReference(),
     kind: text({ enum: NOTICE_KINDS }).notNull(),
     removedText: text().notNull(),
-    reason: text({ enum: REPORT_REASONS }).notNull(),
+    reason: text({ enum: REPORT_REASONS }),
     ...CREATION_COLUMN,
   },
   (table) => [index('notices_by_recipient').on(table.recipientId, table.createdAt)],

@@ -90,14 +90,14 @@ export const comments = pgTable(
     ...PHOTO_COLUMNS,
     authorId: defineUserReference(),
     text: text().notNull(),
-    /** True while there is a block between its author and the photo's. It is then neither shown nor counted. */
-    isBlocked: boolean().notNull().default(false),
+    /** True while a block or a suspension hides its author from the photo's. It is then neither shown nor counted. */
+    isWithheld: boolean().notNull().default(false),
     ...STATE_COLUMN,
     ...CREATION_COLUMN,
   },
   (table) => [
     index('comments_by_photo').on(table.photoId, table.createdAt, table.id),
-    index('comments_by_author').on(table.authorId),
+    index('comments_by_author').on(table.authorId, table.createdAt),
     index('comments_by_recipient').on(table.photoAuthorId, table.createdAt),
   ],
 );

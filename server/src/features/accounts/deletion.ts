@@ -5,7 +5,7 @@ import { uploads } from '../../db/community-tables';
 import type { Database } from '../../db/database';
 import { enqueueJob } from '../../jobs/queue';
 import type { Services } from '../../services';
-import { deleteCommentCases } from '../moderation/cases';
+import { detachCommentCases } from '../moderation/cases';
 import { deleteUploads } from '../uploads/uploads';
 
 /** Hides the account and signs it out everywhere. Its address can sign up again at once. */
@@ -26,7 +26,7 @@ export function deleteAccount(database: Database, userId: string): Promise<void>
 export async function purgeAccount(services: Services, userId: string): Promise<void> {
   await deleteUploads(services, eq(uploads.ownerId, userId));
   await services.database.transaction(async (transaction) => {
-    await deleteCommentCases(transaction, userId);
+    await detachCommentCases(transaction, userId);
     await transaction.delete(users).where(eq(users.id, userId));
   });
 }

@@ -1,13 +1,14 @@
 import { ApiError, createNotFoundError } from '@workout/core/api/errors';
 import type { Page } from '@workout/core/api/route';
 import type { Member, MemberProfile } from '@workout/core/model/member';
-import { and, desc, eq, inArray, isNull } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, ne, type Column, type SQL } from 'drizzle-orm';
 import { users } from '../../db/account-tables';
-import { blocks, follows } from '../../db/community-tables';
+import { blocks, comments, follows, likes } from '../../db/community-tables';
 import type { Database, Queryable } from '../../db/database';
 import { createPage, isPastCursor, PAGE_SIZE } from '../../db/paging';
 import type { Caller } from '../../http/routes';
-import { updateBlockedComments } from '../photos/comments';
+import { updateWithheldComments } from '../photos/comments';
+import { lockPhotosOf } from '../photos/photo-locks';
 import { MEMBER_COLUMNS, readMemberProfile, toMember } from './members';
 import { canSeeMember, dropAgentRole } from './visibility';
 
@@ -43,23 +44,31 @@ export function setFollow(
   });
 }
 
+function isBetweenPair(pair: string[], actorId: Column, recipientId: Column): SQL | undefined {
+  return and(inArray(actorId, pair), inArray(recipientId, pair), ne(actorId, recipientId));
+}
+
 export function blockMember(database: Database, blockerId: string, blockedId: string): Promise<void> {
   const pair = [blockerId, blockedId];
+  const isPairLike = isBetweenPair(pair, likes.userId, likes.photoAuthorId);
   return database.transaction(async (transaction) => {
     await lockMemberPair(transaction, blockerId, blockedId);
     await transaction.insert(blocks).values({ blockerId, blockedId }).onConflictDoNothing();
-    await transaction.delete(follows).where(and(inArray(follows.followerId, pair), inArray(follows.followeeId, pair)));
-    await updateBlockedComments(transaction, pair);
+    await transaction.delete(follows).where(isBetweenPair(pair, follows.followerId, follows.followeeId));
+    await lockPhotosOf(transaction, likes, isPairLike);
+    await transaction.delete(likes).where(isPairLike);
+    await updateWithheldComments(transaction, isBetweenPair(pair, comments.authorId, comments.photoAuthorId));
   });
 }
 
 export function unblockMember(database: Database, blockerId: string, blockedId: string): Promise<void> {
+  const pair = [blockerId, blockedId];
   const isBlock = and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId));
   return database.transaction(async (transaction) => {
     if ((await transaction.$count(blocks, isBlock)) === 0) return;
     await lockMemberPair(transaction, blockerId, blockedId);
     await transaction.delete(blocks).where(isBlock);
-    await updateBlockedComments(transaction, [blockerId, blockedId]);
+    await updateWithheldComments(transaction, isBetweenPair(pair, comments.authorId, comments.photoAuthorId));
   });
 }
 

@@ -32,8 +32,12 @@ export async function listCases(
   const { targetType, targetId, reportedText, createdAt } = moderationCases;
   const reasons = sql<{ reason: ReportReason; count: number }[]>`(
     select coalesce(json_agg(counted order by count desc, reason), '[]') from (
-      select reason, count(*) from reports
-      where target_type = ${targetType} and target_id = ${targetId} and state = 'open'
+      select reason, greatest(1, count(reporter_id)) as count from (
+        select reason, reporter_id from reports
+        where target_type = ${targetType} and target_id = ${targetId} and state = 'open'
+        union all select ${moderationCases.reason}, null
+      ) as given
+      where reason is not null
       group by reason
     ) as counted
   )`;
@@ -44,7 +48,9 @@ export async function listCases(
       targetType,
       reportedText,
       reasons,
-      state: sql<ModerationCase['state']>`coalesce(${comments.state}, ${photos.state}, 'visible')`,
+      state: sql<
+        ModerationCase['state']
+      >`coalesce(${comments.state}, ${photos.state}, case ${targetType} when 'member' then 'visible' else 'deleted' end)`,
       photoId: sql<string | null>`coalesce(${comments.photoId}, ${photos.id})`,
       author: MODERATED_MEMBER_COLUMNS,
     })

@@ -1,13 +1,14 @@
 import type { ParsedRouteInput } from '@workout/core/api/contract';
-import { createNotFoundError } from '@workout/core/api/errors';
+import { ApiError, createNotFoundError } from '@workout/core/api/errors';
 import type { ReportReason, ReportTarget } from '@workout/core/model/report';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { users } from '../../db/account-tables';
 import { agentActions, notices, reports } from '../../db/agent-tables';
+import { comments } from '../../db/community-tables';
 import type { Queryable } from '../../db/database';
 import type { Caller } from '../../http/routes';
 import { updateProfile } from '../accounts/users';
-import { deleteComment } from '../photos/comments';
+import { deleteComment, updateWithheldComments } from '../photos/comments';
 import { deletePhoto } from '../photos/write-photos';
 import { closeCase, hasTarget, openCase } from './cases';
 import { lockTarget, setTargetState } from './targets';
@@ -20,6 +21,10 @@ interface Decision extends ReportTarget {
   reason?: ReportReason;
 }
 
+function assertOtherMember(agent: Caller, memberId: string): void {
+  if (memberId === agent.userId) throw new ApiError('forbidden', 'Another agent must decide about your own account.');
+}
+
 async function logDecision(
   transaction: Queryable,
   agent: Caller,
@@ -30,15 +35,16 @@ async function logDecision(
     agentId: agent.userId,
     memberId: authorId,
     photoId: targetType === 'photo' ? targetId : null,
-    commentId: targetType === 'comment' ? targetId : null,
+    commentId: targetType === 'comment' ? sql`(select id from comments where id = ${targetId})` : null,
     reason,
   });
 }
 
 export async function hideItem(transaction: Queryable, agent: Caller, target: ReportTarget): Promise<void> {
   // Only what a guest sees can be hidden; a case would otherwise reveal a private photo to agents.
-  const lockedTarget = await lockTarget(transaction, undefined, target);
-  if (!lockedTarget.isPublic) throw createNotFoundError('targetId');
+  const [lockedTarget] = await lockTarget(transaction, undefined, target);
+  if (!lockedTarget?.isPublic) throw createNotFoundError('targetId');
+  assertOtherMember(agent, lockedTarget.authorId);
   await setTargetState(transaction, target, 'hidden');
   await openCase(transaction, target, lockedTarget);
   await logDecision(transaction, agent, { ...target, verb: 'hide', authorId: lockedTarget.authorId });
@@ -46,6 +52,7 @@ export async function hideItem(transaction: Queryable, agent: Caller, target: Re
 
 export async function restoreItem(transaction: Queryable, agent: Caller, target: ReportTarget): Promise<void> {
   const { authorId, text } = await closeCase(transaction, target);
+  assertOtherMember(agent, authorId);
   await transaction.update(reports).set({ restoredText: text }).where(hasTarget(reports, target));
   await setTargetState(transaction, target, 'visible');
   await logDecision(transaction, agent, { ...target, verb: 'restore', authorId });
@@ -57,9 +64,10 @@ export async function removeItem(
   input: ParsedRouteInput<'removeItem'>,
 ): Promise<void> {
   const { targetType, targetId, reason } = input;
-  const { authorId, text } = await closeCase(transaction, input);
+  const { authorId, text, isPurged } = await closeCase(transaction, input);
+  assertOtherMember(agent, authorId);
   if (targetType === 'photo') await deletePhoto(transaction, authorId, targetId);
-  if (targetType === 'comment') await deleteComment(transaction, authorId, targetId);
+  if (targetType === 'comment' && !isPurged) await deleteComment(transaction, authorId, targetId);
   if (targetType === 'member') await updateProfile(transaction, authorId, RESET_PROFILE);
   await transaction
     .insert(notices)
@@ -74,6 +82,7 @@ export async function setSuspension(
   memberId: string,
   reason: ReportReason | undefined,
 ): Promise<void> {
+  assertOtherMember(agent, memberId);
   const [member] = await transaction.select().from(users).where(eq(users.id, memberId)).for('no key update');
   if (!member || member.deletedAt) throw createNotFoundError('id');
   if ((member.suspendedAt !== null) === (reason !== undefined)) return;
@@ -82,8 +91,10 @@ export async function setSuspension(
     .update(users)
     .set({ suspendedAt: reason ? new Date() : null })
     .where(eq(users.id, memberId));
-  if (reason)
-    await transaction.insert(notices).values({ recipientId: memberId, kind: 'suspended', removedText: '', reason });
+  await updateWithheldComments(transaction, eq(comments.authorId, memberId));
+  await transaction
+    .insert(notices)
+    .values({ recipientId: memberId, kind: reason ? 'suspended' : 'reinstated', removedText: '', reason });
   await logDecision(transaction, agent, {
     verb: reason ? 'suspend' : 'reinstate',
     targetType: 'member',

@@ -14,9 +14,9 @@ export async function createReport(
   caller: Caller,
   { reason, ...target }: ParsedRouteInput<'createReport'>,
 ): Promise<void> {
-  const lockedTarget = await lockTarget(transaction, caller, target);
-  const { authorId, isPublic } = lockedTarget;
-  if (!isPublic) throw createNotFoundError('targetId');
+  const [lockedTarget] = await lockTarget(transaction, caller, target);
+  if (!lockedTarget?.isPublic) throw createNotFoundError('targetId');
+  const { authorId } = lockedTarget;
   if (authorId === caller.userId)
     throw new ApiError('invalid_input', 'Invalid input: targetId', { targetId: "Expected another member's item" });
 
@@ -31,7 +31,7 @@ export async function createReport(
     })
     .returning();
   if (!report) return;
-  await openCase(transaction, target, lockedTarget);
+  await openCase(transaction, target, lockedTarget, reason);
 
   const [openReports] = await transaction
     .select({ count: count() })

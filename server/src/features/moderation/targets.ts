@@ -1,11 +1,10 @@
-import { createNotFoundError } from '@workout/core/api/errors';
 import type { ReportTarget } from '@workout/core/model/report';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import { users } from '../../db/account-tables';
 import { comments, photos } from '../../db/community-tables';
 import type { Queryable } from '../../db/database';
 import { canSeePhotoAsMember, canSeePublishedPhoto, type Viewer } from '../members/visibility';
-import { lockPhotosOfComments } from '../photos/comments';
+import { lockPhotosOf } from '../photos/photo-locks';
 
 export interface LockedTarget {
   authorId: string;
@@ -15,7 +14,8 @@ export interface LockedTarget {
   isPublic: boolean;
 }
 
-async function selectTarget(
+/** Serializes the reports, decisions and deletion of one item. Returns no row if it does not exist. */
+export async function lockTarget(
   transaction: Queryable,
   viewer: Viewer,
   { targetType, targetId }: ReportTarget,
@@ -33,7 +33,7 @@ async function selectTarget(
         .where(eq(photos.id, targetId))
         .for('no key update', { of: photos });
     case 'comment':
-      await lockPhotosOfComments(transaction, eq(comments.id, targetId));
+      await lockPhotosOf(transaction, comments, eq(comments.id, targetId));
       return transaction
         .select({
           authorId: comments.authorId,
@@ -56,13 +56,6 @@ async function selectTarget(
         .where(eq(users.id, targetId))
         .for('no key update');
   }
-}
-
-/** Serializes the reports, decisions and deletion of one item. */
-export async function lockTarget(transaction: Queryable, viewer: Viewer, target: ReportTarget): Promise<LockedTarget> {
-  const [lockedTarget] = await selectTarget(transaction, viewer, target);
-  if (!lockedTarget) throw createNotFoundError('targetId');
-  return lockedTarget;
 }
 
 /** A member is never hidden by reports, only suspended by an agent. */

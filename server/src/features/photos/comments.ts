@@ -2,8 +2,8 @@ import type { ParsedRouteInput } from '@workout/core/api/contract';
 import { ApiError, createNotFoundError } from '@workout/core/api/errors';
 import type { Page } from '@workout/core/api/route';
 import type { Comment } from '@workout/core/model/photo';
-import { and, eq, exists, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
-import { blocks, comments, photos } from '../../db/community-tables';
+import { and, eq, or, sql, type SQL } from 'drizzle-orm';
+import { comments } from '../../db/community-tables';
 import type { Database, Queryable } from '../../db/database';
 import {
   createPage,
@@ -19,13 +19,14 @@ import { MEMBER_JSON, toMember, type MemberRow } from '../members/members';
 import {
   bindViewer,
   canSeeMember,
+  canSeeMemberWithId,
   dropAgentRole,
   VIEWER_PARAMETER,
   type Viewer,
   type ViewerValues,
 } from '../members/visibility';
 import { assertAcceptableText } from '../moderation/text-filter';
-import { LOCKED_PHOTO } from './photo-query';
+import { LOCKED_PHOTO, lockPhotosOf } from './photo-locks';
 import { readPhoto } from './read-photos';
 
 const COMMENT_PAGE_SIZE = 50;
@@ -95,38 +96,19 @@ export async function putComment(
   if (!photo.isStored) throw new ApiError('comments_off', 'The author has turned comments off for this photo');
 }
 
-/** Every change of a comment locks its photo first, as deleting the photo does, so that they cannot deadlock. */
-export async function lockPhotosOfComments(transaction: Queryable, condition: SQL | undefined): Promise<void> {
-  const photoIds = transaction.select({ photoId: comments.photoId }).from(comments).where(condition);
-  await transaction
-    .select({ id: photos.id })
-    .from(photos)
-    .where(inArray(photos.id, photoIds))
-    .orderBy(photos.id)
-    .for('no key update');
-}
-
-/** Call it after a block between the two members of `pair` was added or removed. */
-export async function updateBlockedComments(transaction: Queryable, pair: string[]): Promise<void> {
-  const isBetweenPair = and(
-    inArray(comments.authorId, pair),
-    inArray(comments.photoAuthorId, pair),
-    ne(comments.authorId, comments.photoAuthorId),
-  );
-  const pairBlocks = transaction
-    .select()
-    .from(blocks)
-    .where(and(inArray(blocks.blockerId, pair), inArray(blocks.blockedId, pair)));
-  await lockPhotosOfComments(transaction, isBetweenPair);
+/** Call it for the comments that a change of a block or of a suspension affects. */
+export async function updateWithheldComments(transaction: Queryable, condition: SQL | undefined): Promise<void> {
+  const photoAuthor = { userId: sql`${comments.photoAuthorId}`, isAgent: false };
+  await lockPhotosOf(transaction, comments, condition);
   await transaction
     .update(comments)
-    .set({ isBlocked: exists(pairBlocks) })
-    .where(isBetweenPair);
+    .set({ isWithheld: sql`not ${canSeeMemberWithId(photoAuthor, sql`${comments.authorId}`)}` })
+    .where(condition);
 }
 
 /** `userId` must be the author of the comment or of its photo. */
 export async function deleteComment(transaction: Queryable, userId: string, commentId: string): Promise<void> {
-  await lockPhotosOfComments(transaction, eq(comments.id, commentId));
+  await lockPhotosOf(transaction, comments, eq(comments.id, commentId));
   const [comment] = await transaction
     .update(comments)
     .set({ state: 'deleted', text: '' })

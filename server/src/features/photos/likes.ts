@@ -5,7 +5,7 @@ import type { Database } from '../../db/database';
 import { prepareStatement } from '../../db/prepared-statements';
 import type { Caller } from '../../http/routes';
 import { bindViewer, dropAgentRole, VIEWER_PARAMETER, type ViewerValues } from '../members/visibility';
-import { LOCKED_PHOTO } from './photo-query';
+import { LOCKED_PHOTO } from './photo-locks';
 
 type LikeValues = ViewerValues & { photoId: string };
 

@@ -3,12 +3,11 @@ import { computeTopScore, type Photo } from '@workout/core/model/photo';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { createPage, limitToPage } from '../../db/paging';
-import { defineParameter, prepareStatement } from '../../db/prepared-statements';
+import { prepareStatement } from '../../db/prepared-statements';
 import { toMember, type MemberRow } from '../members/members';
 import {
   bindViewer,
   canSeePhoto,
-  canSeePhotoAsMember,
   isViewer,
   VIEWER_PARAMETER,
   type Viewer,
@@ -29,12 +28,6 @@ interface PhotoQuery {
 
 export const NEWEST_FIRST = sql`photos.created_at desc, photos.id desc`;
 export const NEWEST_PAGE = sql`order by ${NEWEST_FIRST} ${limitToPage()}`;
-
-/** Selects the photo `photoId` if the viewer may like it or comment on it. The lock delays its deletion. */
-export const LOCKED_PHOTO = sql`
-  select photos.id, author_id, like_count, are_comments_off from photos join users on users.id = author_id
-  where photos.id = ${defineParameter('photoId', 'uuid')} and ${canSeePhotoAsMember(VIEWER_PARAMETER)}
-  for no key update of photos`;
 
 /** The returned function selects at most one page plus one of the photos in `source` that `viewer` may see. */
 export function preparePhotoQuery<Values extends object>(
