@@ -158,7 +158,7 @@ test('the web form deletes an account only with the mailed code', async () => {
   await submitForm({});
   expect(await submitForm({ code: 'wrong' })).toMatchObject({
     status: 400,
-    body: expect.stringMatching(/name="code"[^>]*><\/label><p[^>]*role="alert"/),
+    body: expect.stringMatching(/>Code<\/label><p[^>]*role="alert"/),
   });
   expect((await submitForm({ code: await server.readMailedCode(member.email) })).body).toContain(
     'Your account is deleted',

@@ -69,21 +69,20 @@ export function renderDeletionPage(language: Language, { step, email, errorId }:
           {step === 'code' && (
             <>
               <p>{formatMessage(language, 'code.sentIfKnown')}</p>
-              <label>
-                {formatMessage(language, 'code.label')}
-                <input
-                  name="code"
-                  inputMode="numeric"
-                  autoComplete="one-time-code"
-                  aria-invalid={Boolean(error)}
-                  aria-describedby={error && 'error'}
-                  autoFocus={Boolean(error)}
-                  required
-                />
-              </label>
+              <label htmlFor="code">{formatMessage(language, 'code.label')}</label>
+              {error}
+              <input
+                name="code"
+                inputMode="numeric"
+                autoComplete="one-time-code"
+                aria-invalid={Boolean(error)}
+                aria-describedby={error && 'error'}
+                autoFocus={Boolean(error)}
+                required
+              />
             </>
           )}
-          {error}
+          {step === 'email' && error}
           <button>{formatMessage(language, step === 'code' ? 'deletion.confirm' : 'code.send')}</button>
         </form>
       )}

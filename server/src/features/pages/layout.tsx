@@ -15,7 +15,7 @@ const STYLE_SHEET = `
   footer a { font-size: 0.85rem; color: light-dark(#636973, #a3a9b3); }
   input, button { box-sizing: border-box; width: 100%; min-height: 52px; padding: 0 14px; border: 0; border-radius: 14px; font: inherit; }
   input { margin: 4px 0 12px; background: light-dark(#f1f2f5, #292c32); }
-  label + [role=alert] { margin-top: -6px; }
+  [role=alert] { margin: 0 0 8px; }
   button { background: #d92d20; color: #fff; font-weight: 600; cursor: pointer; }
   button:active { opacity: 0.6; }
 `;
