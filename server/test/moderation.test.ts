@@ -225,6 +225,17 @@ describe('a suspended member', () => {
     expect(await author.listAll('listActivity')).toMatchObject([{ kind: 'reinstated' }, { kind: 'suspended' }]);
   });
 
+  test('has published photos that an agent can see and hide, and private ones that stay closed', async () => {
+    const privatePhoto = await author.postPhoto({ audience: 'only_me' });
+    expect(await agent.listIds('listMemberPhotos', { id: author.id })).toEqual([photo.id]);
+    expect((await agent.sendRequest('GET', photo.url)).status).toBe(200);
+    expect((await agent.sendRequest('GET', privatePhoto.url)).status).toBe(404);
+    expect((await reporters[0].sendRequest('GET', photo.url)).status).toBe(404);
+    await agent.callApi('hideItem', { targetType: 'photo', targetId: photo.id });
+    await agent.callApi('reinstateMember', { id: author.id });
+    expect(await guest.listIds('listTopPhotos')).toEqual([]);
+  });
+
   test('cannot post or comment', async () => {
     await expect(author.postPhoto()).rejects.toMatchObject({ code: 'suspended' });
     await expect(author.postComment(photo.id)).rejects.toMatchObject({ code: 'suspended' });
@@ -234,6 +245,18 @@ describe('a suspended member', () => {
     const session = createSessionDocument();
     await author.pushDocuments(session);
     expect((await author.pullPage()).documents).toEqual([session]);
+  });
+});
+
+test("a member's record has removed texts and public comments, but no comment on a private photo", async () => {
+  await author.postComment((await reporters[0].postPhoto()).id, 'Public');
+  await author.postComment((await author.postPhoto({ audience: 'only_me' })).id, 'Private');
+  await reporters[0].reportItem('photo', photo.id);
+  await agent.callApi('removeItem', { targetType: 'photo', targetId: photo.id, reason: 'spam' });
+  await agent.callApi('suspendMember', { id: author.id, reason: 'spam' });
+  expect(await agent.callApi('getModeratedMember', { id: author.id })).toMatchObject({
+    removals: [{ kind: 'photo_removed', text: 'Buy now', reason: 'spam' }],
+    comments: [{ text: 'Public' }],
   });
 });
 

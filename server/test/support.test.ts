@@ -7,7 +7,7 @@ afterAll(server.close);
 let agent;
 let member;
 beforeEach(async () => {
-  await server.runSql('delete from users');
+  await server.runSql('delete from agent_actions; delete from users');
   agent = await server.createMember({ role: 'agent' });
   member = await server.createMember({ displayName: '<b>Zoë</b>', deviceLanguage: 'fr', emailConfirmedAt: new Date() });
 });
@@ -86,4 +86,21 @@ test('the count of open threads ignores the filter', async () => {
   await agent.replyToMember(member, await member.askSupport());
   for (const sender of await server.createMembers(2)) await sender.askSupport();
   expect(await agent.callApi('listThreads', { status: 'answered' })).toMatchObject({ openCount: 2 });
+});
+
+test('closing a thread is logged, and sends the member nothing', async () => {
+  await agent.callApi('closeThread', { id: member.id, lastSeenMessageId: await member.askSupport('Merci') });
+  expect((await member.callApi('getUnread')).hasSupportReply).toBe(false);
+  expect(await member.callApi('getSupportConversation')).toMatchObject({
+    status: 'answered',
+    messages: [{ text: 'Merci' }],
+  });
+  expect(await server.listMails(member.email)).toEqual([]);
+  expect(await agent.listAll('listAgentActions')).toMatchObject([{ action: 'close thread' }]);
+});
+
+test('a thread with an unseen message cannot be closed', async () => {
+  const input = { id: member.id, lastSeenMessageId: await member.askSupport('Merci') };
+  await member.askSupport('And another');
+  await expect(agent.callApi('closeThread', input)).rejects.toMatchObject({ code: 'already_answered' });
 });

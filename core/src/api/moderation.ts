@@ -1,7 +1,8 @@
 import * as v from 'valibot';
+import { ActivitySchema } from '../model/activity';
 import { createTextSchema, TimestampSchema, UuidSchema } from '../model/fields';
 import { MemberSchema } from '../model/member';
-import { PhotoSchema } from '../model/photo';
+import { CommentSchema, PhotoSchema } from '../model/photo';
 import { REPORT_REASONS, ReportTargetSchema } from '../model/report';
 import { createQueuePageSchema } from './agent-queue';
 import { createPageSchema, CURSOR_FIELD, ID_FIELD, type Route } from './route';
@@ -82,6 +83,19 @@ export const MODERATION_ROUTES = {
     access: 'agent',
     input: v.object({ query: v.optional(createTextSchema({ min: 0, max: 200 }), ''), ...CURSOR_FIELD }),
     output: createPageSchema(ModeratedMemberSchema),
+  },
+  getModeratedMember: {
+    method: 'GET',
+    path: '/agent/members/:id',
+    summary: 'Returns a member with their latest removed texts and their latest comments on published photos.',
+    access: 'agent',
+    input: v.object(ID_FIELD),
+    output: v.object({
+      ...ModeratedMemberSchema.entries,
+      joinedAt: TimestampSchema,
+      removals: v.array(v.pick(ActivitySchema, ['id', 'kind', 'text', 'reason', 'createdAt'])),
+      comments: v.array(v.pick(CommentSchema, ['id', 'text', 'createdAt'])),
+    }),
   },
   suspendMember: {
     method: 'PUT',

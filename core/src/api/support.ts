@@ -11,6 +11,7 @@ const SupportTextSchema = createTextSchema(SUPPORT_TEXT_RANGE);
 const ThreadSchema = v.object({
   id: UuidSchema,
   displayName: v.string(),
+  isSuspended: v.boolean(),
   language: LanguageSchema,
   status: v.picklist(THREAD_STATUSES),
   /** For an open thread, the time of its first unanswered message. */
@@ -72,6 +73,15 @@ export const SUPPORT_ROUTES = {
     summary: 'Answers a thread. Fails with already_answered if another agent has replied after `lastSeenMessageId`.',
     access: 'agent',
     input: v.object({ ...ID_FIELD, threadId: UuidSchema, text: SupportTextSchema, lastSeenMessageId: UuidSchema }),
+    output: v.object({}),
+  },
+  closeThread: {
+    method: 'POST',
+    path: '/agent/threads/:id/close',
+    summary:
+      'Marks a thread as answered without a reply. Fails with already_answered if any message follows `lastSeenMessageId`.',
+    access: 'agent',
+    input: v.object({ ...ID_FIELD, lastSeenMessageId: UuidSchema }),
     output: v.object({}),
   },
 } as const satisfies Record<string, Route>;

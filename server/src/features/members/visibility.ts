@@ -65,10 +65,18 @@ export function canSeePhotoAsMember(viewer: ViewerOperand): SQL {
   return sql`(${canSeePublishedPhoto(viewer)} or (${isViewer(viewer)} and ${photos.state} <> 'deleted'))`;
 }
 
+/** Includes the published photos of a suspended member, which are public again when the suspension ends. */
+export const IS_OPEN_TO_AGENTS = sql`(${IS_PUBLISHED} and ${users.deletedAt} is null)`;
+
+/** The photos that appear on a member's page. */
+export function canSeeListedPhoto(viewer: ViewerOperand): SQL {
+  return sql`(${canSeePhotoAsMember(viewer)} or (${viewer?.isAgent ?? false} and ${IS_OPEN_TO_AGENTS}))`;
+}
+
 /** Adds, for an agent, the photos that await a decision. */
 export function canSeePhoto(viewer: ViewerOperand): SQL {
   return sql`(
-    ${canSeePhotoAsMember(viewer)}
+    ${canSeeListedPhoto(viewer)}
     or (${viewer?.isAgent ?? false} and ${photos.state} <> 'deleted'
       and exists (select from ${moderationCases} where target_type = 'photo' and target_id = ${photos.id}))
   )`;

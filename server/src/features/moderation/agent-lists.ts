@@ -1,6 +1,6 @@
 import type { ParsedRouteInput, RouteOutput } from '@workout/core/api/contract';
 import type { ReportReason } from '@workout/core/model/report';
-import { and, desc, eq, isNotNull, isNull, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull, notInArray, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { users } from '../../db/account-tables';
 import { countOpenRows } from '../../db/agent-queues';
@@ -16,11 +16,11 @@ import { readPhotos } from '../photos/read-photos';
 type ModerationCase = RouteOutput<'listCases'>['items'][number];
 type ModeratedMember = RouteOutput<'listModeratedMembers'>['items'][number];
 
-const MODERATED_MEMBER_COLUMNS = { ...MEMBER_COLUMNS, bio: users.bio, suspendedAt: users.suspendedAt };
+export const MODERATED_MEMBER_COLUMNS = { ...MEMBER_COLUMNS, bio: users.bio, suspendedAt: users.suspendedAt };
 
 const OPEN_CASES = sql`select from moderation_cases order by created_at`;
 
-function toModeratedMember(row: MemberRow & { bio: string; suspendedAt: Date | null }): ModeratedMember {
+export function toModeratedMember(row: MemberRow & { bio: string; suspendedAt: Date | null }): ModeratedMember {
   return { ...toMember(row), bio: row.bio, isSuspended: row.suspendedAt !== null };
 }
 
@@ -98,7 +98,9 @@ export async function listAgentActions(
 ): Promise<RouteOutput<'listAgentActions'>> {
   const agents = alias(users, 'agents');
   const { id, createdAt, action, reason } = agentActions;
-  const isListed = memberId ? and(eq(agentActions.memberId, memberId), ne(action, 'reply')) : undefined;
+  const isListed = memberId
+    ? and(eq(agentActions.memberId, memberId), notInArray(action, ['reply', 'close thread']))
+    : undefined;
   const rows = await database
     .select({ id, time: createdAt, action, reason, agentName: agents.displayName, memberName: users.displayName })
     .from(agentActions)

@@ -41,9 +41,8 @@ async function logDecision(
 }
 
 export async function hideItem(transaction: Queryable, agent: Caller, target: ReportTarget): Promise<void> {
-  // Only what a guest sees can be hidden; a case would otherwise reveal a private photo to agents.
   const [lockedTarget] = await lockTarget(transaction, undefined, target);
-  if (!lockedTarget?.isPublic) throw createNotFoundError('targetId');
+  if (!lockedTarget?.canBeHidden) throw createNotFoundError('targetId');
   assertOtherMember(agent, lockedTarget.authorId);
   await setTargetState(transaction, target, 'hidden');
   await openCase(transaction, target, lockedTarget);

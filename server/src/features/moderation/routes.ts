@@ -3,6 +3,7 @@ import type { Handlers } from '../../http/routes';
 import type { Services } from '../../services';
 import { listAgentActions, listCases, listModeratedMembers } from './agent-lists';
 import { hideItem, removeItem, restoreItem, setSuspension } from './decisions';
+import { readMemberRecord } from './member-record';
 import { createReport } from './reports';
 
 export function createModerationHandlers({
@@ -19,6 +20,7 @@ export function createModerationHandlers({
     removeItem: ({ caller, input }) => database.transaction((transaction) => removeItem(transaction, caller, input)),
     restoreItem: ({ caller, input }) => database.transaction((transaction) => restoreItem(transaction, caller, input)),
     listModeratedMembers: ({ input }) => listModeratedMembers(database, input),
+    getModeratedMember: ({ input }) => readMemberRecord(database, input.id),
     suspendMember: ({ caller, input }) =>
       database.transaction((transaction) => setSuspension(transaction, caller, input.id, input.reason)),
     reinstateMember: ({ caller, input }) =>

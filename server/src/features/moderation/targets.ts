@@ -3,7 +3,7 @@ import { and, eq, ne, sql } from 'drizzle-orm';
 import { users } from '../../db/account-tables';
 import { comments, photos } from '../../db/community-tables';
 import type { Queryable } from '../../db/database';
-import { canSeePhotoAsMember, canSeePublishedPhoto, type Viewer } from '../members/visibility';
+import { canSeePhotoAsMember, canSeePublishedPhoto, IS_OPEN_TO_AGENTS, type Viewer } from '../members/visibility';
 import { lockPhotosOf } from '../photos/photo-locks';
 
 export interface LockedTarget {
@@ -12,6 +12,8 @@ export interface LockedTarget {
   text: string;
   /** True if the viewer sees it in the community. */
   isPublic: boolean;
+  /** False for a private photo and its comments, which a case would reveal to agents. */
+  canBeHidden: boolean;
 }
 
 /** Serializes the reports, decisions and deletion of one item. Returns no row if it does not exist. */
@@ -27,6 +29,7 @@ export async function lockTarget(
           authorId: photos.authorId,
           text: photos.caption,
           isPublic: sql<boolean>`${canSeePublishedPhoto(viewer)}`,
+          canBeHidden: sql<boolean>`${IS_OPEN_TO_AGENTS}`,
         })
         .from(photos)
         .innerJoin(users, eq(users.id, photos.authorId))
@@ -39,6 +42,7 @@ export async function lockTarget(
           authorId: comments.authorId,
           text: comments.text,
           isPublic: sql<boolean>`${comments.state} = 'visible' and ${canSeePhotoAsMember(viewer)}`,
+          canBeHidden: sql<boolean>`${comments.state} = 'visible' and ${IS_OPEN_TO_AGENTS}`,
         })
         .from(comments)
         .innerJoin(photos, eq(photos.id, comments.photoId))
@@ -51,6 +55,7 @@ export async function lockTarget(
           authorId: users.id,
           text: sql<string>`concat_ws(' · ', ${users.displayName}, nullif(${users.bio}, ''))`,
           isPublic: sql<boolean>`${users.deletedAt} is null`,
+          canBeHidden: sql<boolean>`false`,
         })
         .from(users)
         .where(eq(users.id, targetId))

@@ -6,7 +6,7 @@ import { photos } from '../../db/community-tables';
 import type { Database } from '../../db/database';
 import { decodeCursor, isPastCursorParameter, type CursorValues } from '../../db/paging';
 import { defineParameter } from '../../db/prepared-statements';
-import { canSeePhotoAsMember, VIEWER_PARAMETER, type Viewer } from '../members/visibility';
+import { canSeeListedPhoto, VIEWER_PARAMETER, type Viewer } from '../members/visibility';
 import { createPhotoPage, NEWEST_PAGE, preparePhotoQuery, toPhoto } from './photo-query';
 
 const selectPhotosById = preparePhotoQuery<{ photoIds: string[] }>('select_photos_by_id', {
@@ -16,7 +16,7 @@ const selectPhotosById = preparePhotoQuery<{ photoIds: string[] }>('select_photo
 const selectMemberPhotos = preparePhotoQuery<CursorValues & { authorId: string }>('select_member_photos', {
   source: sql`
     select photos.* from photos join users on users.id = author_id
-    where author_id = ${defineParameter('authorId', 'uuid')} and ${canSeePhotoAsMember(VIEWER_PARAMETER)}
+    where author_id = ${defineParameter('authorId', 'uuid')} and ${canSeeListedPhoto(VIEWER_PARAMETER)}
       and ${isPastCursorParameter(photos.createdAt, photos.id, 'desc')}
     ${NEWEST_PAGE}`,
 });

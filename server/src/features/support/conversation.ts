@@ -67,12 +67,17 @@ export async function readConversation(
   return { status: thread.status, messages: items.reverse(), next };
 }
 
-/** Returns false if the message exists. The lock keeps the messages and the status of a thread in one order. */
+/** Keeps the messages and the status of a thread in one order. */
+export async function lockThread(transaction: Queryable, threadId: string): Promise<void> {
+  await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${threadId}, 1))`);
+}
+
+/** Returns false if the message exists. */
 export async function insertMessage(
   transaction: Queryable,
   message: typeof supportMessages.$inferInsert,
 ): Promise<boolean> {
-  await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${message.threadId}, 1))`);
+  await lockThread(transaction, message.threadId);
   const rows = await transaction
     .insert(supportMessages)
     .values({ ...message, createdAt: sql`clock_timestamp()` })

@@ -2,7 +2,7 @@ import type { SUPPORT_ROUTES } from '@workout/core/api/support';
 import type { Handlers } from '../../http/routes';
 import type { Services } from '../../services';
 import { markReplyRead, putMemberMessage, readConversation } from './conversation';
-import { putReply } from './replies';
+import { closeThread, putReply } from './replies';
 import { listThreads } from './threads';
 
 export function createSupportHandlers({ database, consumeRateLimit }: Services): Handlers<keyof typeof SUPPORT_ROUTES> {
@@ -18,5 +18,7 @@ export function createSupportHandlers({ database, consumeRateLimit }: Services):
     listThreads: ({ input }) => listThreads(database, input),
     getThreadConversation: ({ input }) => readConversation(database, input.id, input.cursor),
     putReply: ({ caller, input }) => database.transaction((transaction) => putReply(transaction, caller.userId, input)),
+    closeThread: ({ caller, input }) =>
+      database.transaction((transaction) => closeThread(transaction, caller.userId, input)),
   };
 }

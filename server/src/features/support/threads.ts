@@ -25,8 +25,17 @@ export async function listThreads(
   const lastMessageText = sql<string>`(
     select left(text, 200) from ${supportMessages} where thread_id = ${id} order by created_at desc limit 1
   )`;
+  const isSuspended = sql<boolean>`${users.suspendedAt} is not null`;
   const rows = await database
-    .select({ id, status, language, time: statusChangedAt, displayName: users.displayName, lastMessageText })
+    .select({
+      id,
+      status,
+      language,
+      time: statusChangedAt,
+      displayName: users.displayName,
+      isSuspended,
+      lastMessageText,
+    })
     .from(supportThreads)
     .innerJoin(users, eq(users.id, id))
     .where(filter.query === '' ? condition : await createSearchCondition(database, searchedList, filter.query))
