@@ -9,8 +9,9 @@ import {
 import { createApiClient } from '@workout/core/api/client';
 import type { PagedRouteName, RouteInput, RouteName, RouteOutput } from '@workout/core/api/contract';
 
-const POLL_INTERVAL_MS = 5000;
+export const POLL_INTERVAL_MS = 5000;
 const TOKEN_KEY = 'agent-token';
+const AGENT_ID_KEY = 'agent-id';
 
 /** Session storage ends the sign-in with the tab, which suits a shared desk. */
 export function readToken(): string | null {
@@ -20,6 +21,15 @@ export function readToken(): string | null {
 export function storeToken(token: string | null): void {
   if (token) sessionStorage.setItem(TOKEN_KEY, token);
   else sessionStorage.removeItem(TOKEN_KEY);
+}
+
+/** The agent who last signed in. It outlives their token, but not a sign-out. */
+export function readAgentId(): string | null {
+  return sessionStorage.getItem(AGENT_ID_KEY);
+}
+
+export function storeAgentId(agentId: string): void {
+  sessionStorage.setItem(AGENT_ID_KEY, agentId);
 }
 
 export const callApi = createApiClient({

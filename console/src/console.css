@@ -63,8 +63,28 @@ button.primary {
   color: #fff;
   font-weight: 600;
 }
-[role='alert'],
-.confirmation {
+a {
+  color: inherit;
+}
+label {
+  display: grid;
+  gap: 4px;
+}
+dialog {
+  width: 420px;
+  margin: auto;
+  padding: 0;
+  border: 0;
+  background: none;
+  color: inherit;
+  &::backdrop {
+    background: #0006;
+  }
+  .row {
+    justify-content: end;
+  }
+}
+[role='alert'] {
   padding: 8px 12px;
   border-radius: 10px;
   background: var(--accent-fill);
@@ -108,6 +128,7 @@ button.primary {
 }
 .card {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 10px;
   padding: 16px;
   border-radius: 16px;
@@ -129,14 +150,10 @@ button.primary {
 .sign-in {
   max-width: 360px;
   margin: 15vh auto;
-  label {
-    display: grid;
-    gap: 4px;
-  }
 }
 .workspace {
   display: grid;
-  grid-template-rows: auto minmax(0, 1fr);
+  grid-template: auto minmax(0, 1fr) / minmax(0, 1fr);
   height: 100dvh;
   header {
     padding: 10px 16px;
@@ -158,6 +175,8 @@ button.primary {
 }
 .sidebar {
   overflow: auto;
+  /* Keeps the selected row clear of the sticky filters. */
+  scroll-padding-top: 112px;
   border-right: 1px solid var(--fill);
   background: var(--card);
 }
@@ -168,8 +187,10 @@ button.primary {
   background: var(--card);
 }
 .list-row {
-  display: grid;
-  grid-template-columns: minmax(0, 1fr) auto;
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: space-between;
+  column-gap: 8px;
   width: 100%;
   padding: 10px 16px;
   border-top: 1px solid var(--fill);
@@ -180,7 +201,7 @@ button.primary {
     background: var(--accent-fill);
   }
   span {
-    grid-column: 1 / -1;
+    width: 100%;
     overflow: hidden;
     color: var(--muted-text);
     text-overflow: ellipsis;
@@ -227,6 +248,7 @@ button.primary {
   display: block;
   flex: none;
   width: 220px;
+  max-width: 100%;
   height: 220px;
   padding: 0;
   overflow: hidden;
@@ -265,6 +287,64 @@ button.primary {
 .comment {
   margin-top: 6px;
   p {
-    flex: 1;
+    flex: 1 200px;
+  }
+}
+@media (width >= 720px) {
+  .narrow-only {
+    display: none;
+  }
+}
+@media (width < 720px) {
+  .wide-only,
+  .sidebar:has(+ section),
+  .split > .placeholder {
+    display: none;
+  }
+  .narrow-only {
+    justify-self: start;
+  }
+  button,
+  input,
+  select {
+    min-height: 44px;
+  }
+  .workspace {
+    header {
+      justify-content: space-between;
+      padding: 8px;
+    }
+    nav {
+      flex: 100%;
+      flex-wrap: nowrap;
+      order: 1;
+      gap: 4px;
+      margin: 0;
+      white-space: nowrap;
+    }
+    nav button {
+      position: relative;
+      flex: auto;
+      padding-inline: 4px;
+    }
+  }
+  .count {
+    position: absolute;
+    top: -8px;
+    right: 0;
+  }
+  .split {
+    grid-template-columns: minmax(0, 1fr);
+  }
+  .cards,
+  .conversation {
+    padding: 8px;
+    overflow: auto;
+  }
+  .messages {
+    min-height: 160px;
+    .card {
+      max-width: 92%;
+    }
   }
 }

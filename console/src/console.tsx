@@ -1,9 +1,10 @@
 import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { hasErrorCode } from '@workout/core/api/errors';
-import { Activity, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { Activity, useState, type ReactNode } from 'react';
 import { ActionLog } from './action-log';
 import { callApi, readToken, storeToken, usePolledPages } from './api';
 import { SectionButton } from './controls/section-button';
+import { useLocation } from './location';
 import { Members } from './members';
 import { Reports } from './reports';
 import { SignIn } from './sign-in';
@@ -11,17 +12,9 @@ import { DEFAULT_THREAD_FILTER, Threads } from './threads';
 
 const SECTIONS = { Threads, Reports, Members, Log: ActionLog };
 
-function subscribeToHash(listener: () => void): () => void {
-  addEventListener('hashchange', listener);
-  return () => removeEventListener('hashchange', listener);
-}
-
-function readSectionName(): string {
-  return Object.keys(SECTIONS).find((name) => location.hash === `#${name}`) ?? 'Threads';
-}
-
 function Workspace({ onSignOut }: { onSignOut: () => void }): ReactNode {
-  const currentName = useSyncExternalStore(subscribeToHash, readSectionName);
+  const { sectionName } = useLocation();
+  const currentName = Object.keys(SECTIONS).find((name) => name === sectionName) ?? 'Threads';
   const openCounts: Record<string, number | undefined> = {
     Threads: usePolledPages('listThreads', DEFAULT_THREAD_FILTER).data?.pages[0]?.openCount,
     Reports: usePolledPages('listCases', {}).data?.pages[0]?.openCount,

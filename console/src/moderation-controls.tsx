@@ -4,13 +4,15 @@ import type { ReportReason } from '@workout/core/model/report';
 import type { ReactNode } from 'react';
 import { useAgentAction, usePolledPages } from './api';
 import { AuthorizedImage } from './controls/authorized-image';
+import { ConfirmedAction } from './controls/confirmed-action';
 import { Disclosure } from './controls/disclosure';
 import { ErrorNotice } from './controls/error-notice';
+import { MemberLink } from './controls/member-link';
 import { PagedItems } from './controls/paged-items';
-import { ReasonAction } from './controls/reason-action';
+import { readReason, ReasonField } from './controls/reason-field';
 import { Timestamp } from './controls/timestamp';
 
-export type ModeratedMember = RouteOutput<'listModeratedMembers'>['items'][number];
+type ModeratedMember = RouteOutput<'listModeratedMembers'>['items'][number];
 
 export function SuspensionControl({
   member: { id, displayName, isSuspended },
@@ -24,14 +26,21 @@ export function SuspensionControl({
   return (
     <>
       {isSuspended ? (
-        <button onClick={() => reinstatement.mutate({ id })}>End suspension</button>
-      ) : (
-        <ReasonAction
-          label="Suspend member"
-          question={`Suspend ${displayName} from the community for`}
-          defaultReason={defaultReason}
-          onConfirm={(reason) => suspension.mutate({ id, reason })}
+        <ConfirmedAction
+          label="End suspension"
+          question={`End the suspension of ${displayName}?`}
+          consequence="Their profile, published photos and comments are public again, and they are told."
+          onConfirm={() => reinstatement.mutate({ id })}
         />
+      ) : (
+        <ConfirmedAction
+          label="Suspend member"
+          question={`Suspend ${displayName}?`}
+          consequence="They disappear from the community until an agent ends the suspension, and are told why."
+          onConfirm={(form) => suspension.mutate({ id, reason: readReason(form) })}
+        >
+          <ReasonField defaultReason={defaultReason} />
+        </ConfirmedAction>
       )}
       <ErrorNotice error={suspension.error ?? reinstatement.error} />
     </>
@@ -61,7 +70,10 @@ function Comments({ photoId }: { photoId: string }): ReactNode {
       renderItem={({ id, author, text }) => (
         <div key={id} className="row comment">
           <p>
-            <strong>{author.displayName}</strong> {text}
+            <strong>
+              <MemberLink member={author} />
+            </strong>{' '}
+            {text}
           </p>
           <HideButton target={{ targetType: 'comment', targetId: id }} />
         </div>
@@ -76,7 +88,7 @@ export function PhotoContext({ photo, children }: { photo: Photo; children?: Rea
       <AuthorizedImage url={photo.url} size="medium" alt={`Photo by ${photo.author.displayName}`} />
       <div>
         <small>
-          Photo by {photo.author.displayName} · <Timestamp value={photo.createdAt} />
+          Photo by <MemberLink member={photo.author} /> · <Timestamp value={photo.createdAt} />
           {photo.audience === 'only_me' && ' · now private'}
         </small>
         <p>{photo.caption}</p>

@@ -2,10 +2,12 @@ import type { RouteOutput } from '@workout/core/api/contract';
 import type { ReactNode } from 'react';
 import { AgentActions } from './action-log';
 import { useAgentAction, usePolledPages } from './api';
+import { ConfirmedAction } from './controls/confirmed-action';
 import { Disclosure } from './controls/disclosure';
 import { ErrorNotice } from './controls/error-notice';
+import { MemberLink } from './controls/member-link';
 import { PagedItems } from './controls/paged-items';
-import { ReasonAction } from './controls/reason-action';
+import { readReason, ReasonField } from './controls/reason-field';
 import { Timestamp } from './controls/timestamp';
 import { HideButton, isPublished, PhotoContext, ProfileContext, SuspensionControl } from './moderation-controls';
 
@@ -52,20 +54,28 @@ function Decisions({ item }: { item: ModerationCase }): ReactNode {
   const restoration = useAgentAction('restoreItem');
   const { targetType, targetId, author } = item;
   const removalText = item.state === 'deleted' ? 'Record a removal' : TARGET_TEXTS[targetType].removal;
+  const itemName = `the ${TARGET_TEXTS[targetType].heading.toLowerCase()} ${author.displayName}`;
   const defaultReason = item.reasons[0]?.reason;
-  const canHide = targetType !== 'member' && item.state === 'visible' && !author.isSuspended && isPublished(item.photo);
+  const canHide = targetType !== 'member' && item.state === 'visible' && isPublished(item.photo);
   return (
     <>
       <Decision explanation={`It breaks the rules. ${removalText}, tell the author why, and close the report.`}>
-        <ReasonAction
+        <ConfirmedAction
           label="Remove"
-          question={`${removalText} for`}
-          defaultReason={defaultReason}
-          onConfirm={(reason) => removal.mutate({ targetType, targetId, reason })}
-        />
+          question={`Remove ${itemName}?`}
+          consequence={`${removalText}, and tell the author why. This can't be undone.`}
+          onConfirm={(form) => removal.mutate({ targetType, targetId, reason: readReason(form) })}
+        >
+          <ReasonField defaultReason={defaultReason} />
+        </ConfirmedAction>
       </Decision>
       <Decision explanation={`It is acceptable. ${describeRestoration(item)}, and close the report.`}>
-        <button onClick={() => restoration.mutate({ targetType, targetId })}>Restore</button>
+        <ConfirmedAction
+          label="Restore"
+          question={`Restore ${itemName}?`}
+          consequence={`${describeRestoration(item)}. Closing the report can't be undone.`}
+          onConfirm={() => restoration.mutate({ targetType, targetId })}
+        />
       </Decision>
       {canHide && (
         <Decision explanation="Until an agent chooses Remove or Restore.">
@@ -85,7 +95,9 @@ function ReportedItem({ item }: { item: ModerationCase }): ReactNode {
   return (
     <article className="card">
       <div className="row">
-        <h2>{`${TARGET_TEXTS[targetType].heading} ${author.displayName}`}</h2>
+        <h2>
+          {TARGET_TEXTS[targetType].heading} <MemberLink member={author} />
+        </h2>
         {item.state !== 'visible' && <span className="tag">{item.state}</span>}
         {reasons.map(({ reason, count }) => (
           <span key={reason} className="tag accent">{`${reason} × ${count}`}</span>

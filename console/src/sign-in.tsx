@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { ApiError } from '@workout/core/api/errors';
 import { useState, type ReactNode } from 'react';
-import { callApi } from './api';
+import { callApi, readAgentId, storeAgentId } from './api';
 import { ErrorNotice } from './controls/error-notice';
 
 export function SignIn({ onSignedIn }: { onSignedIn: (token: string) => void }): ReactNode {
@@ -9,7 +9,8 @@ export function SignIn({ onSignedIn }: { onSignedIn: (token: string) => void }):
   const { mutate, error, isPending } = useMutation({
     async mutationFn(form: FormData) {
       const { token, user } = await callApi('signIn', { email, password: form.get('password') as string });
-      if (user.role !== 'agent') throw new ApiError('forbidden', 'The account does not have the agent role');
+      if (user.role !== 'agent') throw new ApiError('forbidden', 'This account is not an agent.');
+      storeAgentId(user.id);
       onSignedIn(token);
     },
   });
@@ -17,6 +18,7 @@ export function SignIn({ onSignedIn }: { onSignedIn: (token: string) => void }):
     <main>
       <form className="card sign-in" action={mutate}>
         <h1>Agent console</h1>
+        {readAgentId() && <p role="status">Your sign-in has ended, so sign in again to continue.</p>}
         <label>
           E-mail
           <input

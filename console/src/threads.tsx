@@ -1,12 +1,10 @@
-import type { RouteInput, RouteOutput } from '@workout/core/api/contract';
+import type { RouteInput } from '@workout/core/api/contract';
 import { LANGUAGES } from '@workout/core/model/language';
 import { THREAD_STATUSES } from '@workout/core/model/support';
-import { useState, type KeyboardEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { usePolledPages } from './api';
 import { PagedItems } from './controls/paged-items';
-import { Conversation } from './conversation';
-
-type Thread = RouteOutput<'listThreads'>['items'][number];
+import { Conversation, type Thread } from './conversation';
 
 export const DEFAULT_THREAD_FILTER: RouteInput<'listThreads'> = { status: 'open', query: '' };
 
@@ -18,23 +16,32 @@ function formatAge(timestamp: string, now: number): string {
   return minutes < 48 * 60 ? `${Math.floor(minutes / 60)} h` : `${Math.floor(minutes / (24 * 60))} d`;
 }
 
+function revealRow(row: HTMLElement | null): void {
+  row?.scrollIntoView({ block: 'nearest' });
+}
+
 export function Threads(): ReactNode {
   const [filter, setFilter] = useState(DEFAULT_THREAD_FILTER);
   const [selectedThread, setSelectedThread] = useState<Thread>();
   const query = usePolledPages('listThreads', filter);
   const threads = query.data?.pages.flatMap((page) => page.items) ?? [];
 
-  function moveSelection(event: KeyboardEvent): void {
+  const moveSelection = useEffectEvent((event: KeyboardEvent): void => {
     const step = { ArrowDown: 1, ArrowUp: -1 }[event.key];
     if (!event.altKey || !step) return;
     event.preventDefault();
     // An answered thread has left the list, so the next one is the longest waiting.
     const index = threads.findIndex(({ id }) => id === selectedThread?.id);
     setSelectedThread(threads[index + step] ?? selectedThread);
-  }
+  });
+  // On the window, because nothing has the focus after a thread is closed.
+  useEffect(() => {
+    addEventListener('keydown', moveSelection);
+    return () => removeEventListener('keydown', moveSelection);
+  }, []);
 
   return (
-    <main className="split" onKeyDown={moveSelection}>
+    <main className="split">
       <section className="sidebar" aria-label="Threads">
         <div className="row filters">
           <input
@@ -75,12 +82,16 @@ export function Threads(): ReactNode {
           renderItem={(thread) => (
             <button
               key={thread.id}
+              ref={thread.id === selectedThread?.id ? revealRow : undefined}
               className="list-row"
               aria-current={thread.id === selectedThread?.id}
               onClick={() => setSelectedThread(thread)}
             >
               <strong>{thread.displayName}</strong>
-              <small>{`${thread.language} · ${formatAge(thread.statusChangedAt, query.dataUpdatedAt)}`}</small>
+              <small>
+                {thread.isSuspended && 'suspended · '}
+                {`${thread.language} · ${formatAge(thread.statusChangedAt, query.dataUpdatedAt)}`}
+              </small>
               <span>{thread.lastMessageText}</span>
             </button>
           )}
@@ -89,8 +100,9 @@ export function Threads(): ReactNode {
       {selectedThread ? (
         <Conversation
           key={selectedThread.id}
-          threadId={selectedThread.id}
-          title={`${selectedThread.displayName} · ${languageNames.of(selectedThread.language)}`}
+          thread={threads.find(({ id }) => id === selectedThread.id) ?? selectedThread}
+          languageName={languageNames.of(selectedThread.language)}
+          onBack={() => setSelectedThread(undefined)}
         />
       ) : (
         <p className="placeholder">Select a thread, or press Alt+↓.</p>

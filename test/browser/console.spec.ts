@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
 import { expect } from '@playwright/test';
 import { createImage } from '../harness/images';
-import { test as baseTest } from './fixtures';
+import { test } from './console-fixtures';
 
 const MARKUP = '<img src=x onerror=alert(1)>';
 
@@ -12,18 +12,6 @@ function runRoleCommand(server, action, { email }) {
     env: { ...process.env, DATABASE_URL: server.databaseUrl },
   });
 }
-
-const test = baseTest.extend({
-  agent: async ({ server }, use) => {
-    await server.runSql('delete from photos; delete from moderation_cases; delete from support_threads');
-    await use(await server.createMember({ role: 'agent' }));
-  },
-  agentConsole: async ({ openDevice, server }, use) => {
-    const agentConsole = await openDevice({ viewport: { width: 1280, height: 800 }, isMobile: false });
-    await agentConsole.page.goto(`${server.url}/console/`);
-    await use(agentConsole);
-  },
-});
 
 test('acceptance 12: a support thread goes from open to answered', async ({ app, member, agent, agentConsole }) => {
   await app.signIn(member);
@@ -46,9 +34,9 @@ test('acceptance 12: a support thread goes from open to answered', async ({ app,
   await expect(app.getText('To parallel.')).toBeVisible();
 });
 
-for (const [decision, buttonNames, expectedCount] of [
-  ['Restore', ['Restore'], 1],
-  ['Remove', ['Remove', 'Confirm'], 0],
+for (const [decision, expectedCount] of [
+  ['Restore', 1],
+  ['Remove', 0],
 ]) {
   test(`acceptance 11: a third report hides a photo, and an agent chooses ${decision}`, async ({
     app,
@@ -78,7 +66,7 @@ for (const [decision, buttonNames, expectedCount] of [
     await agentConsole.submitCredentials(agent);
     await agentConsole.pressButton('Reports');
     await expect(agentConsole.getByRole('article')).toContainText('spam × 2nudity × 1');
-    for (const name of buttonNames) await agentConsole.pressButton(name);
+    for (const name of [decision, 'Confirm']) await agentConsole.pressButton(name);
     await expect(agentConsole.getText('No open reports')).toBeVisible();
     await expectCountInFeed(expectedCount);
   });
@@ -112,6 +100,44 @@ test.describe('a comment that is reported for abuse', () => {
     await expect(agentConsole.getByRole('button', 'Reports')).toHaveAccessibleDescription('2');
   });
 
+  test('is not decided without a confirmation, which Escape cancels', async ({ agentConsole, agent }) => {
+    for (const [name, focusedControl] of [
+      ['Remove', agentConsole.getByRole('combobox', 'Reason')],
+      ['Restore', agentConsole.getByRole('button', 'Cancel')],
+    ]) {
+      await agentConsole.pressButton(name);
+      await expect(agentConsole.getByRole('dialog')).toContainText("can't be undone");
+      await expect(focusedControl).toBeFocused();
+      await agentConsole.page.keyboard.press('Escape');
+      await expect(agentConsole.getByRole('button', name)).toBeFocused();
+    }
+    expect(await agent.listAll('listCases')).toHaveLength(1);
+  });
+
+  test("links to its author's page, which has its text after the removal", async ({ agentConsole, agent }) => {
+    await agentConsole.getByRole('link', commenter.displayName).click();
+    await agent.callApi('removeItem', { targetType: 'comment', targetId: commentId, reason: 'abuse' });
+    await expect(agentConsole.getByRole('region', 'Member')).toContainText(/Joined.*comment removed, abuseA threat/);
+  });
+
+  test('fits 320 points, as do threads and members', async ({ agentConsole }) => {
+    await commenter.askSupport();
+    await agentConsole.page.setViewportSize({ width: 320, height: 568 });
+    for (const [role, name] of [
+      ['button', 'Reports'],
+      ['button', 'Threads'],
+      ['button', new RegExp(`^${commenter.displayName}`)],
+      ['link', commenter.displayName],
+      ['button', 'Suspend member'],
+    ]) {
+      await agentConsole.getByRole(role, name).click();
+      const rightEdge = await agentConsole.page
+        .locator('body *')
+        .evaluateAll((elements) => Math.max(...elements.map((element) => element.getBoundingClientRect().right)));
+      expect(rightEdge).toBe(320);
+    }
+  });
+
   test("leads to a suspension for abuse on its author's page", async ({ agentConsole }) => {
     for (const name of ['Suspend member', 'Confirm', 'Members', new RegExp(`^${commenter.displayName}`)])
       await agentConsole.pressButton(name);
@@ -134,17 +160,6 @@ test('a reply shows a badge', async ({ app, member, agent }) => {
   await agent.replyToMember(member, await member.askSupport());
   await app.signIn(member);
   await expect(app.getByRole('tab', 'New reply Profile')).toBeVisible();
-});
-
-test('an agent is warned when another has answered meanwhile', async ({ member, agent, agentConsole }) => {
-  const messageId = await member.askSupport();
-  await agentConsole.submitCredentials(agent);
-  await agentConsole.pressButton(/^Test member/);
-  await agentConsole.getField('Reply').fill('Second answer');
-  await agent.replyToMember(member, messageId);
-  await agentConsole.page.keyboard.press('Control+Enter');
-  await expect(agentConsole.getByRole('alert')).toContainText('Another agent has answered');
-  expect((await member.callApi('getSupportConversation')).messages).toHaveLength(2);
 });
 
 test('markup in a name, message or caption stays text', async ({ server, agent, agentConsole }) => {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 const ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
   not_found: 'This item is gone, or another agent has already dealt with it.',
-  forbidden: 'This account is not an agent.',
+  already_answered: 'Nothing was changed, because the thread has a new message.',
   wrong_credentials: "That e-mail and password don't match.",
 };
 
