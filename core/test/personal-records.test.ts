@@ -42,6 +42,8 @@ test('more reps with the same assistance are a new record', () => {
 test.each([
   ['Chin Up (Assisted)', 'assistance'],
   ['Klimmzug (unterstützt)', 'assistance'],
+  ['Brust-unterstütztes Rudern', 'total'],
+  ['卧推辅助', 'total'],
   ['Unassisted Dip', 'total'],
 ])('the custom exercise %j has the weight mode %s', (name, weightMode) => {
   expect(toExerciseSummary('id', { ...EMPTY_CUSTOM_EXERCISE, name }).weightMode).toBe(weightMode);

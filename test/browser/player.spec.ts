@@ -149,7 +149,7 @@ test('a double tap logs one set', async ({ app, member }) => {
   await app.startWorkout(member, createWorkoutDocument());
   await app.getByRole('button', 'Log set 1 of 3').dblclick({ delay: 40 });
   await app.finishEarly();
-  await expect(app.getByRole('group', 'Sets: 1')).toBeVisible();
+  await expect(app.getByRole('group', 'Set: 1')).toBeVisible();
 });
 
 test('a player that stays open for six hours offers to save the session', async ({ app, member, page }) => {

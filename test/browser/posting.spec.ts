@@ -112,7 +112,7 @@ test('an unsent photo is announced, and replaced only after a question', async (
   await app.openPath('progress-photos');
   await expect(app.getText("A photo hasn't been sent yet")).toBeVisible();
   await app.pressButton('Continue your draft');
-  await app.pressButton('Take photo');
+  await app.pickFile('Take photo', await createCameraJpeg(1));
   await expect(app.getByRole('dialog', "Replace the photo that hasn't been sent?")).toBeVisible();
 });
 

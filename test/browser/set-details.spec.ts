@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { BENCH_PRESS_ITEM, createSessionDocument, createWorkoutDocument } from '../harness/documents';
+import { BENCH_PRESS_ITEM, createSessionDocument, createWorkoutDocument, PLANK_ITEM } from '../harness/documents';
 import { pullBodies, test } from './fixtures';
 
 const CURL_ITEM = { exerciseId: 'dumbbell-curl', sets: 3, reps: 12, restSec: 60 };
@@ -100,4 +100,15 @@ test('the next set stays in view on a small phone', async ({ app, member, page }
   await app.startWorkout(member, createWorkoutDocument());
   for (const number of [1, 2]) await app.pressButton(`Log set ${number} of 3`);
   await expect(app.getField('Reps, set 3')).toBeInViewport({ ratio: 1 });
+});
+
+test('a suggested time is offered for the workout at Finish', async ({ app, member }) => {
+  const items = [{ exerciseId: 'plank', sets: Array(2).fill({ kind: 'normal', durationSec: 30 }) }];
+  await member.pushDocuments(createSessionDocument({ items }), createSessionDocument({ items }));
+  await app.startWorkout(member, createWorkoutDocument({ items: [PLANK_ITEM] }));
+  await app.pressButton('Use');
+  await expect(app.getText('2 × 35 s · rest 20 s')).toBeVisible();
+  await app.pressButton('Finish');
+  await app.pressDialogButton('Finish');
+  await expect(app.getByRole('dialog')).toContainText('→ 2 × 35 s');
 });

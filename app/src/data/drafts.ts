@@ -24,11 +24,13 @@ export function updateDraft(account: Account, kind: DraftKind, changes: Partial<
 
 export function setDraftImage(account: Account, kind: DraftKind, image: PreparedImage | undefined): Promise<void> {
   return account.store.runTransaction(async (transaction) => {
+    const isReplacement = await transaction.get('draftImage', kind);
+    const selectedDate = isReplacement ? undefined : (await transaction.get('draft', kind))?.takenOn;
     // The old id may already be published with the old image, which a repeated request never replaces.
     if (kind === 'post') await withdrawPost(transaction);
     await mergeDraft(account, transaction, kind, {
       id: account.createUuid(),
-      takenOn: toLocalDate(Date.now()),
+      takenOn: selectedDate ?? toLocalDate(Date.now()),
       uploadKey: undefined,
     });
     await (image ? transaction.put('draftImage', kind, image) : transaction.delete('draftImage', kind));

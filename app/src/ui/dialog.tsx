@@ -37,12 +37,13 @@ function closeDialog(): void {
   useOpenDialog.setState(null, true);
 }
 
-/** For a dialog above a modal, which iOS presents only from inside that modal. Elsewhere, use `showDialog`. */
-export function DialogSheet({ onClose, ...dialog }: Dialog & { onClose: () => void }): ReactNode {
+export function DialogHost(): ReactNode {
   const { formatMessage } = useLocale();
+  const dialog = useOpenDialog();
+  if (!dialog) return null;
   const actions = dialog.hasCancel ? [...dialog.actions, { label: formatMessage('common.cancel') }] : dialog.actions;
   return (
-    <Sheet title={dialog.title} onClose={onClose}>
+    <Sheet title={dialog.title} onClose={closeDialog}>
       <View style={layout.page}>
         {dialog.message !== undefined && <Text color="mutedText">{dialog.message}</Text>}
         {actions.map(({ label, onPress }, index) => (
@@ -51,7 +52,7 @@ export function DialogSheet({ onClose, ...dialog }: Dialog & { onClose: () => vo
             label={label}
             variant={index === 0 && !dialog.isMenu ? 'primary' : 'secondary'}
             onPress={() => {
-              onClose();
+              closeDialog();
               onPress?.();
             }}
           />
@@ -59,9 +60,4 @@ export function DialogSheet({ onClose, ...dialog }: Dialog & { onClose: () => vo
       </View>
     </Sheet>
   );
-}
-
-export function DialogHost(): ReactNode {
-  const dialog = useOpenDialog();
-  return dialog && <DialogSheet {...dialog} onClose={closeDialog} />;
 }

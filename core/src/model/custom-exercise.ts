@@ -24,7 +24,9 @@ export const EMPTY_CUSTOM_EXERCISE: CustomExercise = {
   isRetired: false,
 };
 
-const ASSISTED_NAME_PATTERN = /\b(assist(ed|é|it|iert)|asistid|unterstütz)|гравитрон|противовес|辅助/i;
+// "Brust-unterstützt" is chest-supported, and 辅助 alone also means an accessory exercise.
+const ASSISTED_NAME_PATTERN =
+  /(^|[ (])(assist(ed|é|it|iert)|asistid|unterstütz)|гравитрон|противовес|辅助(引体|双杠|[)）])/i;
 
 function listNeededGear(equipment: Equipment): Gear[] {
   if (equipment === 'none') return [];

@@ -42,12 +42,9 @@ export function getPrefill(item: ActiveItem, setIndex: number, allPreviousSets: 
   const isDrop = previousSet?.kind === 'drop';
   const source = followsPrevious || isDrop ? (previousSet ?? latestSet ?? previousSets.at(-1)) : latestSet;
 
-  // A set that was stopped early must not shorten the next countdown.
+  // A duration always starts from the target: a set that was stopped early must not shorten the next countdown.
   const { reps, durationSec } = item.target;
-  const values: SetValues =
-    durationSec === undefined
-      ? { reps: source?.reps ?? reps }
-      : { durationSec: Math.max(durationSec, source?.durationSec ?? 0) };
+  const values: SetValues = durationSec === undefined ? { reps: source?.reps ?? reps } : { durationSec };
   values.weight = source?.weight;
   if (isWarmUp) values.kind = 'warm_up';
   else if (isDrop) values.kind = 'drop';

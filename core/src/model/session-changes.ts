@@ -82,10 +82,13 @@ export function swapItem(session: ActiveSession, defaultTarget: WorkoutItem): Ac
   );
 }
 
-export function setItemRest(session: ActiveSession, restSec: number): ActiveSession {
+export function changeTarget(
+  session: ActiveSession,
+  changes: Partial<Pick<WorkoutItem, 'restSec' | 'durationSec'>>,
+): ActiveSession {
   const item = session.items[session.currentItemIndex];
   if (!item) return session;
-  return replaceItems(session, spliceCurrentItem(session, [{ ...item, target: { ...item.target, restSec } }]));
+  return replaceItems(session, spliceCurrentItem(session, [{ ...item, target: { ...item.target, ...changes } }]));
 }
 
 /** Returns the items of a workout that keeps the changes of `session`. */

@@ -7,7 +7,6 @@ import { useToday } from '../../data/clock';
 import { discardPostDraft, sendDraft, setDraftImage, updateDraft } from '../../data/drafts';
 import { toDataUri } from '../../data/uploads';
 import { refetchPhotoLists } from '../../data/photos';
-import type { PhotoSource } from '../../device/device';
 import { Button, IconButton } from '../../ui/button';
 import { showConfirmation } from '../../ui/dialog';
 import { Picture } from '../../ui/graphics';
@@ -36,10 +35,6 @@ export function NewPostScreen(): ReactNode {
   const [caption, setCaption] = useDraftText('post');
   const [progress, setProgress] = useState(0);
   const [hasPicked, setHasPicked] = useState(false);
-  const pickPhoto = usePickPhoto((pickedImage) => {
-    setHasPicked(true);
-    runAsMember((account) => setDraftImage(account, 'post', pickedImage));
-  });
   // An upload continues when the screen is closed and opened again.
   const isPending = useIsMutating({ mutationKey: ['post'] }) > 0;
   const { mutate, error } = useMutation({
@@ -48,14 +43,18 @@ export function NewPostScreen(): ReactNode {
     onSuccess: () => void refetchPhotoLists(queryClient),
   });
 
-  /** A photo from the camera exists nowhere else. */
-  function requestPhoto(source: PhotoSource): void {
-    if (!image || (hasPicked && !error)) return pickPhoto(source);
+  const pickPhoto = usePickPhoto((pickedImage) => {
+    function storeImage(): void {
+      setHasPicked(true);
+      runAsMember((account) => setDraftImage(account, 'post', pickedImage));
+    }
+    if (!image || (hasPicked && !error)) return storeImage();
+    // A photo from the camera exists nowhere else.
     showConfirmation({
       title: formatMessage('post.confirmReplace'),
-      action: { label: formatMessage('post.replace'), onPress: () => pickPhoto(source) },
+      action: { label: formatMessage('post.replace'), onPress: storeImage },
     });
-  }
+  });
 
   const publishPost = (): void =>
     runAsMember((account) => mutate(account, { onSuccess: (id) => id && router.replace(`/photo/${id}`) }));

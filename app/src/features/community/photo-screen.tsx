@@ -1,6 +1,7 @@
 import { hasErrorCode } from '@workout/core/api/errors';
 import { useLocalSearchParams } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
+import { useAccount } from '../../data/app-data';
 import { usePhoto } from '../../data/photos';
 import { usePagedQuery } from '../../data/server-queries';
 import { useLocale } from '../../ui/locale';
@@ -19,6 +20,7 @@ export function PhotoScreen(): ReactNode {
   const listRef = useRef<VirtualListHandle>(null);
   const { data: photo, error, refetch } = usePhoto(id);
   const comments = usePagedQuery('listComments', { id }, { isPolling: true });
+  const isClosed = useAccount()?.userId !== photo?.authorId && photo?.areCommentsOff;
   if (hasErrorCode(error, 'not_found')) return <NotFoundScreen />;
 
   return (
@@ -27,7 +29,7 @@ export function PhotoScreen(): ReactNode {
       headerAction={photo && <PhotoMenu photo={photo} />}
       footer={
         photo?.audience !== 'only_me' &&
-        (photo?.areCommentsOff ? (
+        (isClosed ? (
           <Text color="mutedText">{formatMessage('apiError.comments_off')}</Text>
         ) : (
           <CommentComposer photoId={id} onSent={() => listRef.current?.scrollToEnd()} />
@@ -42,7 +44,12 @@ export function PhotoScreen(): ReactNode {
           renderItem={({ item }) => <CommentRow comment={item} photo={photo} />}
           emptyState={
             photo.audience === 'everyone' &&
-            !photo.areCommentsOff && <EmptyState icon="comment" title={formatMessage('comment.empty')} />
+            !isClosed && (
+              <EmptyState
+                icon="comment"
+                title={formatMessage(photo.areCommentsOff ? 'apiError.comments_off' : 'comment.empty')}
+              />
+            )
           }
         />
       ) : (

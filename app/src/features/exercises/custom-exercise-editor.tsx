@@ -11,11 +11,10 @@ import { useAccountRecords, useDevice } from '../../data/app-data';
 import { saveDocument } from '../../data/documents';
 import { Button, IconButton } from '../../ui/button';
 import { ChipGroup } from '../../ui/chip-row';
-import { DialogSheet } from '../../ui/dialog';
 import { useLocale } from '../../ui/locale';
 import { ScrollPage, ModalScreen } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
-import { TextField } from '../../ui/text-field';
+import { FieldError, TextField } from '../../ui/text-field';
 import { useRunAsMember } from '../sign-in/member-action';
 
 interface CustomExerciseProps {
@@ -60,7 +59,23 @@ function CustomExerciseEditor({
       title={formatMessage(storedExercise ? 'common.edit' : 'customExercise.new')}
       onClose={hasChanges ? () => setIsConfirming(true) : onClose}
       footer={
-        <Button label={formatMessage('common.save')} onPress={() => saveExercise({ ...exercise, isRetired: false })} />
+        isConfirming ? (
+          // Not a dialog, because iOS cannot close two modals at once.
+          <>
+            <FieldError message={formatMessage('editor.confirmLeave')} />
+            <Button label={formatMessage('common.discard')} onPress={onClose} />
+            <Button
+              variant="secondary"
+              label={formatMessage('editor.keepEditing')}
+              onPress={() => setIsConfirming(false)}
+            />
+          </>
+        ) : (
+          <Button
+            label={formatMessage('common.save')}
+            onPress={() => saveExercise({ ...exercise, isRetired: false })}
+          />
+        )
       }
     >
       <ScrollPage>
@@ -101,16 +116,6 @@ function CustomExerciseEditor({
           />
         )}
       </ScrollPage>
-      {isConfirming && (
-        <DialogSheet
-          title={formatMessage('editor.confirmLeave')}
-          actions={[
-            { label: formatMessage('common.discard'), onPress: onClose },
-            { label: formatMessage('editor.keepEditing') },
-          ]}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
     </ModalScreen>
   );
 }

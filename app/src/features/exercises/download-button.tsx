@@ -6,7 +6,7 @@ import { usePreference } from '../../data/settings';
 import { IconButton } from '../../ui/button';
 import { toggleValue } from '../../ui/chip-row';
 import { useLocale } from '../../ui/locale';
-import { showToast, useRunWrite } from '../../ui/toast';
+import { showToast } from '../../ui/toast';
 import { useSavePreference } from '../choices/use-save-choice';
 
 export function DownloadButton({ exercise }: { exercise: ExerciseSummary }): ReactNode {

@@ -1,4 +1,4 @@
-import { setItemRest } from '@workout/core/model/session-changes';
+import { changeTarget } from '@workout/core/model/session-changes';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../ui/button';
@@ -19,7 +19,7 @@ export function RestButton({ restSec }: { restSec: number }): ReactNode {
 
   function selectRest(seconds: number): void {
     setIsOpen(false);
-    updateSession((session) => setItemRest(session, seconds));
+    updateSession((session) => changeTarget(session, { restSec: seconds }));
   }
 
   return (

@@ -26,9 +26,9 @@ function getDocumentTitle(records: AccountRecords, { id }: OutboxEntry): string 
 function getStatusMessageId({ hasRun, error }: TaskStatus, unsentCount: number, hasUnsentPhoto: boolean): MessageId {
   if (isTokenExpired(error)) return 'sync.expired';
   if (unsentCount > 0) return 'sync.pending';
-  if (hasUnsentPhoto) return 'post.unsent';
   if (!hasRun) return 'common.loading';
-  return error ? 'sync.offline' : 'sync.upToDate';
+  if (error) return 'sync.offline';
+  return hasUnsentPhoto ? 'post.unsent' : 'sync.upToDate';
 }
 
 export function SyncStatus({ account }: { account: Account }): ReactNode {
