@@ -27,7 +27,7 @@ test('a custom exercise that is removed from the library stays in history', asyn
 
 test('closing the editor asks before it discards a typed name', async ({ app }) => {
   await app.getField('Name').fill('Tyre Flip');
-  await app.pressDialogButton('Close');
+  await app.getByRole('dialog', 'New exercise').getByRole('button', { name: 'Close' }).click();
   await app.pressDialogButton('Keep editing');
   await expect(app.getField('Name')).toHaveValue('Tyre Flip');
 });

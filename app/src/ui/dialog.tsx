@@ -14,7 +14,7 @@ interface Dialog {
   isMenu?: boolean;
   hasCancel?: boolean;
   /** Each closes the dialog. */
-  actions: { label: string; onPress?: () => void }[];
+  actions: { label: string; isDestructive?: boolean; onPress?: () => void }[];
 }
 
 const useOpenDialog = create<Dialog | null>(() => null);
@@ -46,11 +46,12 @@ export function DialogHost(): ReactNode {
     <Sheet title={dialog.title} onClose={closeDialog}>
       <View style={layout.page}>
         {dialog.message !== undefined && <Text color="mutedText">{dialog.message}</Text>}
-        {actions.map(({ label, onPress }, index) => (
+        {actions.map(({ label, isDestructive, onPress }, index) => (
           <Button
             key={label}
             label={label}
             variant={index === 0 && !dialog.isMenu ? 'primary' : 'secondary'}
+            icon={isDestructive ? 'delete' : undefined}
             onPress={() => {
               closeDialog();
               onPress?.();

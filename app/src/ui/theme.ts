@@ -27,7 +27,7 @@ const LIGHT_COLORS = {
   onStrong: '#FFFFFF',
   /** Videos and thumbnails are rendered on white. */
   media: '#FFFFFF',
-  mediaOverlay: 'rgba(255, 255, 255, 0.7)',
+  mediaOverlay: '#F1F2F5',
   onMedia: '#15171A',
   backdrop: 'rgba(0, 0, 0, 0.45)',
 };

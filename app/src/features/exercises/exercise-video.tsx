@@ -111,7 +111,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.media,
   },
-  control: { borderRadius: 22, backgroundColor: colors.mediaOverlay },
+  control: { margin: 3, borderRadius: 22, backgroundColor: colors.mediaOverlay },
   controls: { position: 'absolute', left: 0, right: 0, bottom: 0, flexDirection: 'row' },
   fullscreenButton: { position: 'absolute', right: 0, top: 0 },
   offlineNotice: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 4, backgroundColor: colors.fill },

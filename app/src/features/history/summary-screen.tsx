@@ -149,8 +149,8 @@ export function SummaryScreen(): ReactNode {
             },
           ]}
         />
-        <NewRecords session={session} />
         <SessionSharing session={session} streakDays={streakDays} isNew={params.isNew !== undefined} />
+        <NewRecords session={session} />
         <ListCard>
           {items?.map((item, index) => (
             <ExerciseRow

@@ -89,7 +89,7 @@ export function useEndSession(session: ActiveSession): { requestFinish: () => vo
         actions: [
           { label: formatMessage('player.keepTraining') },
           { label: formatMessage('player.continueLater'), onPress: goBack },
-          { label: formatMessage('common.discard'), onPress: discardSession },
+          { label: formatMessage('common.discard'), isDestructive: true, onPress: discardSession },
         ],
       });
     },

@@ -48,7 +48,7 @@ export function LineChart({ title, points: allPoints, formatValue, header }: Lin
       )}
       <View accessible role="img" aria-label={`${title}: ${description}`}>
         <Text variant="tag" color="mutedText">
-          {formatValue(maxValue)}
+          {[...new Set([minValue, maxValue])].map(formatValue).join(' – ')}
         </Text>
         <View style={styles.plot}>
           <Drawing
@@ -60,16 +60,16 @@ export function LineChart({ title, points: allPoints, formatValue, header }: Lin
             ]}
           />
         </View>
-        {minValue < maxValue && (
-          <Text variant="tag" color="mutedText">
-            {formatValue(minValue)}
-          </Text>
-        )}
-        <View style={styles.dates}>
-          {endPoints.map(({ date }, index) => (
-            <Text key={index} variant="caption" color="mutedText" maxFontSizeMultiplier={1.2}>
-              {formatDay(date)}
-            </Text>
+        <View style={styles.endPoints}>
+          {endPoints.map(({ date, value }, index) => (
+            <View key={index} style={index > 0 && styles.lastPoint}>
+              <Text variant="label" maxFontSizeMultiplier={1.2}>
+                {formatValue(value)}
+              </Text>
+              <Text variant="caption" color="mutedText" maxFontSizeMultiplier={1.2}>
+                {formatDay(date)}
+              </Text>
+            </View>
           ))}
         </View>
       </View>
@@ -88,5 +88,6 @@ export function LineChart({ title, points: allPoints, formatValue, header }: Lin
 
 const styles = StyleSheet.create({
   plot: { aspectRatio: PLOT_SIZE.width / PLOT_SIZE.height },
-  dates: { flexDirection: 'row', justifyContent: 'space-between', marginTop: 4 },
+  lastPoint: { alignItems: 'flex-end' },
+  endPoints: { flexDirection: 'row', justifyContent: 'space-between', marginTop: 4 },
 });

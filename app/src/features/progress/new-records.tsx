@@ -39,7 +39,7 @@ export function NewRecords({ session }: { session: Session }): ReactNode {
   return (
     <>
       <Text role="heading" variant="heading" color="accentText">
-        {locale.formatMessage('record.new')}
+        {locale.formatMessage(rows.length > 1 ? 'record.newMany' : 'record.new')}
       </Text>
       <ListCard>
         {rows.map((row) => (
