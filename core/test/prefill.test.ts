@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { BENCH_PRESS_ITEM, PLANK_ITEM } from '../../test/harness/documents';
 import { startSession } from '../src/model/active-session';
-import { findExerciseNotes, listRecentAttempts } from '../src/model/exercise-history';
+import { indexExerciseNotes, listRecentAttempts } from '../src/model/exercise-history';
 import { getPrefill } from '../src/model/prefill';
 import { removeSet } from '../src/model/session-changes';
 
@@ -132,5 +132,5 @@ test.each([
     '',
   ],
 ])('a note %s', (_, sessions, expectedNotes) => {
-  expect(findExerciseNotes(sessions, 'bench')).toBe(expectedNotes);
+  expect(indexExerciseNotes(sessions).get('bench')).toBe(expectedNotes);
 });

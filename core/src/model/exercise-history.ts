@@ -57,14 +57,14 @@ export function listRecentAttempts(
 }
 
 /**
- * Returns the latest note on an exercise, or an empty text. The search ends at an imported session, because
+ * Returns the latest note by exercise id. An imported session without a note ends an earlier one, because
  * other apps repeat a note in every session for as long as it applies.
  */
-export function findExerciseNotes(sessions: readonly Session[], exerciseId: string): string {
-  for (const session of sessions) {
-    const notes = session.items.findLast((item) => item.exerciseId === exerciseId && item.notes !== undefined)?.notes;
-    if (notes !== undefined) return notes;
-    if (session.importedAt && hasExerciseSets(session, exerciseId)) break;
+export function indexExerciseNotes(sessions: readonly Session[]): ReadonlyMap<string, string> {
+  const notesById = new Map<string, string>();
+  for (const { items, importedAt } of [...sessions].reverse()) {
+    for (const { exerciseId, sets } of importedAt ? items : []) if (sets.length > 0) notesById.set(exerciseId, '');
+    for (const { exerciseId, notes } of items) if (notes !== undefined) notesById.set(exerciseId, notes);
   }
-  return '';
+  return notesById;
 }

@@ -2,11 +2,12 @@ import { isCustomExercise } from '@workout/core/model/custom-exercise';
 import type { ExerciseSummary } from '@workout/core/model/exercise';
 import { hasExerciseSets } from '@workout/core/model/exercise-history';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useExercise, useExerciseGuide } from '../../data/catalog';
 import { useCompletedSessions } from '../../data/sessions';
 import { usePreference } from '../../data/settings';
+import { useHasPainted } from '../../ui/after-paint';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { useLocale } from '../../ui/locale';
@@ -85,7 +86,7 @@ export function ExerciseScreen(): ReactNode {
   const isMuted = usePreference('isDetailMuted') ?? false;
   const [isAdding, setIsAdding] = useState(false);
   // Deferred, so that the screen paints before the guides are loaded.
-  const isSettled = useDeferredValue(true, false);
+  const hasPainted = useHasPainted();
   if (!exercise) return <NotFoundScreen />;
   const isCustom = isCustomExercise(exercise);
 
@@ -113,8 +114,8 @@ export function ExerciseScreen(): ReactNode {
           {exercise.names[language]}
         </Text>
         <ExerciseTags exercise={exercise} />
-        {isSettled && <HistoryButton exerciseId={exercise.id} />}
-        {isSettled && !isCustom && <ExerciseGuide exerciseId={exercise.id} />}
+        {hasPainted && <HistoryButton exerciseId={exercise.id} />}
+        {hasPainted && !isCustom && <ExerciseGuide exerciseId={exercise.id} />}
       </ScrollPage>
       {isAdding && <AddToWorkoutSheet exercise={exercise} onClose={() => setIsAdding(false)} />}
     </StackScreen>

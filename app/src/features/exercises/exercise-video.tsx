@@ -1,10 +1,11 @@
 import type { ExerciseSummary } from '@workout/core/model/exercise';
 import { useIsFocused } from 'expo-router';
-import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDevice, useResumeListener } from '../../data/app-data';
 import { useMediaUri } from '../../data/downloads';
 import type { VideoHandle } from '../../device/device';
+import { useAfterPaint } from '../../ui/after-paint';
 import { Button, IconButton } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { useLocale } from '../../ui/locale';
@@ -26,7 +27,7 @@ function Playback({
   const styles = useStyles();
   const { VideoSurface } = useDevice();
   const { language, formatMessage } = useLocale();
-  const isFocused = useDeferredValue(useIsFocused());
+  const isFocused = useAfterPaint(useIsFocused(), false);
   const uri = useMediaUri(exercise.videoUrl);
   const videoRef = useRef<VideoHandle>(null);
   const [isPaused, setIsPaused] = useState(false);
@@ -88,7 +89,7 @@ function OfflineNotice({ onRetry }: { onRetry: () => void }): ReactNode {
 
 export function ExerciseVideo(props: ExerciseVideoProps): ReactNode {
   // Replacing a player is slow, so the rest of the screen changes first.
-  const exercise = useDeferredValue(props.exercise);
+  const exercise = useAfterPaint(props.exercise);
   const { videoUrl } = exercise;
   const [failedUrl, setFailedUrl] = useState<string>();
   return (

@@ -9,12 +9,13 @@ import { toWorkoutItems } from '@workout/core/model/session-to-workout';
 import { countStreakDays } from '@workout/core/model/streak';
 import { sumVolume } from '@workout/core/model/training-volume';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useCatalog } from '../../data/catalog';
 import { deleteSessions, useCompletedSessions } from '../../data/sessions';
 import { useWeightUnit } from '../../data/settings';
 import { saveWorkout, useWorkout } from '../../data/workouts';
+import { useHasPainted } from '../../ui/after-paint';
 import { Button, IconButton } from '../../ui/button';
 import { ListCard } from '../../ui/card';
 import { showConfirmation } from '../../ui/dialog';
@@ -79,8 +80,9 @@ export function SummaryScreen(): ReactNode {
   const { exercisesById } = useCatalog();
   const session = sessions.find(({ id }) => id === params.id);
   // Deferred, so that the figures paint first.
-  const items = useDeferredValue(session?.items, []);
+  const hasPainted = useHasPainted();
   if (!session) return <NotFoundScreen />;
+  const items = hasPainted ? session.items : [];
   const streakDays = countStreakDays(sessions, session.localDate);
   const volume = sumVolume([session], exercisesById, unit);
 
@@ -150,9 +152,9 @@ export function SummaryScreen(): ReactNode {
           ]}
         />
         <SessionSharing session={session} streakDays={streakDays} isNew={params.isNew !== undefined} />
-        <NewRecords session={session} />
+        {hasPainted && <NewRecords session={session} />}
         <ListCard>
-          {items?.map((item, index) => (
+          {items.map((item, index) => (
             <ExerciseRow
               key={index}
               exerciseId={item.exerciseId}

@@ -1,7 +1,8 @@
 import type { ActiveItem, ActiveSession } from '@workout/core/model/active-session';
 import { isCustomExercise } from '@workout/core/model/custom-exercise';
-import { findExerciseNotes } from '@workout/core/model/exercise-history';
+import { indexExerciseNotes } from '@workout/core/model/exercise-history';
 import { suggestNextStep } from '@workout/core/model/progression';
+import memoizeOne from 'memoize-one';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, type View } from 'react-native';
 import { useExercise } from '../../data/catalog';
@@ -27,6 +28,8 @@ import { useEndSession } from './use-end-session';
 import { useRecentAttempts, useSetActions, useSetRows } from './use-set-entries';
 import { VoiceToggle } from './voice-toggle';
 
+const getNotesIndex = memoizeOne(indexExerciseNotes);
+
 export function Player({ session, item }: { session: ActiveSession; item: ActiveItem }): ReactNode {
   const savePreference = useSavePreference();
   const { formatMessage } = useLocale();
@@ -42,7 +45,7 @@ export function Player({ session, item }: { session: ActiveSession; item: Active
   const rows = useSetRows(item, itemIndex, recentAttempts[0] ?? [], drafts);
   const currentRow = rows.find((row) => row.isCurrent);
   const suggestion = exercise && suggestNextStep(item.target, exercise, recentAttempts, unit);
-  const earlierNotes = findExerciseNotes(useCompletedSessions(), item.target.exerciseId);
+  const earlierNotes = getNotesIndex(useCompletedSessions()).get(item.target.exerciseId) ?? '';
   const notes = <ExerciseNotes key={exerciseKey} itemIndex={itemIndex} storedText={item.notes ?? earlierNotes} />;
   const { requestFinish, requestDiscard } = useEndSession(session);
   const canChange = session.timer?.kind !== 'set';

@@ -2,12 +2,13 @@ import { BODY_WEIGHT_RANGE } from '@workout/core/model/body-weight';
 import { createDecimalTextSchema, formatRange } from '@workout/core/model/fields';
 import type { LocalDate } from '@workout/core/model/local-date';
 import { convertWeight } from '@workout/core/model/weight';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import * as v from 'valibot';
 import { deleteBodyWeight, saveBodyWeight, useBodyWeights } from '../../data/body-weights';
 import { useToday } from '../../data/clock';
 import { useWeightUnit } from '../../data/settings';
+import { useHasPainted } from '../../ui/after-paint';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { showConfirmation } from '../../ui/dialog';
@@ -71,7 +72,7 @@ export function BodyWeightScreen(): ReactNode {
   const unit = useWeightUnit();
   const entries = useBodyWeights();
   // Deferred, so that the chart paints first.
-  const rows = useDeferredValue(entries, []);
+  const rows = useHasPainted() ? entries : [];
   const points = entries.map(({ date, weight }) => ({ date, value: convertWeight(weight, unit, 10).value })).reverse();
 
   function confirmDeletion(id: string): void {

@@ -9,11 +9,12 @@ import {
 } from '@workout/core/model/personal-records';
 import type { Session } from '@workout/core/model/session';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useExercise } from '../../data/catalog';
 import { useCompletedSessions } from '../../data/sessions';
 import { useWeightUnit } from '../../data/settings';
+import { useHasPainted } from '../../ui/after-paint';
 import { IconButton } from '../../ui/button';
 import { ChipGroup } from '../../ui/chip-row';
 import { getRowPosition, ListRow } from '../../ui/list-row';
@@ -94,7 +95,7 @@ export function ExerciseHistoryScreen(): ReactNode {
   const exercise = useExercise(id);
   const sessions = useCompletedSessions();
   // Deferred, so that the chart paints before the whole log is searched for records.
-  const hasAllEntries = useDeferredValue(true, false);
+  const hasAllEntries = useHasPainted();
   const entries = listExerciseEntries(hasAllEntries ? sessions : selectLastYear(sessions, id), id);
   const rows = hasAllEntries ? entries : [];
   if (!exercise) return <NotFoundScreen />;

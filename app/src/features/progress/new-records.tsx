@@ -2,7 +2,7 @@ import { listExerciseEntries, listExerciseSets } from '@workout/core/model/exerc
 import { listNewRecords } from '@workout/core/model/personal-records';
 import type { Session } from '@workout/core/model/session';
 import { router } from 'expo-router';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useCatalog } from '../../data/catalog';
 import { useCompletedSessions } from '../../data/sessions';
 import { useWeightUnit } from '../../data/settings';
@@ -16,10 +16,7 @@ export function NewRecords({ session }: { session: Session }): ReactNode {
   const locale = useLocale();
   const unit = useWeightUnit();
   const { exercisesById } = useCatalog();
-  // Deferred, so that the summary paints before the whole log is compared.
-  const earlierSessions = useDeferredValue(useCompletedSessions(), []).filter(
-    ({ endedAt }) => endedAt < session.endedAt,
-  );
+  const earlierSessions = useCompletedSessions().filter(({ endedAt }) => endedAt < session.endedAt);
   const exerciseIds = new Set(session.items.filter(({ sets }) => sets.length > 0).map(({ exerciseId }) => exerciseId));
 
   const rows = [...exerciseIds].flatMap((exerciseId) => {

@@ -1,10 +1,11 @@
 import type { LocalDate } from '@workout/core/model/local-date';
 import type { Session } from '@workout/core/model/session';
 import { router } from 'expo-router';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useBodyWeights } from '../../data/body-weights';
 import { useCompletedSessions } from '../../data/sessions';
+import { useHasPainted } from '../../ui/after-paint';
 import { ListCard } from '../../ui/card';
 import { getRowPosition, ListRow } from '../../ui/list-row';
 import { useLocale } from '../../ui/locale';
@@ -39,8 +40,8 @@ export function ProgressScreen(): ReactNode {
   const sessions = useCompletedSessions();
   usePrefetch('/body-weight');
   // Deferred, so that the chart paints first.
-  const isSettled = useDeferredValue(true, false);
-  const rows = isSettled ? listLastDates(sessions) : [];
+  const hasPainted = useHasPainted();
+  const rows = hasPainted ? listLastDates(sessions) : [];
   return (
     <StackScreen title={formatMessage('progress.title')}>
       <VirtualList
@@ -52,7 +53,7 @@ export function ProgressScreen(): ReactNode {
             <ListCard>
               <ListRow
                 title={formatMessage('bodyWeight.title')}
-                trailing={isSettled && <LatestBodyWeight />}
+                trailing={hasPainted && <LatestBodyWeight />}
                 onPress={() => router.navigate('/body-weight')}
               />
             </ListCard>
