@@ -2,10 +2,10 @@ import { expect } from '@playwright/test';
 import { test, visitStates } from './fixtures';
 import { SCREENS } from './screens';
 
-// The longest words on the narrowest phone, and large text on a common one. LAYOUT_VARIANTS adds others.
+// The longest words on the narrowest phone, with normal and with large text. LAYOUT_VARIANTS adds others.
 const VARIANTS = [
   { language: 'de', locale: 'de-DE', viewport: { width: 320, height: 568 }, fontSize: 16 },
-  { language: 'ru', locale: 'ru-RU', viewport: { width: 390, height: 844 }, fontSize: 24 },
+  { language: 'ru', locale: 'ru-RU', viewport: { width: 320, height: 568 }, fontSize: 24 },
   ...JSON.parse(process.env.LAYOUT_VARIANTS ?? '[]'),
 ];
 

@@ -17,6 +17,7 @@ interface ButtonProps {
   icon?: IconName;
   isBusy?: boolean;
   isDisabled?: boolean;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -27,6 +28,7 @@ export function Button({
   icon,
   isBusy,
   isDisabled,
+  maxFontSizeMultiplier,
   style,
 }: ButtonProps): ReactNode {
   const styles = useStyles();
@@ -49,7 +51,7 @@ export function Button({
       style={[styles.button, styles[variant], isLocked && styles.locked, style]}
     >
       {isBusy ? <ActivityIndicator color={colors[color]} /> : icon && <Icon name={icon} color={color} size={19} />}
-      <Text variant="strong" color={color} style={styles.label}>
+      <Text variant="strong" color={color} maxFontSizeMultiplier={maxFontSizeMultiplier} style={styles.label}>
         {label}
       </Text>
     </Touchable>

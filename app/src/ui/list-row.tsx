@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { FONT_SCALE } from './font-scale';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { createThemedStyles, GUTTER, layout, RADIUS } from './theme';
+import { createThemedStyles, GUTTER, LARGE_FONT_SCALE, layout, RADIUS } from './theme';
 import { Touchable } from './touchable';
 
 export interface ListRowProps {
@@ -41,6 +42,7 @@ export function ListRow({
     position.isFirst ? styles.firstRow : styles.laterRow,
     position.isLast && styles.lastRow,
   ];
+  const isCrowded = FONT_SCALE > LARGE_FONT_SCALE && leading !== undefined && actionIcon === 'forward';
   return (
     <Touchable
       role={selection?.role}
@@ -57,7 +59,7 @@ export function ListRow({
         )}
       </Text>
       {trailing}
-      {!selection && <Icon name={actionIcon} color="mutedText" size={18} />}
+      {!selection && !isCrowded && <Icon name={actionIcon} color="mutedText" size={18} />}
       {selection?.isSelected && <Icon name="check" color="accentText" />}
       {selection?.role === 'checkbox' && !selection.isSelected && <Icon name="add" color="mutedText" />}
     </Touchable>

@@ -5,7 +5,7 @@ import { Card } from './card';
 import { FONT_SCALE } from './font-scale';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { layout } from './theme';
+import { LARGE_FONT_SCALE, layout } from './theme';
 
 interface Stat {
   label: string;
@@ -48,7 +48,7 @@ export function StatCards({ stats }: { stats: readonly Stat[] }): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  card: { flexGrow: 1, flexBasis: FONT_SCALE > 1.25 ? '100%' : '40%', paddingVertical: 14, gap: 2 },
+  card: { flexGrow: 1, flexBasis: FONT_SCALE > LARGE_FONT_SCALE ? '100%' : '40%', paddingVertical: 14, gap: 2 },
   value: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   // Covers the card, with its icon in the corner.
   editButton: {

@@ -58,6 +58,7 @@ export const RADIUS = { card: 16, control: 12, tag: 8 };
 export const GUTTER = 16;
 export const MIN_TARGET_SIZE = 44;
 export const MAX_COLUMN_WIDTH = 600;
+export const LARGE_FONT_SCALE = 1.25;
 
 export const ColorSchemeContext = createContext<keyof typeof COLORS_BY_SCHEME>('light');
 

@@ -2,7 +2,6 @@ import { countCodePoints } from '@workout/core/model/fields';
 import type { LocalDate } from '@workout/core/model/local-date';
 import { AUDIENCES, PHOTO_LIMITS, type Audience } from '@workout/core/model/photo';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useLocale } from '../../ui/locale';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { SwitchRow } from '../../ui/switch-row';
@@ -67,12 +66,12 @@ export function PhotoFields({
           onChange={(isOn) => onOptionsChange({ areCommentsOff: !isOn })}
         />
       ) : (
-        <View style={layout.row}>
-          <Text variant="strong" style={layout.fill}>
+        <>
+          <Text variant="label" color="mutedText">
             {formatMessage('post.takenOn')}
           </Text>
           <PastDateField value={takenOn} onChange={(date) => onOptionsChange({ takenOn: date })} />
-        </View>
+        </>
       )}
     </>
   );

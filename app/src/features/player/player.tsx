@@ -62,6 +62,7 @@ export function Player({ session, item }: { session: ActiveSession; item: Active
           variant="link"
           label={formatMessage('player.finish')}
           onPress={requestFinish}
+          maxFontSizeMultiplier={1}
           style={styles.finishButton}
         />
       }
