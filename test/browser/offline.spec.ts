@@ -97,5 +97,5 @@ test('records, charts and body weight work offline', async ({ app, member }) => 
   await app.openPath('body-weight');
   await app.getByRole('textbox').fill('70');
   await app.pressButton('Save');
-  await expect(app.getText('70 kg').first()).toBeVisible();
+  await expect(app.getByRole('button', /^70 kg /)).toBeVisible();
 });
