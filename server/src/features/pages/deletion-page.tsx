@@ -72,6 +72,7 @@ export function renderDeletionPage(language: Language, { step, email, errorId }:
               <label htmlFor="code">{formatMessage(language, 'code.label')}</label>
               {error}
               <input
+                id="code"
                 name="code"
                 inputMode="numeric"
                 autoComplete="one-time-code"
