@@ -1,10 +1,14 @@
 import { hasErrorCode } from '@workout/core/api/errors';
 import { toLocalDate } from '@workout/core/model/local-date';
 import type { Device, PreparedImage } from '../device/device';
-import type { Account, BaseData } from './app-data';
+import { useAccountRecords, type Account, type BaseData } from './app-data';
 import type { AccountTransaction, Draft, DraftKind } from './records';
 import { withdrawPost } from './sync/withdrawn-posts';
 import { uploadImage, type ProgressListener } from './uploads';
+
+export function useHasUnsentPhoto(): boolean {
+  return useAccountRecords((records) => records.draftImage.post !== undefined);
+}
 
 async function mergeDraft(
   account: Account,

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useAccount, useAccountRecords } from '../../data/app-data';
+import { useAccount } from '../../data/app-data';
+import { useHasUnsentPhoto } from '../../data/drafts';
 import { useUnread } from '../../data/unread';
 import { Badge } from '../../ui/badge';
 import { IconButton } from '../../ui/button';
@@ -22,7 +23,7 @@ export function CommunityScreen(): ReactNode {
   const runAsMember = useRunAsMember();
   const openAsMember = useOpenAsMember();
   const { activityCount } = useUnread();
-  const hasDraft = useAccountRecords((records) => records.draftImage.post !== undefined);
+  const hasDraft = useHasUnsentPhoto();
   const [selectedSegment, setSelectedSegment] = useState<(typeof SEGMENTS)[number]>('top');
   const segment = useAccount() ? selectedSegment : 'top';
 

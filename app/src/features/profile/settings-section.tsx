@@ -1,8 +1,8 @@
 import { WEIGHT_UNITS } from '@workout/core/model/weight';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAccount, useAppData } from '../../data/app-data';
-import { saveAccountSetting, saveSetting, useAccountSetting, useWeightUnit } from '../../data/settings';
+import { useAccount, useDevice } from '../../data/app-data';
+import { saveAccountSetting, useAccountSetting, useWeightUnit } from '../../data/settings';
 import { ListCard } from '../../ui/card';
 import { useLocale } from '../../ui/locale';
 import { SectionHeader } from '../../ui/screen';
@@ -12,11 +12,13 @@ import { Text } from '../../ui/text';
 import { GUTTER, layout } from '../../ui/theme';
 import { useRunWrite } from '../../ui/toast';
 import { RemindersSwitch } from '../calendar/reminders';
+import { useSaveSetting } from '../choices/use-save-choice';
 import { LocationSharingSwitch } from '../community/location-sharing';
 import { LanguageSetting } from './language-setting';
 
 export function SettingsSection(): ReactNode {
-  const data = useAppData();
+  const { alerts } = useDevice();
+  const saveSetting = useSaveSetting();
   const account = useAccount();
   const runWrite = useRunWrite();
   const unit = useWeightUnit();
@@ -36,10 +38,10 @@ export function SettingsSection(): ReactNode {
             values={WEIGHT_UNITS}
             getLabel={(value) => formatMessage(`unit.${value}`)}
             selectedValue={unit}
-            onChange={(value) => runWrite(() => saveSetting(data, 'units', value))}
+            onChange={(value) => saveSetting('units', value)}
           />
         </View>
-        {account && data.device.alerts && (
+        {account && alerts && (
           <View style={styles.row}>
             <RemindersSwitch />
           </View>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Account } from '../../data/app-data';
+import { useHasUnsentPhoto } from '../../data/drafts';
 import type { AccountRecords, OutboxEntry } from '../../data/records';
 import type { TaskStatus } from '../../data/retrying-task';
 import { isTokenExpired, retryRejectedDocuments } from '../../data/sync/sync-task';
@@ -36,7 +37,7 @@ export function SyncStatus({ account }: { account: Account }): ReactNode {
   const runWrite = useRunWrite();
   const status = useStore(account.sync.status);
   const entries = Object.values(useStore(account.store.state, (records) => records.outbox));
-  const hasUnsentPhoto = useStore(account.store.state, ({ draftImage }) => draftImage.post !== undefined);
+  const hasUnsentPhoto = useHasUnsentPhoto();
   const rejectedTitles = entries
     .filter((entry) => entry.isRejected)
     .map((entry) => getDocumentTitle(account.store.state.getState(), entry) ?? formatMessage('settings.title'));
