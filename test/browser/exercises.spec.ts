@@ -69,6 +69,23 @@ test("an editor's change reaches the app and stays there offline", async ({ open
   await expect(app.getText('Edited advice.')).toBeVisible();
 });
 
+test("an editor's change stays when the shipped text loads after it", async ({ app, server }) => {
+  await server.runSql(
+    `update exercises set common_mistake = common_mistake || '{"en": "Newer advice."}' where id = 'v-up'`,
+  );
+  const heldRoute = new Promise((resolve) => app.page.route(/shipped-guides/, resolve));
+  await app.page.route('**/catalog/version', (route) => heldRoute.then(() => route.continue()));
+  await app.openPath('exercise/v-up');
+  await expect(app.getText('Newer advice.')).toBeVisible();
+
+  await app.page.locator('script[src*=shipped-guides]').evaluate((script) => {
+    window.guidesLoad = new Promise((resolve) => script.addEventListener('load', () => requestIdleCallback(resolve)));
+  });
+  await (await heldRoute).continue();
+  await app.page.evaluate(() => window.guidesLoad);
+  await expect(app.getText('Newer advice.')).toBeVisible();
+});
+
 test("a guest's Add to workout continues after sign-up", async ({ app }) => {
   await app.openPath('exercise/push-up');
   await app.pressButton('Add to workout');

@@ -3,11 +3,11 @@ import { splitCatalog, type CatalogGuides, type CatalogSummary } from '@workout/
 import { toExerciseSummary } from '@workout/core/model/custom-exercise';
 import type { ExerciseGuide, ExerciseSummary } from '@workout/core/model/exercise';
 import memoizeOne from 'memoize-one';
-import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Storage } from '../device/storage';
 import { useAccountRecords, useAppData, type BaseData, type LoadedCatalog } from './app-data';
 import type { AccountRecords } from './records';
+import { useLoaded } from './use-loaded';
 
 const COLLECTION = 'catalog';
 
@@ -60,11 +60,7 @@ export function useExercise(exerciseId: string): ExerciseSummary | undefined {
   return useCatalog().exercisesById.get(exerciseId);
 }
 
-/** Returns undefined while loading. A failure to load reaches the error boundary. */
+/** Returns undefined while loading. */
 export function useExerciseGuide(exerciseId: string): ExerciseGuide | undefined {
-  const { loadGuides } = useCatalog();
-  const [result, setResult] = useState<CatalogGuides | Error>();
-  useEffect(() => void loadGuides().then(setResult, setResult), [loadGuides]);
-  if (result instanceof Error) throw result;
-  return result?.[exerciseId];
+  return useLoaded(useCatalog().loadGuides)?.[exerciseId];
 }

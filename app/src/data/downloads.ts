@@ -1,11 +1,12 @@
 import type { ExerciseSummary } from '@workout/core/model/exercise';
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import { createStore, useStore } from 'zustand';
 import type { Device, FileCache } from '../device/device';
 import { useAppData, type BaseData, type Downloads } from './app-data';
 import { useCatalog } from './catalog';
 import { EMPTY_ACCOUNT_RECORDS } from './records';
 import { createRetryingTask } from './retrying-task';
+import { useLoaded } from './use-loaded';
 
 const PARALLEL_DOWNLOAD_COUNT = 6;
 // From this many sessions on, all thumbnails (2.5 MB) are worth having offline.
@@ -106,20 +107,13 @@ export function useIsDownloaded(mediaUrl: string): boolean {
  */
 export function useMediaUri(mediaUrl: string): string | undefined {
   const { device, downloads } = useAppData();
-  const [resolved, setResolved] = useState<{ mediaUrl: string; uri: string }>();
-  useEffect(() => {
+  const resolveUri = useCallback(() => {
     const fileName = getFileName(mediaUrl);
     const remoteUrl = resolveMediaUrl(device, mediaUrl);
     const localUri = downloads.fileNames.getState().has(fileName) ? device.fileCache?.getFileUri(fileName) : undefined;
-    let isCurrent = true;
-    void Promise.resolve(localUri ?? remoteUrl)
-      .catch(() => remoteUrl)
-      .then((uri) => isCurrent && setResolved({ mediaUrl, uri }));
-    return () => {
-      isCurrent = false;
-    };
+    return Promise.resolve(localUri ?? remoteUrl).catch(() => remoteUrl);
   }, [device, downloads, mediaUrl]);
-  return resolved?.mediaUrl === mediaUrl ? resolved.uri : undefined;
+  return useLoaded(resolveUri);
 }
 
 export function useLibraryProgress(): { downloadedBytes: number; totalBytes: number; hasFailed: boolean } {

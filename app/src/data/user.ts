@@ -1,7 +1,8 @@
 import type { User } from '@workout/core/model/user';
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { useAccount, useAppData, type BaseData } from './app-data';
+import { useLoaded } from './use-loaded';
 
 /** Returns the signed-in member as last received, so that it is available offline. */
 export function useUser(): User | undefined {
@@ -19,7 +20,5 @@ export function saveUser(data: BaseData, user: User): Promise<void> {
 /** Returns null until the token is read. */
 export function useToken(): string | null {
   const account = useAccount();
-  const [token, setToken] = useState<string | null>(null);
-  useEffect(() => void account?.readToken().then(setToken, () => setToken(null)), [account]);
-  return token;
+  return useLoaded(useCallback(async () => account?.readToken().catch(() => null), [account])) ?? null;
 }
