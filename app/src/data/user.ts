@@ -20,5 +20,6 @@ export function saveUser(data: BaseData, user: User): Promise<void> {
 /** Returns null until the token is read. */
 export function useToken(): string | null {
   const account = useAccount();
-  return useLoaded(useCallback(async () => account?.readToken().catch(() => null), [account])) ?? null;
+  const readToken = useCallback(async () => account?.readToken().catch(() => null), [account]);
+  return useLoaded(readToken) ?? null;
 }
