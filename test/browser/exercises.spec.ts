@@ -32,6 +32,21 @@ test('acceptance 2: Clear restores the list after filters without a match', asyn
   await expect(app.page.getByRole('checkbox', { checked: true })).toHaveText(['All muscles', 'Any equipment']);
 });
 
+test('the list has its rows in the first frame after returning to it', async ({ app }) => {
+  await app.openPath();
+  const row = await getRows(app).first().elementHandle();
+  await app.openTab('Calendar');
+  await expect(app.getText('Current streak')).toBeVisible();
+  await row.evaluate((element) => {
+    const isDrawn = () => element.checkVisibility({ contentVisibilityAuto: true });
+    window.isDrawnInFirstFrame = new Promise((resolve) => addEventListener('click', resolve))
+      .then(() => new Promise(requestAnimationFrame))
+      .then(() => scheduler.postTask(isDrawn, { priority: 'user-blocking' }));
+  });
+  await app.getByRole('tab', 'Exercises').tap();
+  expect(await app.page.evaluate(() => window.isDrawnInFirstFrame)).toBe(true);
+});
+
 for (const [locale, query, expectedName] of [
   ['ru-RU', 'bench', /^Жим штанги лёжа Грудь/],
   ['fr-FR', 'developpe couche', /^Développé couché à la barre/],

@@ -17,7 +17,16 @@ const INITIAL_ROW_COUNT = 8;
 const SCROLLER_STYLE = { flex: 1, minHeight: 0, overflowX: 'hidden', overflowY: 'auto' } as const;
 // The browser's work per frame grows with the number of skippable elements, so it skips groups of rows.
 const GROUP_SIZE = 12;
-const GROUP_STYLE = { display: 'grid', contentVisibility: 'auto', containIntrinsicHeight: 'auto 500px' } as const;
+const GROUP_STYLE = { display: 'grid', contain: 'content', containIntrinsicHeight: 'auto 500px' } as const;
+
+/** A group in view must not be skippable: it would be blank for a frame whenever its screen is uncovered. */
+function skipWhileOutOfView(group: HTMLDivElement): () => void {
+  const observer = new IntersectionObserver((entries) => {
+    if (group.checkVisibility()) group.style.contentVisibility = entries.at(-1)?.isIntersecting ? 'visible' : 'auto';
+  });
+  observer.observe(group);
+  return () => observer.disconnect();
+}
 
 type CellProps<Item> = Pick<VirtualListProps<Item>, 'renderItem'> & { item: Item; index: number };
 
@@ -81,7 +90,7 @@ export function VirtualList<Item>({
       <View style={contentContainerStyle}>
         {ListHeaderComponent}
         {Array.from({ length: Math.ceil(cells.length / GROUP_SIZE) }, (_, groupIndex) => (
-          <div key={groupIndex} style={groupStyle}>
+          <div key={groupIndex} ref={skipWhileOutOfView} style={groupStyle}>
             {cells.slice(groupIndex * GROUP_SIZE, (groupIndex + 1) * GROUP_SIZE)}
           </div>
         ))}
