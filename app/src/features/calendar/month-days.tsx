@@ -7,7 +7,7 @@ import { useLocale } from '../../ui/locale';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { groupByDate, type CalendarSource } from './calendar-days';
+import { groupByDate, useCalendarSource } from './calendar-days';
 
 const DAYS_PER_WEEK = 7;
 
@@ -65,13 +65,10 @@ export interface DateSelection {
 
 interface MonthDaysProps extends DateSelection {
   monthStart: LocalDate;
-  /** A prop, because a hidden month has no subscriptions. */
-  source: CalendarSource;
 }
 
 export const MonthDays = memo(function MonthDays({
   monthStart,
-  source,
   selectedDate,
   minDate = '',
   maxDate,
@@ -80,6 +77,7 @@ export const MonthDays = memo(function MonthDays({
   const styles = useStyles();
   const { formatDate, formatMessage } = useLocale();
   const { firstWeekday } = useDevice().locale;
+  const source = useCalendarSource();
   const range = {
     firstDate: getWeek(monthStart, firstWeekday).firstDate,
     lastDate: addLocalDays(addLocalMonths(monthStart, 1), -1),

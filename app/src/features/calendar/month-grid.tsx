@@ -1,24 +1,26 @@
 import { addLocalMonths, getMonthStart, type LocalDate } from '@workout/core/model/local-date';
-import { Activity, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAfterPaint } from '../../ui/after-paint';
 import { IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { Hideable } from '../../ui/hideable';
 import { capitalize, useLocale } from '../../ui/locale';
 import { Text } from '../../ui/text';
 import { layout } from '../../ui/theme';
-import { useCalendarSource } from './calendar-days';
 import { MonthDays, type DateSelection } from './month-days';
 
 export function MonthGrid({ selectedDate, onSelect, ...limits }: DateSelection): ReactNode {
   const { formatDate, formatMessage } = useLocale();
-  const source = useCalendarSource();
   // Paging applies only while the selection stays; a new selection shows its own month.
   const [paging, setPaging] = useState({ selectedDate, monthOffset: 0 });
   const monthOffset = paging.selectedDate === selectedDate ? paging.monthOffset : 0;
 
   const monthStart = addLocalMonths(getMonthStart(selectedDate), monthOffset);
-  // The neighbours are rendered ahead, so that paging only has to reveal one.
-  const monthStarts = [-1, 0, 1].map((offset) => addLocalMonths(monthStart, offset));
+  // The neighbours are rendered after the month has painted, so that paging only has to reveal one.
+  const paintedStart = useAfterPaint<LocalDate | null>(monthStart, null);
+  const nearbyStarts = paintedStart ? [-1, 0, 1].map((offset) => addLocalMonths(paintedStart, offset)) : [];
+  const monthStarts = nearbyStarts.includes(monthStart) ? nearbyStarts : [monthStart];
 
   function selectDate(date: LocalDate): void {
     setPaging({ selectedDate: date, monthOffset: 0 });
@@ -42,11 +44,13 @@ export function MonthGrid({ selectedDate, onSelect, ...limits }: DateSelection):
           onPress={() => setPaging({ selectedDate, monthOffset: monthOffset + 1 })}
         />
       </View>
-      {monthStarts.map((start) => (
-        <Activity key={start} mode={start === monthStart ? 'visible' : 'hidden'}>
-          <MonthDays {...limits} monthStart={start} source={source} selectedDate={selectedDate} onSelect={selectDate} />
-        </Activity>
-      ))}
+      <View>
+        {monthStarts.map((start) => (
+          <Hideable key={start} isHidden={start !== monthStart}>
+            <MonthDays {...limits} monthStart={start} selectedDate={selectedDate} onSelect={selectDate} />
+          </Hideable>
+        ))}
+      </View>
     </Card>
   );
 }

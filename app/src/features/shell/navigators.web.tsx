@@ -1,7 +1,8 @@
 // The stock navigators hide a screen with `display: none`, which discards its layout: showing it again is slow.
 import { Navigator, TabRouter } from 'expo-router';
 import type { ParamListBase, StackNavigationState } from 'expo-router/react-navigation';
-import { startTransition, useEffect, useState, type CSSProperties, type ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
+import { Hideable } from '../../ui/hideable';
 import { TabBar } from './tab-bar';
 
 const CONTAINER_STYLE = { position: 'relative', flex: 1 } as const;
@@ -12,9 +13,7 @@ const FOCUSED_STYLE = {
   flexDirection: 'column',
   contain: 'strict',
 } as const;
-const COVERED_STYLE = { ...FOCUSED_STYLE, contentVisibility: 'hidden', zIndex: -1 } as const;
-// Unlike a covered screen, a prefetched one is laid out in advance.
-const PREFETCHED_STYLE = { ...FOCUSED_STYLE, visibility: 'hidden' } as const;
+const COVERED_STYLE = { ...FOCUSED_STYLE, zIndex: -1 } as const;
 
 // These tabs need no request, so they are rendered ahead.
 const PREFETCHED_TAB_NAMES = ['workouts', 'calendar'];
@@ -31,16 +30,16 @@ function Screens({ unvisitedNames, prefetchedNames }: ScreensProps): ReactNode {
   const { preloadedRoutes = [] } = state as Partial<StackNavigationState<ParamListBase>>;
   const isMounted = (routeName: string): boolean =>
     !unvisitedNames?.includes(routeName) || Boolean(prefetchedNames?.includes(routeName));
-  function getStyle(routeName: string, routeIndex: number): CSSProperties {
-    if (routeIndex === state.index) return FOCUSED_STYLE;
-    return routeIndex < state.routes.length && !unvisitedNames?.includes(routeName) ? COVERED_STYLE : PREFETCHED_STYLE;
-  }
 
   return (
     <div style={CONTAINER_STYLE}>
       {[...state.routes, ...preloadedRoutes].map((route, index) => (
-        <div key={route.key} style={getStyle(route.name, index)}>
-          {isMounted(route.name) && (descriptors[route.key] ?? describe(route, true)).render()}
+        <div key={route.key} style={index === state.index ? FOCUSED_STYLE : COVERED_STYLE}>
+          {isMounted(route.name) && (
+            <Hideable isHidden={index !== state.index}>
+              {(descriptors[route.key] ?? describe(route, true)).render()}
+            </Hideable>
+          )}
         </div>
       ))}
     </div>

@@ -1,6 +1,6 @@
 import { WORKOUT_LIMITS } from '@workout/core/model/workout';
 import { useState, type ReactNode } from 'react';
-import { useActiveSession } from '../../data/active-session';
+import { useAccountRecords } from '../../data/app-data';
 import { Button } from '../../ui/button';
 import { useLocale } from '../../ui/locale';
 import { ExercisePicker } from '../exercises/exercise-picker';
@@ -13,7 +13,8 @@ export function FreeSessionButton(): ReactNode {
   const runAsMember = useRunAsMember();
   const startWorkout = useStartWorkout();
   const [isPicking, setIsPicking] = useState(false);
-  if (useActiveSession()) return null;
+  const isTraining = useAccountRecords((records) => records.local.activeSession !== undefined);
+  if (isTraining) return null;
   return (
     <>
       <Button
