@@ -26,6 +26,8 @@ export function SearchField({ label, value, autoFocus, onChange }: SearchFieldPr
         autoFocus={autoFocus}
         onChangeText={onChange}
         maxLength={200}
+        // A placeholder neither wraps nor scrolls.
+        maxFontSizeMultiplier={value === '' ? 1.1 : undefined}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -4,16 +4,22 @@ import { scaleFont } from './font-scale';
 import { Text } from './text';
 import { createThemedStyles, MIN_TARGET_SIZE, RADIUS, useColors } from './theme';
 
-const MAX_FONT_MULTIPLIER = 1.5;
-
 interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
   label: string;
   isInvalid?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 /** An input whose label only a screen reader announces. */
-export function Input({ label, isInvalid, style, onBlur, ...props }: InputProps): ReactNode {
+export function Input({
+  label,
+  isInvalid,
+  maxFontSizeMultiplier = 1.5,
+  style,
+  onBlur,
+  ...props
+}: InputProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
@@ -21,7 +27,7 @@ export function Input({ label, isInvalid, style, onBlur, ...props }: InputProps)
     <TextInput
       aria-label={label}
       placeholderTextColor={colors.mutedText}
-      maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       // iOS scrolls a page to its focused multiline input only if the input does not scroll itself.
       scrollEnabled={!props.multiline}
       {...props}
@@ -32,7 +38,7 @@ export function Input({ label, isInvalid, style, onBlur, ...props }: InputProps)
       }}
       style={scaleFont(
         [styles.input, style, isFocused && styles.focused, isInvalid && styles.invalid],
-        MAX_FONT_MULTIPLIER,
+        maxFontSizeMultiplier,
       )}
     />
   );
