@@ -20,7 +20,7 @@ function createExpectations(userId) {
     blocked: { text: "You haven't blocked anyone" },
     'body-weight': { text: 'Other members never see it.' },
     'change-password': { text: 'Save password' },
-    'confirm-email': { text: /^We sent a code/ },
+    'confirm-email': { text: /^We're sending a code/ },
     'edit-photo': { params: { id: UNKNOWN_ID }, text: 'This is no longer available' },
     'edit-profile': { text: 'Edit profile' },
     'exercise-history/[id]': { params: { id: 'barbell-bench-press' }, text: /^4 January 2027/ },
