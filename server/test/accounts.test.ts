@@ -102,6 +102,21 @@ describe('a token', () => {
   });
 });
 
+test('a sign-in removes the expired ones of its member', async () => {
+  const { id, email, password } = await server.createMember();
+  await server.runSql(
+    `insert into sign_ins select gen_random_uuid(), $1, now() - days * interval '1 day' from unnest('{179, 181}'::int[]) as days`,
+    [id],
+  );
+  await signIn(email, password);
+  expect(
+    await server.runSql(
+      `select date_part('day', now() - created_at) as days from sign_ins where user_id = $1 order by 1`,
+      [id],
+    ),
+  ).toEqual([{ days: 0 }, { days: 0 }, { days: 179 }]);
+});
+
 test('the current user reflects synced settings', async () => {
   const member = await server.createMember({ deviceLanguage: 'fr' });
   await member.pushDocuments({ kind: 'setting', id: 'units', body: { units: 'lb' } });
