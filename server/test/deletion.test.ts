@@ -17,7 +17,13 @@ afterAll(server.close);
 
 const MARKER = 'deleted-marker';
 // The keys of rate_limits are hashes.
-const TABLES_WITHOUT_MEMBER_DATA = ['catalog_state', 'exercises', 'rate_limits', 'ready_made_workouts'];
+const TABLES_WITHOUT_MEMBER_DATA = [
+  'catalog_state',
+  'exercises',
+  'rate_limits',
+  'ready_made_workouts',
+  'retired_links',
+];
 
 let member;
 beforeEach(async () => {

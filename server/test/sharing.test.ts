@@ -65,6 +65,23 @@ test('another member cannot take a link over', async () => {
   expect(await fetchPage(share.id)).toEqual(pageBefore);
 });
 
+test('the link of a deleted account cannot be taken over', async () => {
+  await member.callApi('deleteAccount');
+  await server.waitForJobs();
+  const pageBefore = await fetchPage(share.id);
+  await (await server.createMember()).pushDocuments(editDocument(share, { workoutTitle: 'Taken over' }));
+  expect(await fetchPage(share.id)).toEqual(pageBefore);
+});
+
+test('a link outlives the account of another member who synced its id', async () => {
+  const pageBefore = await fetchPage(share.id);
+  const other = await server.createMember();
+  await other.pushDocuments(share);
+  await other.callApi('deleteAccount');
+  await server.waitForJobs();
+  expect(await fetchPage(share.id)).toEqual(pageBefore);
+});
+
 test("a cheer without an account reaches the member's activity", async () => {
   await server.guest.sendRequest('POST', `/s/${share.id}`, new URLSearchParams());
   expect(await member.listAll('listActivity')).toMatchObject([{ kind: 'cheer', text: 'Push day', isUnread: true }]);

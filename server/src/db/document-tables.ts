@@ -52,11 +52,14 @@ export const customExercises = pgTable('custom_exercises', documentColumns, defi
 export const bodyWeights = pgTable('body_weights', documentColumns, defineDocumentKeys);
 export const settings = pgTable('settings', documentColumns, defineDocumentKeys);
 
-/** A link has only the id. It belongs to the first member who synced that id, for as long as their account exists. */
+/** A link has only the id. It belongs to the first member who synced that id. */
 export const shares = pgTable('shares', { ...documentColumns, ...CREATION_COLUMN }, (table) => [
   ...defineDocumentKeys(table),
   index('shares_by_link').on(table.id, table.createdAt),
 ]);
+
+/** The links of purged accounts. Without this, the next member to sync such an id would own its link. */
+export const retiredLinks = pgTable('retired_links', { id: text().primaryKey() });
 
 export const TABLE_BY_KIND = {
   workout: workouts,

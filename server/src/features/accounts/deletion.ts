@@ -6,6 +6,7 @@ import type { Database } from '../../db/database';
 import { enqueueJob } from '../../jobs/queue';
 import type { Services } from '../../services';
 import { detachCommentCases } from '../moderation/cases';
+import { retireLinks } from '../sharing/shares';
 import { deleteUploads } from '../uploads/uploads';
 
 /** Hides the account and signs it out everywhere. Its address can sign up again at once. */
@@ -27,6 +28,7 @@ export async function purgeAccount(services: Services, userId: string): Promise<
   await deleteUploads(services, eq(uploads.ownerId, userId));
   await services.database.transaction(async (transaction) => {
     await detachCommentCases(transaction, userId);
+    await retireLinks(transaction, userId);
     await transaction.delete(users).where(eq(users.id, userId));
   });
 }

@@ -1,10 +1,10 @@
 import { UuidSchema } from '@workout/core/model/fields';
 import type { Share } from '@workout/core/model/share';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, notExists, sql } from 'drizzle-orm';
 import * as v from 'valibot';
 import { users } from '../../db/account-tables';
-import type { Database } from '../../db/database';
-import { shares } from '../../db/document-tables';
+import type { Database, Queryable } from '../../db/database';
+import { retiredLinks, shares } from '../../db/document-tables';
 import { formatMessage } from '../../localization';
 import { canSeeMember } from '../members/visibility';
 import { containsSlur } from '../moderation/text-filter';
@@ -29,7 +29,7 @@ export async function findPublicShare(database: Database, id: string): Promise<P
     })
     .from(shares)
     .innerJoin(users, eq(users.id, shares.userId))
-    .where(eq(shares.id, id))
+    .where(and(eq(shares.id, id), notExists(database.select().from(retiredLinks).where(eq(retiredLinks.id, id)))))
     .orderBy(shares.createdAt)
     .limit(1);
   // Workout titles are private and unfiltered until they are shared.
@@ -43,4 +43,13 @@ export async function findPublicShare(database: Database, id: string): Promise<P
     sentence: formatMessage(share.language, 'share.sentence', share),
     workoutTitle: share.workoutTitle,
   };
+}
+
+/** Skips the ids that another member synced first, since those links are not this member's. */
+export async function retireLinks(transaction: Queryable, userId: string): Promise<void> {
+  await transaction.execute(sql`
+    insert into retired_links
+    select id from shares as own
+    where user_id = ${userId} and not exists (select from shares where id = own.id and created_at < own.created_at)
+    on conflict do nothing`);
 }

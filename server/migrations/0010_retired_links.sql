@@ -1,0 +1,3 @@
+CREATE TABLE "retired_links" (
+	"id" text PRIMARY KEY NOT NULL
+);
